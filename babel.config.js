@@ -1,0 +1,19 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'module-resolver',
+      {
+        alias: {
+          '@app': './src',
+          '@assets': './assets',
+          '@dev': './dev',
+          '@test': './test',
+        },
+      },
+    ],
+    '@babel/plugin-transform-export-namespace-from',
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
+};

@@ -1,0 +1,32 @@
+import {defineConfig} from '@playwright/test';
+
+import {findChromium} from './e2e/support/find-chromium';
+
+const port = Number(process.env.PREVIEW_PORT ?? 5183);
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    viewport: {width: 390, height: 844},
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-quic'],
+    },
+  },
+  projects: [
+    {name: 'journeys', testDir: 'e2e/journeys'},
+    {name: 'screens', testDir: 'e2e/screens'},
+  ],
+  webServer: {
+    command: `npm run dev -- --host 127.0.0.1 --port ${port} --strictPort`,
+    port,
+    reuseExistingServer: !process.env.CI,
+  },
+});

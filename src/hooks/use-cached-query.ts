@@ -1,0 +1,78 @@
+import {useQuery} from '@tanstack/react-query';
+import * as v from 'valibot';
+
+import type {ChainClient} from '@app/services/chain/chain-client';
+
+import {useServices} from './use-services';
+import {useStores} from './use-stores';
+
+export interface CachedQueryOptions<Data> {
+  /** Unique within a network. A key for one address's data starts with that address. */
+  key: readonly string[];
+  schema: v.GenericSchema<unknown, Data>;
+  fetchData: (chainClient: ChainClient) => Promise<Data>;
+  staleTimeMs: number;
+  refetchIntervalMs?: number;
+  /** When true, the hook reads the cache and makes no request. */
+  isCacheOnly?: boolean;
+}
+
+export interface CachedQuery<Data> {
+  /** `undefined` until the cache or the node has answered. A failed request keeps the last data. */
+  data: Data | undefined;
+  /** The wall time at which the node supplied `data`. */
+  updatedTimeMs: number | undefined;
+  /** The failure of the last request. */
+  error: Error | null;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+/**
+ * A node query of the selected network whose last result survives a restart.
+ * Its React Query key is `[networkId, ...key]`.
+ */
+export function useCachedQuery<Data>(
+  options: CachedQueryOptions<Data>,
+): CachedQuery<Data> {
+  const {clock} = useServices();
+  const {network, queryCache} = useStores();
+  const {chainClient} = network;
+  const queryKey = [chainClient.networkId, ...options.key];
+  const cacheKey = queryKey.join('/');
+
+  const nodeQuery = useQuery({
+    queryKey,
+    queryFn: async () => {
+      const data = await options.fetchData(chainClient);
+      const entry = {data, updatedTimeMs: clock.getWallTimeMs()};
+      void queryCache.writeEntry(cacheKey, entry);
+      return entry;
+    },
+    enabled: !options.isCacheOnly,
+    staleTime: options.staleTimeMs,
+    refetchInterval: options.refetchIntervalMs,
+  });
+
+  const storageQuery = useQuery({
+    queryKey: ['storage', cacheKey],
+    queryFn: () =>
+      queryCache.readEntry(
+        cacheKey,
+        v.object({data: options.schema, updatedTimeMs: v.number()}),
+      ),
+    enabled: nodeQuery.data === undefined,
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+  const entry = nodeQuery.data ?? storageQuery.data;
+  return {
+    data: entry?.data,
+    updatedTimeMs: entry?.updatedTimeMs,
+    error: nodeQuery.error,
+    isFetching: nodeQuery.isFetching,
+    refetch: nodeQuery.refetch,
+  };
+}

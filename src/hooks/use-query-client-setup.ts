@@ -1,0 +1,41 @@
+import {QueryClient, focusManager, onlineManager} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
+
+import {stringifyJson} from '@app/core/json';
+import type {AppServices} from '@app/services/app-services';
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // ChainClient owns retries. Keys may contain a bigint, which the default hash rejects.
+      queries: {retry: false, queryKeyHashFn: stringifyJson},
+      mutations: {networkMode: 'always'},
+    },
+  });
+}
+
+/** Creates the query client. It pauses while the app is offline or in the background. */
+export function useQueryClientSetup({
+  connectivity,
+  lifecycle,
+}: AppServices): QueryClient {
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => {
+    onlineManager.setOnline(connectivity.getValue());
+    return connectivity.subscribe(isOnline =>
+      onlineManager.setOnline(isOnline),
+    );
+  }, [connectivity]);
+
+  useEffect(() => {
+    const updateFocus = () =>
+      focusManager.setFocused(lifecycle.getValue() !== 'background');
+    updateFocus();
+    return lifecycle.subscribe(updateFocus);
+  }, [lifecycle]);
+
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  return queryClient;
+}

@@ -1,0 +1,29 @@
+import type {AppServices} from '@app/services/app-services';
+import {CacheStorage} from '@app/services/storage/cache-storage';
+
+import {NetworkStore} from './network-store';
+import {SettingsStore} from './settings-store';
+
+/** Four entries for each of 1,000 addresses. */
+const MAX_QUERY_CACHE_ENTRY_COUNT = 4000;
+
+/** Constructs every store and reads its data from the device. It makes no network request. */
+export async function loadStores(services: AppServices) {
+  const queryCache = new CacheStorage(
+    services.storage,
+    'query',
+    MAX_QUERY_CACHE_ENTRY_COUNT,
+  );
+  const settings = new SettingsStore(services.storage);
+  const network = new NetworkStore(services);
+
+  await Promise.all([settings.state.load()]);
+
+  return {
+    network,
+    queryCache,
+    settings,
+  };
+}
+
+export type Stores = Awaited<ReturnType<typeof loadStores>>;

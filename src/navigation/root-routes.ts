@@ -1,0 +1,41 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabName = 'home' | 'history' | 'staking' | 'insights' | 'settings';
+
+/** Parameters are serialisable, and never hold a mnemonic, key or passcode. */
+export type RootRoutes = {
+  Tabs: {tab?: TabName} | undefined;
+
+  AddWallet: {method: 'create' | 'restore'};
+
+  Receive: undefined;
+
+  /** `shouldScan` opens the scanner first. */
+  Send:
+    | {tokenId?: string; recipientAddress?: string; shouldScan?: boolean}
+    | undefined;
+
+  /** The review, authentication and broadcast of any operation. See `serializeIntent`. */
+  Review: {serializedIntent: string};
+
+  /** `entryId` selects one of several transfers in the transaction. */
+  TransactionDetail: {txId: string; entryId?: string};
+
+  Asset: {tokenId: string};
+
+  Tokens: undefined;
+
+  Wallets: undefined;
+
+  /** `newAddress` opens the form for a new contact with that address. */
+  Contacts: {newAddress?: string} | undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootRoutes> =
+  NativeStackScreenProps<RootRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}

@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import * as v from 'valibot';
 
 /** A decimal number as text, which decimal.js reads without loss. */
@@ -33,6 +34,13 @@ export type FxRate = v.InferOutput<typeof fxRateSchema>;
 
 export const CHART_RANGES = ['1D', '7D', '30D', '1Y'] as const;
 export type ChartRange = (typeof CHART_RANGES)[number];
+
+export const CHART_DURATION_MS: Record<ChartRange, number> = {
+  '1D': millisecondsInDay,
+  '7D': 7 * millisecondsInDay,
+  '30D': 30 * millisecondsInDay,
+  '1Y': 365 * millisecondsInDay,
+};
 
 export const chartPointSchema = v.object({
   timeMs: v.number(),

@@ -1,0 +1,7 @@
+import {type LabelError, MAX_LABEL_LENGTH} from '@app/core/label';
+
+import {t} from './i18n';
+
+export function getLabelErrorMessage(error: LabelError): string {
+  return t(`contacts.labelError.${error}`, {maxLength: MAX_LABEL_LENGTH});
+}

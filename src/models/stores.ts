@@ -1,6 +1,7 @@
 import type {AppServices} from '@app/services/app-services';
 import {CacheStorage} from '@app/services/storage/cache-storage';
 
+import {ContactsStore} from './contacts-store';
 import {NetworkStore} from './network-store';
 import {SettingsStore} from './settings-store';
 
@@ -14,12 +15,14 @@ export async function loadStores(services: AppServices) {
     'query',
     MAX_QUERY_CACHE_ENTRY_COUNT,
   );
+  const contacts = new ContactsStore(services);
   const settings = new SettingsStore(services.storage);
   const network = new NetworkStore(services);
 
-  await Promise.all([settings.state.load()]);
+  await Promise.all([contacts.state.load(), settings.state.load()]);
 
   return {
+    contacts,
     network,
     queryCache,
     settings,

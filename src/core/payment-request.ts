@@ -42,7 +42,7 @@ export type PaymentRequestError =
 type ParseResult<Value> = Result<Value, PaymentRequestError>;
 type QueryParameters = ReadonlyMap<string, string>;
 
-const TRON_URI_PATTERN = /^(?:tron:(?:\/\/)?)?([^\s?:/]+)(?:\?(.*))?$/i;
+const TRON_URI_PATTERN = /^(?:tron:(?:\/\/)?)?([^\s?:/.]+)(?:\?(.*))?$/i;
 const TRUST_LINK_PATTERN =
   /^(?:(?:https:\/\/)?link\.trustwallet\.com\/|trust:\/\/)send\?(.*)$/i;
 /** 195 is TRON's coin type. `_t` introduces a token contract. */

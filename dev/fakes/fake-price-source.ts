@@ -1,5 +1,6 @@
 import Decimal from 'decimal.js';
 
+import {ChainError} from '@app/core/chain-error';
 import {
   CHART_DURATION_MS,
   type ChartPoint,
@@ -9,7 +10,6 @@ import {
   type FxRate,
   type Price,
 } from '@app/core/price';
-import {ChainError} from '@app/services/chain/chain-error';
 import type {PriceSource} from '@app/services/prices/price-source';
 
 import type {FakeClock} from './fake-clock';

@@ -1,4 +1,5 @@
 import {MAINNET_ID, NILE_ID, type NetworkId} from '@app/core/network';
+import {RELEASE_CONFIG} from '@app/services/release-config';
 
 export interface NetworkConfig {
   networkId: NetworkId;
@@ -6,7 +7,7 @@ export interface NetworkConfig {
   nodeUrl: string;
   /** Serves the `/v1` index of token balances and history. */
   indexUrl: string;
-  /** Sent as the `TRON-PRO-API-KEY` header. */
+  /** The user's own key, sent to both URLs as the `TRON-PRO-API-KEY` header. */
   apiKey?: string;
 }
 
@@ -21,3 +22,19 @@ export const NILE_CONFIG: NetworkConfig = {
   nodeUrl: 'https://nile.trongrid.io',
   indexUrl: 'https://nile.trongrid.io',
 };
+
+const TRONGRID_URL_PATTERN = /^https:\/\/([a-z0-9-]+\.)+trongrid\.io\//;
+
+/** Returns the user's key if there is one. The release's key goes to TronGrid hosts only. */
+export function getApiKey(
+  config: NetworkConfig,
+  url: string,
+  releaseApiKey = RELEASE_CONFIG.tronGridApiKey,
+): string | undefined {
+  if (config.apiKey) {
+    return config.apiKey;
+  }
+  return releaseApiKey && TRONGRID_URL_PATTERN.test(url)
+    ? releaseApiKey
+    : undefined;
+}

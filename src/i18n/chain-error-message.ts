@@ -1,0 +1,9 @@
+import {ChainError} from '@app/core/chain-error';
+
+import {t} from './i18n';
+
+/** Says why a node request failed and what to do. It never shows the node's own text. */
+export function getChainErrorMessage(error: unknown): string {
+  const code = error instanceof ChainError ? error.code : 'unknown';
+  return t(`network.errors.${code}`);
+}

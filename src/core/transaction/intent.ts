@@ -56,6 +56,13 @@ export type IntentOf<Type extends TransactionIntent['type']> = Extract<
   {type: Type}
 >;
 
+/** The TRX that the operation takes from the available balance, apart from its fee. */
+export function getSpentSun(intent: TransactionIntent): bigint {
+  return intent.type === 'transfer' || intent.type === 'stake'
+    ? intent.amountSun
+    : 0n;
+}
+
 /** Route parameters must be serialisable, and a bigint is not. */
 export function serializeIntent(intent: TransactionIntent): string {
   return stringifyJson(intent);

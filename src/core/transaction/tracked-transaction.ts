@@ -6,7 +6,8 @@ import {transactionIntentSchema} from './intent';
 import {receiptSchema} from './receipt';
 
 const outcomeSchema = v.variant('status', [
-  v.object({status: v.literal('pending')}),
+  /** `receipt` is set once the transaction is in a block that is not yet solid. */
+  v.object({status: v.literal('pending'), receipt: v.nullable(receiptSchema)}),
   v.object({status: v.literal('confirmed'), receipt: receiptSchema}),
   /** In a solid block, and charged, but the contract call failed. */
   v.object({status: v.literal('failed'), receipt: receiptSchema}),
@@ -26,6 +27,12 @@ export const trackedTransactionSchema = v.object({
   createdTimeMs: v.number(),
   expirationTimeMs: v.number(),
   estimatedFeeSun: v.bigint(),
+  /** What the sender had left after this transaction, at signing, by token id. */
+  remainingBalances: v.record(v.string(), v.bigint()),
   outcome: outcomeSchema,
 });
 export type TrackedTransaction = v.InferOutput<typeof trackedTransactionSchema>;
+
+export function isPending(transaction: TrackedTransaction): boolean {
+  return transaction.outcome.status === 'pending';
+}

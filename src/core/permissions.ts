@@ -1,0 +1,74 @@
+import {hexToBytes} from '@noble/hashes/utils.js';
+
+import type {Account, Permission} from './account';
+import {CONTRACT_TYPES} from './transaction/contract-types';
+import type {TransactionIntent} from './transaction/intent';
+
+export const OWNER_PERMISSION_ID = 0;
+
+function listPermissions(account: Account): Permission[] {
+  const defaultOwnerPermission: Permission = {
+    id: OWNER_PERMISSION_ID,
+    threshold: 1n,
+    keys: [{address: account.address, weight: 1n}],
+    operationsHex: null,
+  };
+  return [
+    account.ownerPermission ?? defaultOwnerPermission,
+    ...account.activePermissions,
+  ];
+}
+
+function allowsContractType(permission: Permission, type: number): boolean {
+  if (permission.operationsHex === null) {
+    return true;
+  }
+  const byte = hexToBytes(permission.operationsHex)[Math.floor(type / 8)] ?? 0;
+  return (byte & (1 << (type % 8))) !== 0;
+}
+
+function meetsThreshold(
+  permission: Permission,
+  keys: Permission['keys'],
+): boolean {
+  const totalWeight = keys.reduce((total, key) => total + key.weight, 0n);
+  return totalWeight >= permission.threshold;
+}
+
+/**
+ * Returns the permission under which the address's own key can sign this type
+ * alone, preferring the owner permission, or `null` if there is none.
+ */
+export function findSigningPermissionId(
+  account: Account | null,
+  intentType: TransactionIntent['type'],
+): number | null {
+  if (account === null) {
+    return OWNER_PERMISSION_ID;
+  }
+  const signingPermission = listPermissions(account).find(
+    permission =>
+      allowsContractType(permission, CONTRACT_TYPES[intentType]) &&
+      meetsThreshold(
+        permission,
+        permission.keys.filter(key => key.address === account.address),
+      ),
+  );
+  return signingPermission?.id ?? null;
+}
+
+/** Returns the other keys that, alone or together, can sign without the address's own key. */
+export function findForeignSigners(account: Account | null): string[] {
+  if (account === null) {
+    return [];
+  }
+  const addresses = listPermissions(account).flatMap(permission => {
+    const foreignKeys = permission.keys.filter(
+      key => key.address !== account.address,
+    );
+    return meetsThreshold(permission, foreignKeys)
+      ? foreignKeys.map(key => key.address)
+      : [];
+  });
+  return [...new Set(addresses)];
+}

@@ -1,0 +1,51 @@
+import {TRX} from '@app/core/token';
+
+import type {IntentOf, TransactionIntent} from './intent';
+import {type TrackedTransaction, isPending} from './tracked-transaction';
+
+const DUPLICATE_WINDOW_MS = 10 * 60_000;
+
+export type PaymentIntent = IntentOf<'transfer' | 'tokenTransfer'>;
+
+export function isPayment(intent: TransactionIntent): intent is PaymentIntent {
+  return intent.type === 'transfer' || intent.type === 'tokenTransfer';
+}
+
+export function getPaymentTokenId(intent: PaymentIntent): string {
+  return intent.type === 'transfer' ? TRX.id : intent.contractAddress;
+}
+
+export function getPaymentBaseUnits(intent: PaymentIntent): bigint {
+  return intent.type === 'transfer' ? intent.amountSun : intent.amountBaseUnits;
+}
+
+/** The same recipient, asset and amount, from any of the user's addresses and with any memo. */
+export function isSamePayment(
+  first: TransactionIntent,
+  second: TransactionIntent,
+): boolean {
+  return (
+    isPayment(first) &&
+    isPayment(second) &&
+    first.recipientAddress === second.recipientAddress &&
+    getPaymentTokenId(first) === getPaymentTokenId(second) &&
+    getPaymentBaseUnits(first) === getPaymentBaseUnits(second)
+  );
+}
+
+/** Returns the first equal payment that is pending, or confirmed and at most 10 minutes old. */
+export function findDuplicatePayment(
+  intent: TransactionIntent,
+  transactions: readonly TrackedTransaction[],
+  nowMs: number,
+): TrackedTransaction | undefined {
+  return transactions.find(transaction => {
+    const isRecentlyConfirmed =
+      transaction.outcome.status === 'confirmed' &&
+      nowMs - transaction.createdTimeMs <= DUPLICATE_WINDOW_MS;
+    return (
+      (isPending(transaction) || isRecentlyConfirmed) &&
+      isSamePayment(transaction.intent, intent)
+    );
+  });
+}

@@ -19,7 +19,11 @@ export async function loadStores(services: AppServices) {
   const settings = new SettingsStore(services.storage);
   const network = new NetworkStore(services);
 
-  await Promise.all([contacts.state.load(), settings.state.load()]);
+  await Promise.all([
+    contacts.state.load(),
+    network.load(),
+    settings.state.load(),
+  ]);
 
   return {
     contacts,

@@ -1,9 +1,12 @@
 import type {AppServices} from '@app/services/app-services';
+import {Vault} from '@app/services/security/vault';
 import {CacheStorage} from '@app/services/storage/cache-storage';
 
 import {ContactsStore} from './contacts-store';
 import {NetworkStore} from './network-store';
+import {SessionStore} from './session-store';
 import {SettingsStore} from './settings-store';
+import {WalletStore} from './wallet-store';
 
 /** Four entries for each of 1,000 addresses. */
 const MAX_QUERY_CACHE_ENTRY_COUNT = 4000;
@@ -18,10 +21,15 @@ export async function loadStores(services: AppServices) {
   const contacts = new ContactsStore(services);
   const settings = new SettingsStore(services.storage);
   const network = new NetworkStore(services);
+  const vault = new Vault(services);
+  const wallets = new WalletStore(services, vault);
+  const session = new SessionStore(services, vault, wallets, settings);
 
   await Promise.all([
     contacts.state.load(),
     network.load(),
+    session.load(),
+    wallets.load(),
     settings.state.load(),
   ]);
 
@@ -29,7 +37,9 @@ export async function loadStores(services: AppServices) {
     contacts,
     network,
     queryCache,
+    session,
     settings,
+    wallets,
   };
 }
 

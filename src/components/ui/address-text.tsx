@@ -1,0 +1,28 @@
+import type {ColorToken} from '@app/theme/colors';
+
+import {Text} from './text';
+
+interface AddressTextProps {
+  address: string;
+  size?: 'small' | 'large';
+  color?: ColorToken;
+  align?: 'left' | 'center' | 'right';
+}
+
+/** The whole address in groups of four. Every group has equal weight, because forged addresses match the ends. */
+export function AddressText({
+  address,
+  size = 'small',
+  color,
+  align,
+}: AddressTextProps) {
+  return (
+    <Text
+      variant={size === 'small' ? 'address' : 'body'}
+      weight="medium"
+      color={color}
+      align={align}>
+      {address.match(/.{1,4}/g)?.join(' ')}
+    </Text>
+  );
+}

@@ -1,0 +1,57 @@
+import {StyleSheet, View} from 'react-native';
+
+import {getCardGradient} from '@app/theme/card-gradients';
+import {SIZES} from '@app/theme/metrics';
+import {useTheme} from '@app/theme/theme';
+
+import {Text} from './text';
+
+interface AvatarProps {
+  /** Its first character is the monogram. */
+  name: string;
+  /** Selects the colour: pass the address. Without it the tile is grey. */
+  colorSeed?: string;
+  size?: number;
+  shape?: 'square' | 'circle';
+}
+
+function getSeedColor(colorSeed: string): string {
+  const codeSum = Array.from(colorSeed).reduce(
+    (sum, character) => sum + character.charCodeAt(0),
+    0,
+  );
+  return getCardGradient(codeSum)[0];
+}
+
+/** A monogram tile for a contact, a counterparty or an unverified token. */
+export function Avatar({
+  name,
+  colorSeed,
+  size = SIZES.rowTile,
+  shape = 'square',
+}: AvatarProps) {
+  const {colors} = useTheme();
+  // Iterating by code point keeps a leading emoji whole.
+  const [initial = '?'] = Array.from(name.trim());
+  const frame = {
+    width: size,
+    height: size,
+    borderRadius: size * (shape === 'circle' ? 0.5 : 0.29),
+    backgroundColor: colorSeed ? getSeedColor(colorSeed) : colors.track,
+  };
+  return (
+    <View aria-hidden style={[styles.tile, frame]}>
+      <Text
+        weight="semibold"
+        color={colorSeed ? 'onCard' : 'textPrimary'}
+        allowFontScaling={false}
+        style={{fontSize: size * 0.4, lineHeight: size * 0.56}}>
+        {initial.toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+});

@@ -1,0 +1,57 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {ColorToken} from '@app/theme/colors';
+import {SPACING} from '@app/theme/metrics';
+
+import {Text} from './text';
+
+interface DetailRowProps {
+  label: string;
+  /** A string, or nested `Text` elements. It wraps and is never cut off. */
+  value?: ReactNode;
+  valueColor?: ColorToken;
+  /** For a total. */
+  isEmphasized?: boolean;
+  /** A view after the value, such as an icon or a `Skeleton`. */
+  trailing?: ReactNode;
+  /** Full-width content below the row, such as an `AddressText`. */
+  children?: ReactNode;
+}
+
+/** A label and its value, in a `Panel` with `padding="rows"`. */
+export function DetailRow({
+  label,
+  value,
+  valueColor,
+  isEmphasized = false,
+  trailing,
+  children,
+}: DetailRowProps) {
+  return (
+    <View style={styles.block}>
+      <View style={styles.row}>
+        <Text color="textSecondary" style={styles.label}>
+          {label}
+        </Text>
+        <Text
+          weight={isEmphasized ? 'bold' : 'medium'}
+          color={valueColor}
+          align="right"
+          style={styles.value}>
+          {value}
+        </Text>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {gap: 6, paddingVertical: SPACING.sm},
+  row: {flexDirection: 'row', gap: SPACING.sm},
+  label: {maxWidth: '55%'},
+  value: {flex: 1},
+  trailing: {alignSelf: 'center'},
+});

@@ -1,0 +1,100 @@
+import type {LucideIcon} from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {TONE_COLORS, type Tone} from '@app/theme/colors';
+import {RADII, SPACING} from '@app/theme/metrics';
+import {useTheme} from '@app/theme/theme';
+
+import {Icon} from './icon';
+import {Text} from './text';
+import {Touchable} from './touchable';
+import {useAnnouncement} from './use-announcement';
+
+const TONE_ICONS: Record<Tone, LucideIcon> = {
+  neutral: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  error: CircleAlert,
+};
+
+interface NoticeProps {
+  tone?: Tone;
+  title?: string;
+  text?: string;
+  /** Replaces the tone's icon. */
+  icon?: LucideIcon;
+  /** A link of one or two words at the right edge. */
+  action?: {label: string; onPress: () => void};
+  /** Further content below the text. */
+  children?: ReactNode;
+}
+
+/** A tinted inline message. Screen readers announce an error. */
+export function Notice({
+  tone = 'neutral',
+  title,
+  text,
+  icon,
+  action,
+  children,
+}: NoticeProps) {
+  const {colors} = useTheme();
+  const {foreground, background} = TONE_COLORS[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? [title, text].filter(Boolean).join('. ') : null);
+  return (
+    <View
+      role={isError ? 'alert' : undefined}
+      style={[styles.notice, {backgroundColor: colors[background]}]}>
+      <View style={styles.message}>
+        <Icon icon={icon ?? TONE_ICONS[tone]} color={foreground} size={20} />
+        <View style={styles.body}>
+          {title ? (
+            <Text variant="secondary" weight="semibold" color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          {text ? (
+            <Text variant="secondary" color={foreground}>
+              {text}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+      </View>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text
+            variant="secondary"
+            weight="semibold"
+            align="right"
+            color={tone === 'neutral' ? 'accent' : foreground}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    borderRadius: RADII.tile,
+  },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: 10,
+    paddingVertical: SPACING.md,
+  },
+  body: {flex: 1, gap: 2, paddingTop: 1},
+  action: {maxWidth: '35%'},
+});

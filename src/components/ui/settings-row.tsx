@@ -1,0 +1,76 @@
+import type {LucideIcon} from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {SPACING} from '@app/theme/metrics';
+
+import {Icon} from './icon';
+import {Text} from './text';
+import {Touchable} from './touchable';
+
+interface SettingsRowProps {
+  icon?: LucideIcon;
+  title: string;
+  description?: string;
+  /** The current choice, in grey. */
+  value?: string;
+  /** Makes the row a button with a chevron. */
+  onPress?: () => void;
+  /** Replaces the chevron, with a `Switch` for example. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+}
+
+/** A row of a settings `Panel` or of a menu in a `Sheet`. */
+export function SettingsRow({
+  icon,
+  title,
+  description,
+  value,
+  onPress,
+  trailing,
+  isDestructive = false,
+}: SettingsRowProps) {
+  const color = isDestructive ? 'error' : 'textPrimary';
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={color} size={22} />}
+      <View style={styles.labels}>
+        <Text color={color}>{title}</Text>
+        {description ? (
+          <Text variant="secondary" color="textSecondary">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+      {trailing ?? <Icon icon={ChevronRight} color="textDisabled" size={18} />}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>
+      {content}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 52,
+  },
+  labels: {flex: 1, paddingVertical: SPACING.sm},
+  value: {maxWidth: '45%'},
+});

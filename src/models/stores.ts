@@ -2,6 +2,7 @@ import type {AppServices} from '@app/services/app-services';
 import {Vault} from '@app/services/security/vault';
 import {CacheStorage} from '@app/services/storage/cache-storage';
 
+import {AddressDirectory} from './address-directory';
 import {ContactsStore} from './contacts-store';
 import {NetworkStore} from './network-store';
 import {SessionStore} from './session-store';
@@ -34,6 +35,7 @@ export async function loadStores(services: AppServices) {
   ]);
 
   return {
+    addressDirectory: new AddressDirectory(wallets, contacts),
     contacts,
     network,
     queryCache,

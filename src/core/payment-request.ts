@@ -7,9 +7,9 @@ import {
 } from './address-input';
 import {MAX_AMOUNT_BASE_UNITS} from './amount';
 import {stripInvisibleCharacters} from './invisible-characters';
+import {isMemoTooLong} from './memo';
 import type {Result} from './result';
 import {TRX} from './token';
-import {isMemoTooLong} from './transaction/memo';
 
 /** The limit for a pasted recipient and for a QR payload, in UTF-16 code units. */
 export const MAX_PAYMENT_REQUEST_LENGTH = 2048;

@@ -1,0 +1,11 @@
+import {utf8ToBytes} from '@noble/hashes/utils.js';
+
+/** In UTF-8. The node refuses a transfer above 1,000 bytes that activates an account. */
+export const MAX_MEMO_BYTE_COUNT = 256;
+
+export function isMemoTooLong(memo: string): boolean {
+  return (
+    memo.length > MAX_MEMO_BYTE_COUNT ||
+    utf8ToBytes(memo).length > MAX_MEMO_BYTE_COUNT
+  );
+}

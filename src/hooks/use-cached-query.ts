@@ -11,6 +11,8 @@ export interface CachedQueryOptions<Data> {
   key: readonly string[];
   schema: v.GenericSchema<unknown, Data>;
   fetchData: (chainClient: ChainClient) => Promise<Data>;
+  /** Combines a reply with the last data, stored or fetched. By default the reply replaces it. */
+  mergeData?: (previous: Data, current: Data) => Data;
   staleTimeMs: number;
   refetchIntervalMs?: number;
   /** When true, the hook reads the cache and makes no request. */
@@ -41,10 +43,22 @@ export function useCachedQuery<Data>(
   const queryKey = [chainClient.networkId, ...options.key];
   const cacheKey = queryKey.join('/');
 
+  const readStoredEntry = () =>
+    queryCache.readEntry(
+      cacheKey,
+      v.object({data: options.schema, updatedTimeMs: v.number()}),
+    );
+
   const nodeQuery = useQuery({
     queryKey,
-    queryFn: async () => {
-      const data = await options.fetchData(chainClient);
+    queryFn: async ({client}) => {
+      let data: Data = await options.fetchData(chainClient);
+      if (options.mergeData) {
+        const previous =
+          client.getQueryData<{data: Data}>(queryKey) ??
+          (await readStoredEntry());
+        data = previous ? options.mergeData(previous.data, data) : data;
+      }
       const entry = {data, updatedTimeMs: clock.getWallTimeMs()};
       void queryCache.writeEntry(cacheKey, entry);
       return entry;
@@ -56,11 +70,7 @@ export function useCachedQuery<Data>(
 
   const storageQuery = useQuery({
     queryKey: ['storage', cacheKey],
-    queryFn: () =>
-      queryCache.readEntry(
-        cacheKey,
-        v.object({data: options.schema, updatedTimeMs: v.number()}),
-      ),
+    queryFn: readStoredEntry,
     enabled: nodeQuery.data === undefined,
     networkMode: 'always',
     staleTime: Infinity,

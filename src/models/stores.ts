@@ -7,6 +7,8 @@ import {ContactsStore} from './contacts-store';
 import {NetworkStore} from './network-store';
 import {SessionStore} from './session-store';
 import {SettingsStore} from './settings-store';
+import {TokenMetadataStore} from './token-metadata-store';
+import {TokenStore} from './token-store';
 import {WalletStore} from './wallet-store';
 
 /** Four entries for each of 1,000 addresses. */
@@ -25,8 +27,12 @@ export async function loadStores(services: AppServices) {
   const vault = new Vault(services);
   const wallets = new WalletStore(services, vault);
   const session = new SessionStore(services, vault, wallets, settings);
+  const tokenMetadata = new TokenMetadataStore(queryCache);
+  const tokens = new TokenStore(services.storage);
 
   await Promise.all([
+    tokenMetadata.load(),
+    tokens.state.load(),
     contacts.state.load(),
     network.load(),
     session.load(),
@@ -41,6 +47,8 @@ export async function loadStores(services: AppServices) {
     queryCache,
     session,
     settings,
+    tokenMetadata,
+    tokens,
     wallets,
   };
 }

@@ -1,0 +1,43 @@
+import * as v from 'valibot';
+
+import type {NetworkId} from './network';
+import {type SpamReason, findSpamReason} from './spam';
+import {TRX, type Token} from './token';
+import {sanitizeToken, truncateToken} from './token-text';
+import {findVerifiedToken} from './verified-tokens';
+
+export const tokenOverrideSchema = v.picklist(['show', 'hide']);
+export type TokenOverride = v.InferOutput<typeof tokenOverrideSchema>;
+
+/** A token whose `symbol` and `name` are safe to display. */
+export interface ClassifiedToken extends Token {
+  /** An override changes `isHidden`, never `status`. */
+  status: 'verified' | 'unverified' | 'spam';
+  spamReason: SpamReason | null;
+  isHidden: boolean;
+}
+
+/** For a verified contract, the bundled metadata replaces that of `token`. */
+export function classifyToken(
+  networkId: NetworkId,
+  token: Token,
+  override?: TokenOverride,
+): ClassifiedToken {
+  const verifiedToken = findVerifiedToken(networkId, token.id);
+  if (verifiedToken) {
+    return {
+      ...verifiedToken,
+      status: 'verified',
+      spamReason: null,
+      isHidden: override === 'hide' && token.id !== TRX.id,
+    };
+  }
+  const sanitizedToken = sanitizeToken(token);
+  const spamReason = findSpamReason(sanitizedToken);
+  return {
+    ...truncateToken(sanitizedToken),
+    status: spamReason ? 'spam' : 'unverified',
+    spamReason,
+    isHidden: override ? override === 'hide' : spamReason !== null,
+  };
+}

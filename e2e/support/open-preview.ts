@@ -1,0 +1,27 @@
+import type {Page} from '@playwright/test';
+
+import {TEST_PASSCODE} from '@dev/test-credentials';
+
+export async function openPreview(page: Page, ...scenarios: string[]) {
+  await page.goto(
+    scenarios.length > 0 ? `/?scenario=${scenarios.join(',')}` : '/',
+  );
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', {name, exact: true}).click();
+}
+
+/** Presses the keypad's keys, for a passcode or an amount. */
+export async function pressKeys(page: Page, keys: string) {
+  for (const key of keys) {
+    await pressButton(page, key);
+  }
+}
+
+/** Opens scenarios that include a wallet, and enters the passcode. */
+export async function openUnlockedPreview(page: Page, ...scenarios: string[]) {
+  await openPreview(page, ...scenarios);
+  await pressKeys(page, TEST_PASSCODE);
+  await page.getByRole('tab', {name: 'Home'}).waitFor();
+}

@@ -1,0 +1,30 @@
+import {useIsFocused} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+
+import {TabBar} from '@app/components/ui/tab-bar';
+import {useAndroidBack} from '@app/components/ui/use-android-back';
+import {t} from '@app/i18n/i18n';
+import type {RootScreenProps, TabName} from '@app/navigation/root-routes';
+
+import {TABS} from './tabs';
+
+/** Only the selected tab is mounted, so the others make no requests. */
+export function TabsScreen({navigation, route}: RootScreenProps<'Tabs'>) {
+  const selectedTab = route.params?.tab ?? 'home';
+  const selectTab = (tab: TabName) => navigation.setParams({tab});
+  useAndroidBack(useIsFocused() && selectedTab !== 'home', () =>
+    selectTab('home'),
+  );
+
+  const tabs = TABS.map(tab => ({...tab, label: t(`common.tabs.${tab.name}`)}));
+  return (
+    <View style={styles.fill}>
+      {TABS.map(
+        ({name, TabScreen}) => name === selectedTab && <TabScreen key={name} />,
+      )}
+      <TabBar tabs={tabs} selectedTab={selectedTab} onSelect={selectTab} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({fill: {flex: 1}});

@@ -1,0 +1,48 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+
+import {App} from '@app/app';
+import {
+  type FakeEnvironment,
+  createFakeEnvironment,
+} from '@dev/fakes/fake-services';
+import {TEST_PASSCODE} from '@dev/test-credentials';
+
+/** Runs the timers and promises of the next `durationMs`. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Launches the app. Pass the same environment again, after `screen.unmount()`, to restart it. */
+export async function renderApp(
+  environment: FakeEnvironment = createFakeEnvironment(),
+) {
+  render(<App services={environment.services} />);
+  await advanceTime();
+  return environment;
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', {name}));
+  await advanceTime();
+}
+
+export async function selectTab(name: string) {
+  fireEvent.press(await screen.findByRole('tab', {name}));
+  await advanceTime();
+}
+
+/** Presses the keypad's keys, for a passcode or an amount. */
+export async function pressKeys(keys: string) {
+  for (const key of keys) {
+    fireEvent.press(await screen.findByLabelText(key));
+  }
+  await advanceTime();
+}
+
+/** Launches the app on an environment that has a wallet, and enters the passcode. */
+export async function renderUnlockedApp(environment: FakeEnvironment) {
+  await renderApp(environment);
+  await pressKeys(TEST_PASSCODE);
+  await screen.findByRole('tab', {name: 'Home'});
+  return environment;
+}

@@ -1,0 +1,44 @@
+import {StyleSheet, View} from 'react-native';
+import {SvgXml} from 'react-native-svg';
+
+import {MAINNET_ID, NILE_ID} from '@app/core/network';
+import type {Token} from '@app/core/token';
+import {getVerifiedTokens} from '@app/core/verified-tokens';
+import {SIZES} from '@app/theme/metrics';
+import logos from '@assets/tokens/logos.json';
+
+import {Avatar} from '../ui/avatar';
+
+const LOGOS_BY_SYMBOL = new Map(Object.entries(logos));
+
+/** Looked up by contract, because any contract can declare a verified token's symbol. */
+const LOGOS_BY_TOKEN_ID = new Map(
+  [MAINNET_ID, NILE_ID]
+    .flatMap(networkId => getVerifiedTokens(networkId))
+    .map(({id, symbol}) => [id, LOGOS_BY_SYMBOL.get(symbol)]),
+);
+
+interface TokenIconProps {
+  token: Pick<Token, 'id' | 'symbol'>;
+  size?: number;
+}
+
+/** The logo of a verified contract, or a grey monogram. It is decorative. */
+export function TokenIcon({token, size = SIZES.rowTile}: TokenIconProps) {
+  const logo = LOGOS_BY_TOKEN_ID.get(token.id);
+  if (logo === undefined) {
+    return <Avatar name={token.symbol} size={size} shape="circle" />;
+  }
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.frame,
+        {width: size, height: size, borderRadius: size / 2},
+      ]}>
+      <SvgXml xml={logo} width={size} height={size} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({frame: {overflow: 'hidden'}});

@@ -9,6 +9,9 @@ import {SessionStore} from './session-store';
 import {SettingsStore} from './settings-store';
 import {TokenMetadataStore} from './token-metadata-store';
 import {TokenStore} from './token-store';
+import {TransactionSender} from './transaction-sender';
+import {TransactionStore} from './transaction-store';
+import {TransactionTracker} from './transaction-tracker';
 import {WalletStore} from './wallet-store';
 
 /** Four entries for each of 1,000 addresses. */
@@ -29,6 +32,17 @@ export async function loadStores(services: AppServices) {
   const session = new SessionStore(services, vault, wallets, settings);
   const tokenMetadata = new TokenMetadataStore(queryCache);
   const tokens = new TokenStore(services.storage);
+  const transactions = new TransactionStore(services.storage);
+  const transactionTracker = new TransactionTracker(
+    services,
+    network,
+    transactions,
+  );
+  const transactionSender = new TransactionSender(
+    network,
+    transactions,
+    transactionTracker,
+  );
 
   await Promise.all([
     tokenMetadata.load(),
@@ -36,6 +50,7 @@ export async function loadStores(services: AppServices) {
     contacts.state.load(),
     network.load(),
     session.load(),
+    transactions.state.load(),
     wallets.load(),
     settings.state.load(),
   ]);
@@ -49,6 +64,9 @@ export async function loadStores(services: AppServices) {
     settings,
     tokenMetadata,
     tokens,
+    transactions,
+    transactionSender,
+    transactionTracker,
     wallets,
   };
 }

@@ -7,8 +7,7 @@ import type {BlockHeader} from '@app/core/block';
 
 import {encodeContractParameter} from './contract-parameter';
 import {CONTRACT_TYPES} from './contract-types';
-import type {TransactionIntent} from './intent';
-import {getMemo} from './memo';
+import {type TransactionIntent, getMemo} from './intent';
 import {RawTransactionSchema, TransactionSchema} from './tron_pb';
 
 const EXPIRATION_DELAY_MS = 60_000;

@@ -11,8 +11,7 @@ import {
   encodeTransaction,
 } from './encoding';
 import {type TransactionFacts, getFact} from './facts';
-import type {TransactionIntent} from './intent';
-import {getMemo} from './memo';
+import {type TransactionIntent, getMemo} from './intent';
 
 const SIGNATURE_BYTE_COUNT = 65;
 

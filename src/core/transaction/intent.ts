@@ -63,6 +63,11 @@ export function getSpentSun(intent: TransactionIntent): bigint {
     : 0n;
 }
 
+/** Returns an empty string when the intent has no memo. */
+export function getMemo(intent: TransactionIntent): string {
+  return 'memo' in intent ? (intent.memo ?? '') : '';
+}
+
 /** Route parameters must be serialisable, and a bigint is not. */
 export function serializeIntent(intent: TransactionIntent): string {
   return stringifyJson(intent);

@@ -1,10 +1,10 @@
 import {decodeRevertReason} from '@app/core/abi';
 import {isValidAddress} from '@app/core/address';
+import {MAX_MEMO_BYTE_COUNT, isMemoTooLong} from '@app/core/memo';
 
 import {type TransactionFacts, getBalanceSun, getFact} from './facts';
-import type {IntentOf} from './intent';
+import {type IntentOf, getMemo} from './intent';
 import type {IntentIssue} from './issue';
-import {MAX_MEMO_BYTE_COUNT, getMemo, isMemoTooLong} from './memo';
 
 function findInputIssue(
   intent: IntentOf<'transfer' | 'tokenTransfer'>,

@@ -1,0 +1,179 @@
+import {bytesToHex} from '@noble/hashes/utils.js';
+
+import {
+  computeRemainingBalances,
+  deductPendingTransactions,
+} from '@app/core/transaction/available-balance';
+import {
+  buildTransaction,
+  encodeSignedTransaction,
+} from '@app/core/transaction/encoding';
+import type {TransactionIntent} from '@app/core/transaction/intent';
+import type {IntentIssue} from '@app/core/transaction/issue';
+import {
+  findDuplicatePayment,
+  isSamePayment,
+} from '@app/core/transaction/payment';
+import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
+import {validateIntent} from '@app/core/transaction/validation';
+import type {
+  ChainClient,
+  RequestOptions,
+} from '@app/services/chain/chain-client';
+import {fetchTransactionFacts} from '@app/services/transactions/transaction-facts';
+import {fetchOutcomeAfterExpiration} from '@app/services/transactions/transaction-status';
+
+import type {NetworkStore} from './network-store';
+import type {TransactionStore} from './transaction-store';
+import type {TransactionTracker} from './transaction-tracker';
+
+const REQUEST_OPTIONS: RequestOptions = {priority: 'high'};
+
+export interface SendRequest {
+  intent: TransactionIntent;
+  /** The fee that the user saw when they confirmed. */
+  reviewedFeeSun: bigint;
+  /** True when the user chose to repeat a pending or recent payment. */
+  isDuplicateAccepted: boolean;
+  /** Returns the signature of the sender's key over a txID. */
+  signTxId: (txId: string) => Promise<Uint8Array>;
+}
+
+/** With any status but `submitted`, nothing can reach a block. */
+export type SendResult =
+  /** Stored and tracked. The node accepted it, or its outcome is unknown. */
+  | {status: 'submitted'; txId: string}
+  | {status: 'refused'; code: string; message: string}
+  | {status: 'feeRose'; reviewedFeeSun: bigint; currentFeeSun: bigint}
+  | {status: 'invalid'; issue: IntentIssue}
+  | {status: 'duplicate'; transaction: TrackedTransaction}
+  | {status: 'notSaved'};
+
+/** The path from an authenticated intent to a tracked transaction. */
+export class TransactionSender {
+  private lastSend: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly network: Pick<NetworkStore, 'chainClient'>,
+    private readonly store: TransactionStore,
+    private readonly tracker: TransactionTracker,
+  ) {}
+
+  /**
+   * Sends run one at a time, so each sees the earlier ones as pending. It
+   * rejects only before anything is stored: on a failed read or signature.
+   */
+  sendTransaction(request: SendRequest): Promise<SendResult> {
+    const {chainClient} = this.network;
+    const send = this.lastSend.then(() => this.runSend(chainClient, request));
+    this.lastSend = send.catch(() => undefined);
+    return send;
+  }
+
+  private async runSend(
+    chainClient: ChainClient,
+    {intent, reviewedFeeSun, isDuplicateAccepted, signTxId}: SendRequest,
+  ): Promise<SendResult> {
+    const {networkId} = chainClient;
+    // Read before the facts, which may predate a block that the tracker sees meanwhile.
+    const senderTransactions = this.store.listBySender(
+      networkId,
+      intent.ownerAddress,
+    );
+    const [reportedFacts, solidBlock, headBlock] = await Promise.all([
+      fetchTransactionFacts(chainClient, intent, REQUEST_OPTIONS),
+      chainClient.getLatestBlock('solidity', REQUEST_OPTIONS),
+      chainClient.getLatestBlock('full', REQUEST_OPTIONS),
+      this.recheckExpiredPayment(chainClient, intent),
+    ]);
+    const headTimeMs = headBlock.timestampMs;
+
+    const duplicate = findDuplicatePayment(
+      intent,
+      this.store.listByNetwork(networkId),
+      headTimeMs,
+    );
+    if (duplicate && !isDuplicateAccepted) {
+      return {status: 'duplicate', transaction: duplicate};
+    }
+    const facts = deductPendingTransactions(
+      intent,
+      reportedFacts,
+      senderTransactions,
+    );
+    const {issue, estimate} = validateIntent(intent, facts);
+    if (issue !== null) {
+      return {status: 'invalid', issue};
+    }
+    const feeSun = estimate.totalFeeSun;
+    if (feeSun > reviewedFeeSun) {
+      return {status: 'feeRose', reviewedFeeSun, currentFeeSun: feeSun};
+    }
+
+    const {txId, rawBytes, expirationTimeMs} = buildTransaction(intent, {
+      solidBlock,
+      headTimeMs,
+      sequenceNumber: senderTransactions.filter(
+        ({createdTimeMs}) => createdTimeMs === headTimeMs,
+      ).length,
+      feeLimitSun: estimate.feeLimitSun,
+      permissionId: estimate.permissionId,
+    });
+    const signature = await signTxId(txId);
+    const transaction: TrackedTransaction = {
+      txId,
+      networkId,
+      intent,
+      signedHex: bytesToHex(encodeSignedTransaction(rawBytes, signature)),
+      createdTimeMs: headTimeMs,
+      expirationTimeMs,
+      estimatedFeeSun: feeSun,
+      remainingBalances: computeRemainingBalances(intent, facts, feeSun),
+      outcome: {status: 'pending', receipt: null},
+    };
+    return this.tracker.trackFirstBroadcast(txId, () =>
+      this.persistAndBroadcast(chainClient, transaction),
+    );
+  }
+
+  /** Before a payment is sent again, repeats the lookups that proved its last attempt expired. */
+  private async recheckExpiredPayment(
+    chainClient: ChainClient,
+    intent: TransactionIntent,
+  ): Promise<void> {
+    const lastAttempt = this.store
+      .listByNetwork(chainClient.networkId)
+      .find(transaction => isSamePayment(transaction.intent, intent));
+    if (lastAttempt?.outcome.status === 'expired') {
+      const outcome = await fetchOutcomeAfterExpiration(
+        chainClient,
+        lastAttempt.txId,
+        REQUEST_OPTIONS,
+      );
+      await this.tracker.recordOutcome(lastAttempt, outcome);
+    }
+  }
+
+  private async persistAndBroadcast(
+    chainClient: ChainClient,
+    transaction: TrackedTransaction,
+  ): Promise<SendResult> {
+    const {txId, signedHex} = transaction;
+    try {
+      await this.store.addTransaction(transaction);
+    } catch {
+      return {status: 'notSaved'};
+    }
+    const result = await chainClient.broadcastTransaction(signedHex);
+    if (result.status !== 'refused') {
+      return {status: 'submitted', txId};
+    }
+    try {
+      await this.store.removeTransaction(txId);
+      return result;
+    } catch {
+      // Stored bytes are resent, so they cannot be reported as unsent.
+      return {status: 'submitted', txId};
+    }
+  }
+}

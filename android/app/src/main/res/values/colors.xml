@@ -1,0 +1,4 @@
+<resources>
+    <color name="window_background">#FFFFFF</color>
+    <color name="accent">#007D4D</color>
+</resources>

@@ -16,4 +16,5 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  env: {production: {plugins: ['transform-remove-console']}},
 };

@@ -6,6 +6,8 @@ import type {CryptoProvider} from '@app/core/crypto-provider';
 import {KEYSTORE_SCHEMA_VERSION} from './keystore-record';
 import type {SecurityServices} from './security-services';
 
+export type CipherServices = Pick<SecurityServices, 'aesCipher' | 'crypto'>;
+
 const IV_BYTE_COUNT = 16;
 
 export const encryptedValueSchema = v.object({
@@ -56,7 +58,7 @@ function areEqualInConstantTime(left: string, right: string): boolean {
 
 /** Encrypt-then-MAC. The MAC also covers the schema version, `associatedData` and the IV. */
 export async function encryptValue(
-  {aesCipher, crypto}: SecurityServices,
+  {aesCipher, crypto}: CipherServices,
   key: Uint8Array,
   associatedData: string[],
   plaintext: string,
@@ -70,7 +72,7 @@ export async function encryptValue(
 
 /** Resolves `null`, without decrypting, when the MAC does not match. */
 export async function decryptValue(
-  {aesCipher, crypto}: SecurityServices,
+  {aesCipher, crypto}: CipherServices,
   key: Uint8Array,
   associatedData: string[],
   value: EncryptedValue,

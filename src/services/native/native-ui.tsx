@@ -1,0 +1,50 @@
+import type {ReactNode} from 'react';
+import {trigger} from 'react-native-haptic-feedback';
+import LinearGradient from 'react-native-linear-gradient';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
+
+import type {GradientViewProps, NativeUi} from '@app/services/device/native-ui';
+
+import {NativeQrScannerView} from './native-qr-scanner-view';
+
+const HAPTIC_TYPES = {
+  selection: 'selection',
+  impact: 'impactLight',
+  success: 'notificationSuccess',
+  error: 'notificationError',
+} as const;
+
+const TOP_LEFT = {x: 0, y: 0};
+const BOTTOM_RIGHT = {x: 1, y: 1};
+
+function NativeGradientView({colors, style, children}: GradientViewProps) {
+  return (
+    <LinearGradient
+      colors={[...colors]}
+      start={TOP_LEFT}
+      end={BOTTOM_RIGHT}
+      style={style}>
+      {children}
+    </LinearGradient>
+  );
+}
+
+function NativeSafeAreaProvider({children}: {children?: ReactNode}) {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      {children}
+    </SafeAreaProvider>
+  );
+}
+
+export function createNativeUi(): NativeUi {
+  return {
+    GradientView: NativeGradientView,
+    QrScannerView: NativeQrScannerView,
+    SafeAreaProvider: NativeSafeAreaProvider,
+    playHaptic: effect => trigger(HAPTIC_TYPES[effect]),
+  };
+}

@@ -72,7 +72,7 @@ function parseJsonReply(text: string): unknown {
 }
 
 /** Throws `ChainError` unless `text` is a JSON object that reports no error and matches `schema`. */
-export function parseReply<Value>(
+function parseReply<Value>(
   text: string,
   schema: v.GenericSchema<unknown, Value>,
 ): Value {
@@ -85,7 +85,8 @@ export function parseReply<Value>(
   }
   const result = v.safeParse(schema, json, {abortEarly: true});
   if (!result.success) {
-    const [issue] = result.issues;
+    // The issue of a union names no field, but the issues of its options do.
+    const issue = result.issues[0].issues?.at(-1) ?? result.issues[0];
     const message = issue.message.slice(0, MAX_ERROR_LENGTH);
     throw new ChainError(
       'invalidReply',

@@ -14,6 +14,7 @@ import {
   createExactAddressSchema,
   hashSchema,
   integerSchema,
+  messageSchema,
   parseValidElements,
   resultCodeSchema,
   untrustedTextSchema,
@@ -121,7 +122,7 @@ const internalTransferRowSchema = v.pipe(
     from_address: addressSchema,
     to_address: addressSchema,
     data: v.object({
-      note: v.optional(v.string(), 'call'),
+      note: v.optional(messageSchema, 'call'),
       rejected: v.optional(v.boolean(), false),
       // `_` is TRX. Any other key is a TRC10 id.
       call_value: v.optional(v.object({_: amountOrZeroSchema}), {}),

@@ -16,16 +16,10 @@ export type AddressError =
   | 'invalidCharacter'
   | 'checksum';
 
-/**
- * True for 12 or more words with no address-sized token among them. It ignores
- * the word list, so a mnemonic with a misspelled word is recognised too.
- */
+/** True for 12 or more short words. It ignores the word list, so a misspelled mnemonic matches too. */
 export function resemblesMnemonic(text: string): boolean {
-  const tokens = text.match(/[A-Za-z0-9]+/g) ?? [];
-  const words = tokens.filter(token => /^[A-Za-z]{3,9}$/.test(token));
-  return (
-    words.length >= MIN_MNEMONIC_WORD_COUNT && !tokens.some(isValidAddress)
-  );
+  const words = text.match(/\b[A-Za-z]{3,9}\b/g) ?? [];
+  return words.length >= MIN_MNEMONIC_WORD_COUNT;
 }
 
 function getAddressError(text: string): AddressError {
@@ -61,14 +55,14 @@ export function parseAddress(text: string): Result<string, AddressError> {
 
 /** Returns the one address in free text, such as `Name:` and an address on the next line. */
 export function extractAddress(text: string): Result<string, AddressError> {
-  if (resemblesMnemonic(text)) {
-    return {ok: false, error: 'mnemonic'};
-  }
   const candidates = new Set(
     text
       .split(/[\s.,:;!?()[\]<>"'“”«»]+/)
       .filter(token => token.length >= ADDRESS_LENGTH - 4),
   );
+  if (candidates.size === 0 && resemblesMnemonic(text)) {
+    return {ok: false, error: 'mnemonic'};
+  }
   if (candidates.size > 1) {
     return {ok: false, error: 'multipleAddresses'};
   }

@@ -1,10 +1,5 @@
 import {isValidAddress} from './address';
-import {
-  type AddressError,
-  extractAddress,
-  parseAddress,
-  resemblesMnemonic,
-} from './address-input';
+import {type AddressError, extractAddress, parseAddress} from './address-input';
 import {MAX_AMOUNT_BASE_UNITS} from './amount';
 import {stripInvisibleCharacters} from './invisible-characters';
 import {isMemoTooLong} from './memo';
@@ -94,9 +89,6 @@ function validateRequest(request: PaymentRequest): ParseResult<PaymentRequest> {
   }
   if (memo && isMemoTooLong(memo)) {
     return {ok: false, error: 'memoTooLong'};
-  }
-  if (memo && resemblesMnemonic(memo)) {
-    return {ok: false, error: 'mnemonic'};
   }
   return {
     ok: true,

@@ -1,5 +1,4 @@
 import {bytesToHex} from '@noble/hashes/utils.js';
-import {computed, makeObservable} from 'mobx';
 import * as v from 'valibot';
 
 import {
@@ -33,16 +32,11 @@ export class ContactsStore {
       schema: v.array(contactSchema),
       defaultValue: [],
     });
-    makeObservable(this, {contactsByAddress: computed});
   }
 
   /** Ordered by label. */
   get contacts(): readonly Contact[] {
     return this.state.value;
-  }
-
-  get contactsByAddress(): ReadonlyMap<string, Contact> {
-    return new Map(this.contacts.map(contact => [contact.address, contact]));
   }
 
   /**

@@ -1,0 +1,43 @@
+import {StyleSheet, View} from 'react-native';
+
+import {AddressText} from '@app/components/ui/address-text';
+import {Badge} from '@app/components/ui/badge';
+import {Panel} from '@app/components/ui/panel';
+import {Text} from '@app/components/ui/text';
+import type {LabeledAddress} from '@app/core/labeled-address';
+import {t} from '@app/i18n/i18n';
+import {SPACING} from '@app/theme/metrics';
+
+import {AddressAvatar} from './address-avatar';
+
+interface AddressPanelProps {
+  address: string;
+  entry: LabeledAddress | undefined;
+}
+
+/** Confirms a valid recipient: its label, if it has one, and the address in groups of four. */
+export function AddressPanel({address, entry}: AddressPanelProps) {
+  return (
+    <Panel style={styles.panel}>
+      <AddressAvatar address={address} label={entry?.label} />
+      <View style={styles.labels}>
+        <View style={styles.titleLine}>
+          <Text weight="semibold" style={styles.title}>
+            {entry?.label ?? t('send.recipient.confirmTitle')}
+          </Text>
+          {entry?.kind === 'own' && (
+            <Badge label={t('send.recipient.ownAddressBadge')} tone="success" />
+          )}
+        </View>
+        <AddressText address={address} color="textSecondary" />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  labels: {flex: 1, gap: 2},
+  titleLine: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  title: {flexShrink: 1},
+});

@@ -6,16 +6,8 @@
     <title>Trellis preview</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./fonts.css" />
-    <style>
-      body {
-        margin: 0;
-      }
-      #root {
-        display: flex;
-        height: 100vh;
-        overflow: hidden;
-      }
-    </style>
+    <link rel="stylesheet" href="./preview/phone-frame.css" />
+    <link rel="stylesheet" href="./preview/preview-panel.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -1,11 +1,21 @@
 import {createRoot} from 'react-dom/client';
 
-import {App} from '@app/app';
+import {PreviewController} from './preview/preview-controller';
+import {PreviewPage} from './preview/preview-page';
+import {parseScenarioNames} from './scenarios/scenarios';
 
-import {createFakeEnvironment} from './fakes/fake-services';
+const controller = new PreviewController();
+const root = createRoot(document.getElementById('root')!);
 
-const {services} = createFakeEnvironment();
+async function startPreview() {
+  const query = new URLSearchParams(window.location.search);
+  const names = parseScenarioNames(query.get('scenario') ?? '');
+  root.render(<PreviewPage controller={controller} />);
+  await controller.resetEnvironment(...names);
+  window.preview = controller;
+}
 
-createRoot(document.getElementById('root')!).render(
-  <App services={services} />,
-);
+startPreview().catch((error: unknown) => {
+  root.render(<p className="page-message">{String(error)}</p>);
+  throw error;
+});

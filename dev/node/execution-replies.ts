@@ -3,6 +3,7 @@ import {encodeAddressWord, encodeUintWord} from '@app/core/abi';
 import type {BlockSchedule} from './block-schedule';
 import {type ContractResult, type TokenLog, getEnergyUsed} from './contract';
 import {omitDefaults} from './json-reply';
+import {MINUTE_MS} from './time-units';
 import type {TransactionRecord} from './transaction-index';
 
 const EVENT_TOPICS = {
@@ -59,7 +60,12 @@ export function formatReceipt(
 }
 
 /** `result` is undefined for an address with no contract. */
-export function formatDryRun(result: ContractResult | undefined): object {
+export function formatDryRun(
+  result: ContractResult | undefined,
+  headTimeMs: number,
+  nodeTimeMs: number,
+): object {
+  const raw = {expiration: headTimeMs + MINUTE_MS, timestamp: nodeTimeMs};
   switch (result?.status) {
     case undefined:
       return {
@@ -72,14 +78,17 @@ export function formatDryRun(result: ContractResult | undefined): object {
       return {result: {code: 'OTHER_ERROR', message: result.message}};
     case 'reverted':
       return {
-        transaction: {ret: [{ret: 'FAILED', contractRet: 'REVERT'}]},
+        transaction: {
+          raw_data: raw,
+          ret: [{ret: 'FAILED', contractRet: 'REVERT'}],
+        },
         constant_result: [result.returnDataHex ?? ''],
         result: {result: true, message: FAILURE_MESSAGES.REVERT},
         energy_used: getEnergyUsed(result),
       };
     case 'succeeded':
       return omitDefaults({
-        transaction: {ret: [{}]},
+        transaction: {raw_data: raw, ret: [{}]},
         constant_result: [result.returnDataHex],
         result: {result: true},
         energy_used: getEnergyUsed(result),

@@ -125,6 +125,8 @@ export const WALLET_ENDPOINTS: Record<string, Endpoint> = {
     );
     return formatDryRun(
       handleCall?.(readParameter(request, 'data'), callerAddress),
+      state.blocks.getHeadTimeMs(),
+      request.timeMs,
     );
   },
 };

@@ -1,0 +1,7 @@
+import type {PreviewController} from './preview-controller';
+
+declare global {
+  interface Window {
+    preview: PreviewController;
+  }
+}

@@ -16,6 +16,7 @@ const SEPARATOR_PATTERN =
   /[\s,;"'`[\]«»\u2018-\u201F\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069]+/;
 /** `7`, `7.`, `7)` or `7.word`. Without punctuation, `0range` stays an unknown word. */
 const NUMBER_LABEL_PATTERN = /^(\d+)(?:[.):](.*))?$/;
+const TRAILING_WORD_PATTERN = /[a-z]+$/i;
 
 /** No variant contains a word: an error must be safe to log. `wordIndex` starts at 0. */
 export type MnemonicError =
@@ -93,9 +94,10 @@ function orderByLabel(words: LabelledWord[]): string[] | null {
     : null;
 }
 
-/** Counts the words of a mnemonic that may be incomplete, without their number labels. */
-export function countMnemonicWords(text: string): number {
-  return splitLabelledWords(text).length;
+/** Returns the words of a mnemonic that may be incomplete or invalid, without their number labels. */
+export function splitMnemonicWords(text: string): string[] {
+  const words = splitLabelledWords(text);
+  return orderByLabel(words) ?? words.map(({word}) => word);
 }
 
 /** Returns the canonical mnemonic: NFKD, lower case, single spaces. It never corrects a word. */
@@ -130,12 +132,24 @@ export function generateMnemonic(crypto: CryptoProvider): string {
   return mnemonic;
 }
 
-/** Returns the first BIP39 words that start with `prefix`, in alphabetical order. */
-export function suggestWords(prefix: string, maxCount: number): string[] {
-  const lowerCasePrefix = prefix.toLowerCase();
-  return lowerCasePrefix === ''
-    ? []
-    : englishWords
-        .filter(word => word.startsWith(lowerCasePrefix))
-        .slice(0, maxCount);
+/** Returns the BIP39 words that start with the letters at the end of `text`, in alphabetical order. */
+export function suggestWords(text: string): string[] {
+  const prefix = TRAILING_WORD_PATTERN.exec(text)?.[0].toLowerCase();
+  return prefix ? englishWords.filter(word => word.startsWith(prefix)) : [];
+}
+
+/** Replaces the letters at the end of `text` with `word`, and starts the next word. */
+export function completeLastWord(text: string, word: string): string {
+  return `${text.replace(TRAILING_WORD_PATTERN, word)} `;
+}
+
+/** While the user types, only a word that no further letter can make valid is an error. */
+export function findTypingError(text: string): MnemonicError | null {
+  const [suggestion] = suggestWords(text);
+  const result = parseMnemonic(
+    suggestion ? completeLastWord(text, suggestion) : text,
+  );
+  return !result.ok && result.error.code === 'unknownWord'
+    ? result.error
+    : null;
 }

@@ -1,4 +1,4 @@
-import {QueryClient, focusManager, onlineManager} from '@tanstack/react-query';
+import {QueryClient, onlineManager} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 
 import {stringifyJson} from '@app/core/json';
@@ -14,11 +14,8 @@ function createQueryClient(): QueryClient {
   });
 }
 
-/** Creates the query client. It pauses while the app is offline or in the background. */
-export function useQueryClientSetup({
-  connectivity,
-  lifecycle,
-}: AppServices): QueryClient {
+/** Creates the query client. It pauses while the app is offline. */
+export function useQueryClientSetup({connectivity}: AppServices): QueryClient {
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
@@ -27,13 +24,6 @@ export function useQueryClientSetup({
       onlineManager.setOnline(isOnline),
     );
   }, [connectivity]);
-
-  useEffect(() => {
-    const updateFocus = () =>
-      focusManager.setFocused(lifecycle.getValue() !== 'background');
-    updateFocus();
-    return lifecycle.subscribe(updateFocus);
-  }, [lifecycle]);
 
   useEffect(() => () => queryClient.clear(), [queryClient]);
 

@@ -39,6 +39,8 @@ export class SessionStore {
   wasErased = false;
   /** The prompt on screen. */
   authenticationRequest: AuthenticationRequest | null = null;
+  /** After "Lock now", a biometric prompt that opened by itself would undo the lock. */
+  wasLockedByUser = false;
   private backgroundTime: ClockReading | null = null;
 
   constructor(
@@ -55,6 +57,7 @@ export class SessionStore {
       isAppActive: observableRef,
       isBiometricsEnabled: observableRef,
       wasErased: observableRef,
+      wasLockedByUser: observableRef,
       authenticationRequest: observableRef,
       status: computed,
       lock: action,
@@ -121,7 +124,8 @@ export class SessionStore {
     this.isUnlocked = true;
   }
 
-  lock(): void {
+  lock(cause: 'user' | 'timeout' = 'user'): void {
+    this.wasLockedByUser = cause === 'user';
     this.isUnlocked = false;
     this.finishAuthentication(null);
     this.vault.revokeAuthorizations();
@@ -210,7 +214,7 @@ export class SessionStore {
       this.backgroundTime !== null &&
       shouldAutoLock(this.backgroundTime, currentTime, autoLockSeconds)
     ) {
-      this.lock();
+      this.lock('timeout');
     }
     if (state === 'active') {
       this.backgroundTime = null;

@@ -6,6 +6,9 @@ import type {KeyValueStorage} from '@app/services/device/key-value-storage';
 
 const SCHEMA_VERSION = 1;
 
+/** `load` moves a corrupt record under this prefix, where `RecoveryStore` finds it. */
+export const DAMAGED_KEY_PREFIX = 'damaged/';
+
 const recordSchema = v.object({schemaVersion: v.number(), data: v.unknown()});
 
 export interface StoredStateOptions<Value> {
@@ -25,8 +28,6 @@ function parseRecord(text: string): v.InferOutput<typeof recordSchema> | null {
 /** One record of user data. `value` is observable, and changes only after its write succeeds. */
 export class StoredState<Value> {
   value: Value;
-  /** True when `load` found a corrupt record and moved it to `damaged/<key>`. */
-  wasDamaged = false;
   private lastWrite: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -55,9 +56,8 @@ export class StoredState<Value> {
       this.setValue(result.output);
       return;
     }
-    await this.storage.setItem(`damaged/${key}`, text);
+    await this.storage.setItem(DAMAGED_KEY_PREFIX + key, text);
     await this.storage.removeItem(key);
-    this.wasDamaged = true;
   }
 
   /** Updates run in call order, each on the result of the last successful one. */

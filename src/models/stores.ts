@@ -5,6 +5,7 @@ import {CacheStorage} from '@app/services/storage/cache-storage';
 import {AddressDirectory} from './address-directory';
 import {ContactsStore} from './contacts-store';
 import {NetworkStore} from './network-store';
+import {RecoveryStore} from './recovery-store';
 import {SessionStore} from './session-store';
 import {SettingsStore} from './settings-store';
 import {TokenMetadataStore} from './token-metadata-store';
@@ -54,12 +55,15 @@ export async function loadStores(services: AppServices) {
     wallets.load(),
     settings.state.load(),
   ]);
+  const recovery = new RecoveryStore(services.storage, wallets.list);
+  await recovery.load();
 
   return {
     addressDirectory: new AddressDirectory(wallets, contacts),
     contacts,
     network,
     queryCache,
+    recovery,
     session,
     settings,
     tokenMetadata,

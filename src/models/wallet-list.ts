@@ -15,6 +15,8 @@ const walletListSchema = v.object({
   wallets: v.array(walletSchema),
   /** The wallet whose keystore record is being written or removed. */
   pendingWalletId: v.nullable(v.string()),
+  /** True from a rebuild out of the keystore until the user has been told. */
+  wasRebuilt: v.boolean(),
 });
 type StoredWalletList = v.InferOutput<typeof walletListSchema>;
 
@@ -28,16 +30,14 @@ export type WalletListServices = Pick<
  * while its keystore record does, so one keystore write adds or deletes it.
  */
 export class WalletList {
-  readonly state: StoredState<StoredWalletList>;
-  /** True when `load` found wallets that only the keystore knew. */
-  wasRebuilt = false;
+  private readonly state: StoredState<StoredWalletList>;
   keystoreWalletIds: ReadonlySet<string> = new Set();
 
   constructor(private readonly services: WalletListServices) {
     this.state = new StoredState<StoredWalletList>(services.storage, {
       key: 'user/wallets',
       schema: walletListSchema,
-      defaultValue: {wallets: [], pendingWalletId: null},
+      defaultValue: {wallets: [], pendingWalletId: null, wasRebuilt: false},
     });
     makeObservable(this, {keystoreWalletIds: observableRef, wallets: computed});
   }
@@ -46,6 +46,10 @@ export class WalletList {
     return this.state.value.wallets.filter(({id}) =>
       this.keystoreWalletIds.has(id),
     );
+  }
+
+  get wasRebuilt(): boolean {
+    return this.state.value.wasRebuilt;
   }
 
   /** Wallets whose keystore record the system removed. Only their mnemonic restores them. */
@@ -77,6 +81,7 @@ export class WalletList {
     writeKeystoreRecord: () => Promise<void>,
   ): Promise<void> {
     await this.state.update(list => ({
+      ...list,
       wallets: [...this.dropPendingWallet(list), wallet],
       pendingWalletId: wallet.id,
     }));
@@ -90,6 +95,7 @@ export class WalletList {
     removeKeystoreRecord: () => Promise<void>,
   ): Promise<void> {
     await this.state.update(list => ({
+      ...list,
       wallets: this.dropPendingWallet(list),
       pendingWalletId: walletId,
     }));
@@ -112,9 +118,11 @@ export class WalletList {
     }));
   }
 
-  removeLostWallets(): Promise<void> {
+  /** Call it once the user has been told about the rebuilt and the lost wallets. */
+  acknowledgeRecovery(): Promise<void> {
     return this.state.update(list => ({
       ...list,
+      wasRebuilt: false,
       wallets: list.wallets.filter(
         wallet => !this.lostWallets.includes(wallet),
       ),
@@ -132,8 +140,8 @@ export class WalletList {
     await this.state.update(list => ({
       ...list,
       wallets: [...list.wallets, ...rebuiltWallets],
+      wasRebuilt: true,
     }));
-    this.wasRebuilt = true;
   }
 
   /** The pending wallet stays only if its keystore record exists. */
@@ -147,6 +155,7 @@ export class WalletList {
   private finishPendingChange(): Promise<void> {
     return this.state
       .update(list => ({
+        ...list,
         wallets: this.dropPendingWallet(list),
         pendingWalletId: null,
       }))

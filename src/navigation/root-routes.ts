@@ -8,6 +8,11 @@ export type RootRoutes = {
 
   AddWallet: {method: 'create' | 'restore'};
 
+  /** Asks for the passcode itself. */
+  RevealPhrase: {walletId: string};
+
+  ChangePasscode: undefined;
+
   Receive: undefined;
 
   /** `shouldScan` opens the scanner first. */

@@ -1,7 +1,10 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import type {RootRoutes} from '@app/navigation/root-routes';
-import {STACK_OPTIONS} from '@app/navigation/screen-options';
+import {MODAL_OPTIONS, STACK_OPTIONS} from '@app/navigation/screen-options';
+import {ChangePasscodeScreen} from '@app/screens/lock/change-passcode-screen';
+import {AddWalletScreen} from '@app/screens/onboarding/add-wallet-screen';
+import {RevealPhraseScreen} from '@app/screens/onboarding/reveal-phrase-screen';
 
 import {TabsScreen} from './tabs-screen';
 import {ThemedNavigationContainer} from './themed-navigation-container';
@@ -14,6 +17,13 @@ export function MainNavigator() {
     <ThemedNavigationContainer>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabsScreen} />
+        <Stack.Screen
+          name="AddWallet"
+          component={AddWalletScreen}
+          options={MODAL_OPTIONS}
+        />
+        <Stack.Screen name="RevealPhrase" component={RevealPhraseScreen} />
+        <Stack.Screen name="ChangePasscode" component={ChangePasscodeScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

@@ -1,0 +1,124 @@
+import {FlashList} from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import {observer} from 'mobx-react-lite';
+import {type ReactNode, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {TokenIcon} from '@app/components/tokens/token-icon';
+import {Badge} from '@app/components/ui/badge';
+import {EmptyState} from '@app/components/ui/empty-state';
+import {ErrorState} from '@app/components/ui/error-state';
+import {ListRow} from '@app/components/ui/list-row';
+import {SearchField} from '@app/components/ui/search-field';
+import {SkeletonList} from '@app/components/ui/skeleton-list';
+import {formatRoundedAmount} from '@app/core/amount-format';
+import type {Asset} from '@app/core/portfolio';
+import {useIsOnline} from '@app/hooks/use-is-online';
+import {usePortfolio} from '@app/hooks/use-portfolio';
+import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {getChainErrorMessage} from '@app/i18n/chain-error-message';
+import {t} from '@app/i18n/i18n';
+import {SPACING} from '@app/theme/metrics';
+
+/** A shorter list fits on the screen and needs no search. */
+const MIN_SEARCHABLE_ASSET_COUNT = 8;
+
+interface AssetPickerProps {
+  notice?: ReactNode;
+  onSelect: (tokenId: string) => void;
+  onReceive: () => void;
+}
+
+/** The selected address's visible assets, each with the amount that can be sent. */
+export const AssetPicker = observer((props: AssetPickerProps) => {
+  const {notice, onSelect, onReceive} = props;
+  const isOnline = useIsOnline();
+  const {data, fiat, error, isFetching, refetch} = usePortfolio(
+    useSelectedAddress().base58,
+  );
+  const [query, setQuery] = useState('');
+
+  const assets = data && !data.isEmpty ? data.assets : [];
+  const matches = assets.filter(({token}) =>
+    `${token.symbol} ${token.name}`
+      .toLowerCase()
+      .includes(query.trim().toLowerCase()),
+  );
+
+  const renderPlaceholder = () => {
+    if (data?.isEmpty) {
+      return (
+        <EmptyState
+          title={t('send.asset.emptyTitle')}
+          text={t('send.asset.emptyText')}
+          action={{label: t('send.asset.receive'), onPress: onReceive}}
+        />
+      );
+    }
+    if (data) {
+      return (
+        <EmptyState
+          icon={Search}
+          title={t('send.asset.noMatchTitle')}
+          text={t('send.asset.noMatchText')}
+        />
+      );
+    }
+    if (isOnline && !error) {
+      return <SkeletonList rowCount={4} tileShape="circle" />;
+    }
+    return (
+      <ErrorState
+        title={t('send.asset.loadFailed')}
+        text={isOnline ? getChainErrorMessage(error) : t('send.fee.offline')}
+        isRetrying={isFetching}
+        onRetry={refetch}
+      />
+    );
+  };
+
+  const renderAsset = ({token, availableBaseUnits}: Asset) => (
+    <ListRow
+      tile={<TokenIcon token={token} />}
+      title={token.symbol}
+      titleBadge={
+        token.status !== 'verified' && (
+          <Badge label={t('send.asset.unverified')} tone="warning" />
+        )
+      }
+      subtitle={token.name}
+      value={formatRoundedAmount(availableBaseUnits, token.decimals)}
+      subvalue={fiat.formatValue(token.id, availableBaseUnits)}
+      onPress={() => onSelect(token.id)}
+    />
+  );
+
+  return (
+    <View style={styles.picker}>
+      {notice}
+      {assets.length >= MIN_SEARCHABLE_ASSET_COUNT && (
+        <SearchField
+          label={t('send.asset.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      {matches.length === 0 ? (
+        renderPlaceholder()
+      ) : (
+        <FlashList
+          data={matches}
+          keyExtractor={({token}) => token.id}
+          renderItem={({item}) => renderAsset(item)}
+          maintainVisibleContentPosition={{disabled: true}}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  picker: {flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.gutter},
+});

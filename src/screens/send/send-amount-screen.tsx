@@ -1,0 +1,75 @@
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+
+import {ErrorState} from '@app/components/ui/error-state';
+import {Header} from '@app/components/ui/header';
+import {Screen} from '@app/components/ui/screen';
+import {SkeletonList} from '@app/components/ui/skeleton-list';
+import {serializeIntent} from '@app/core/transaction/intent';
+import {useIsOnline} from '@app/hooks/use-is-online';
+import {type TokenQuery, useToken} from '@app/hooks/use-token';
+import {getChainErrorMessage} from '@app/i18n/chain-error-message';
+import {t} from '@app/i18n/i18n';
+import type {SendScreenProps} from '@app/navigation/send-routes';
+
+import {AssetSheet} from './asset-sheet';
+import {PaymentForm} from './payment-form';
+
+type Props = SendScreenProps<'SendAmount'>;
+
+/** Returns `null` while the token is loading. */
+function getTokenErrorMessage({token, error}: TokenQuery, isOnline: boolean) {
+  if (token === null) {
+    return t('send.asset.notAToken');
+  }
+  if (!isOnline) {
+    return t('send.fee.offline');
+  }
+  return error && getChainErrorMessage(error);
+}
+
+/** No amount is entered until the token's own contract has supplied its decimals. */
+export const SendAmountScreen = observer(({navigation, route}: Props) => {
+  const {recipientAddress, tokenId} = route.params;
+  const tokenQuery = useToken(tokenId);
+  const isOnline = useIsOnline();
+  const [isChoosingAsset, setIsChoosingAsset] = useState(false);
+  const errorMessage = getTokenErrorMessage(tokenQuery, isOnline);
+
+  return (
+    <>
+      {tokenQuery.token ? (
+        <PaymentForm
+          key={tokenId}
+          token={tokenQuery.token}
+          recipientAddress={recipientAddress}
+          onBack={navigation.goBack}
+          onChangeAsset={() => setIsChoosingAsset(true)}
+          onReview={intent =>
+            navigation.navigate('Review', {
+              serializedIntent: serializeIntent(intent),
+            })
+          }
+        />
+      ) : (
+        <Screen
+          header={<Header title={t('send.title')} onBack={navigation.goBack} />}>
+          {errorMessage === null ? (
+            <SkeletonList rowCount={1} />
+          ) : (
+            <ErrorState
+              title={t('send.asset.tokenLoadFailed')}
+              text={errorMessage}
+              onRetry={tokenQuery.refetch}
+            />
+          )}
+        </Screen>
+      )}
+      <AssetSheet
+        isVisible={isChoosingAsset}
+        onSelected={selectedId => navigation.setParams({tokenId: selectedId})}
+        onClose={() => setIsChoosingAsset(false)}
+      />
+    </>
+  );
+});

@@ -42,7 +42,10 @@ export function usePaymentEstimate(payment: PaymentFields): PaymentEstimate {
   const [nodeBaseUnits, setNodeBaseUnits] = useState<bigint | null>(null);
   const latestBaseUnits =
     facts && (isTrx ? getBalanceSun(facts) : facts.tokenBalanceBaseUnits);
-  if (typeof latestBaseUnits === 'bigint' && latestBaseUnits !== nodeBaseUnits) {
+  if (
+    typeof latestBaseUnits === 'bigint' &&
+    latestBaseUnits !== nodeBaseUnits
+  ) {
     setNodeBaseUnits(latestBaseUnits);
   }
 

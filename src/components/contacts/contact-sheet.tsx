@@ -56,7 +56,11 @@ export function ContactSheet({
       <ButtonRow>
         <ActionTile icon={Copy} label={t('common.copy')} onPress={onCopy} />
         <ActionTile icon={Pencil} label={t('contacts.edit')} onPress={onEdit} />
-        <ActionTile icon={Trash} label={t('common.delete')} onPress={onDelete} />
+        <ActionTile
+          icon={Trash}
+          label={t('common.delete')}
+          onPress={onDelete}
+        />
       </ButtonRow>
     </Sheet>
   );

@@ -1,4 +1,7 @@
-import {type NavigationAction, usePreventRemove} from '@react-navigation/native';
+import {
+  type NavigationAction,
+  usePreventRemove,
+} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
@@ -61,7 +64,9 @@ export const ContactFormScreen = observer(({navigation, route}: Props) => {
 
   const getDuplicateError = ({address}: PaymentRequest) => {
     const entry = labeledAddresses.get(address);
-    return entry && address !== editedContact?.address && saveStatus !== 'saving'
+    return entry &&
+      address !== editedContact?.address &&
+      saveStatus !== 'saving'
       ? t(`contacts.duplicateAddress.${entry.kind}`, {label: entry.label})
       : null;
   };
@@ -105,7 +110,9 @@ export const ContactFormScreen = observer(({navigation, route}: Props) => {
     <Screen
       header={
         <Header
-          title={editedContact ? t('contacts.editTitle') : t('contacts.newTitle')}
+          title={
+            editedContact ? t('contacts.editTitle') : t('contacts.newTitle')
+          }
           onBack={navigation.goBack}
         />
       }

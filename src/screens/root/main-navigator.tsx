@@ -2,9 +2,11 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import type {RootRoutes} from '@app/navigation/root-routes';
 import {MODAL_OPTIONS, STACK_OPTIONS} from '@app/navigation/screen-options';
+import {ContactsNavigator} from '@app/screens/contacts/contacts-navigator';
 import {ChangePasscodeScreen} from '@app/screens/lock/change-passcode-screen';
 import {AddWalletScreen} from '@app/screens/onboarding/add-wallet-screen';
 import {RevealPhraseScreen} from '@app/screens/onboarding/reveal-phrase-screen';
+import {SendNavigator} from '@app/screens/send/send-navigator';
 
 import {TabsScreen} from './tabs-screen';
 import {ThemedNavigationContainer} from './themed-navigation-container';
@@ -24,6 +26,12 @@ export function MainNavigator() {
         />
         <Stack.Screen name="RevealPhrase" component={RevealPhraseScreen} />
         <Stack.Screen name="ChangePasscode" component={ChangePasscodeScreen} />
+        <Stack.Screen
+          name="Send"
+          component={SendNavigator}
+          options={MODAL_OPTIONS}
+        />
+        <Stack.Screen name="Contacts" component={ContactsNavigator} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

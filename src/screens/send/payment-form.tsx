@@ -48,7 +48,9 @@ function readAmount(text: string, token: Token) {
   const isIncomplete = result.error === 'empty' || result.error === 'zero';
   return {
     amountBaseUnits: 0n,
-    parseError: isIncomplete ? null : getAmountErrorMessage(result.error, token),
+    parseError: isIncomplete
+      ? null
+      : getAmountErrorMessage(result.error, token),
   };
 }
 
@@ -160,7 +162,9 @@ export const PaymentForm = observer((props: PaymentFormProps) => {
             estimate={estimate}
             issue={isAboveAvailable ? null : issue}
             error={error}
-            fiatText={estimate && fiat.formatValue(TRX.id, estimate.totalFeeSun)}
+            fiatText={
+              estimate && fiat.formatValue(TRX.id, estimate.totalFeeSun)
+            }
             onRetry={refetch}
           />
         }

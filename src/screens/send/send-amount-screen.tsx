@@ -53,7 +53,9 @@ export const SendAmountScreen = observer(({navigation, route}: Props) => {
         />
       ) : (
         <Screen
-          header={<Header title={t('send.title')} onBack={navigation.goBack} />}>
+          header={
+            <Header title={t('send.title')} onBack={navigation.goBack} />
+          }>
           {errorMessage === null ? (
             <SkeletonList rowCount={1} />
           ) : (

@@ -1,9 +1,4 @@
-import {
-  type Dispatch,
-  type SetStateAction,
-  createContext,
-  use,
-} from 'react';
+import {type Dispatch, type SetStateAction, createContext, use} from 'react';
 
 import type {SendDraft} from '@app/core/send-draft';
 

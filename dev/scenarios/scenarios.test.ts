@@ -1,5 +1,6 @@
 import {getOwnedSun} from '@app/core/account';
 import {isValidAddress} from '@app/core/address';
+import {findSpamReason} from '@app/core/spam';
 import {WalletStore} from '@app/models/wallet-store';
 import {createHttpChainClient} from '@app/services/chain/http-chain-client';
 import {MAINNET_CONFIG} from '@app/services/chain/network-config';
@@ -10,6 +11,12 @@ import {FakeNode} from '@dev/node/fake-node';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 
 import {DEMO_ADDRESSES} from './demo-addresses';
+import {
+  FAKE_USDT,
+  LINK_SPAM_TOKEN,
+  LOOKALIKE_SPAM_TOKEN,
+  UNVERIFIED_TOKEN,
+} from './demo-tokens';
 import {readSelectedAddress} from './scenario';
 import {
   type ScenarioName,
@@ -82,6 +89,19 @@ test("the production client reads every type of row in the demo's history", asyn
     'approval cancelUnstakes claim contractCall delegate internalTransfer other stake ' +
       'tokenApproval tokenTransfer transfer undelegate unstake vote withdraw',
   );
+});
+
+test("three of the demo's four unverified tokens are spam", () => {
+  const tokens = [
+    FAKE_USDT,
+    LINK_SPAM_TOKEN,
+    LOOKALIKE_SPAM_TOKEN,
+    UNVERIFIED_TOKEN,
+  ];
+
+  expect(tokens.filter(token => findSpamReason(token) === null)).toEqual([
+    UNVERIFIED_TOKEN,
+  ]);
 });
 
 test('no-trx is an activated account with no balance', async () => {

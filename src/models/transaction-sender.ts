@@ -9,11 +9,11 @@ import {
   encodeSignedTransaction,
 } from '@app/core/transaction/encoding';
 import type {TransactionIntent} from '@app/core/transaction/intent';
-import type {IntentIssue} from '@app/core/transaction/issue';
 import {
   findDuplicatePayment,
   isSamePayment,
 } from '@app/core/transaction/payment';
+import type {SendResult} from '@app/core/transaction/send-result';
 import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
 import {validateIntent} from '@app/core/transaction/validation';
 import type {
@@ -39,16 +39,6 @@ export interface SendRequest {
   signTxId: (txId: string) => Promise<Uint8Array>;
 }
 
-/** With any status but `submitted`, nothing can reach a block. */
-export type SendResult =
-  /** Stored and tracked. The node accepted it, or its outcome is unknown. */
-  | {status: 'submitted'; txId: string}
-  | {status: 'refused'; code: string; message: string}
-  | {status: 'feeRose'; reviewedFeeSun: bigint; currentFeeSun: bigint}
-  | {status: 'invalid'; issue: IntentIssue}
-  | {status: 'duplicate'; transaction: TrackedTransaction}
-  | {status: 'notSaved'};
-
 /** The path from an authenticated intent to a tracked transaction. */
 export class TransactionSender {
   private lastSend: Promise<unknown> = Promise.resolve();
@@ -59,14 +49,14 @@ export class TransactionSender {
     private readonly tracker: TransactionTracker,
   ) {}
 
-  /**
-   * Sends run one at a time, so each sees the earlier ones as pending. It
-   * rejects only before anything is stored: on a failed read or signature.
-   */
+  /** Sends run one at a time, so each sees the earlier ones as pending. Never rejects. */
   sendTransaction(request: SendRequest): Promise<SendResult> {
     const {chainClient} = this.network;
-    const send = this.lastSend.then(() => this.runSend(chainClient, request));
-    this.lastSend = send.catch(() => undefined);
+    const send = this.lastSend
+      .then(() => this.runSend(chainClient, request))
+      // Only a read or the signature throws, and both precede the broadcast.
+      .catch((error: unknown): SendResult => ({status: 'error', error}));
+    this.lastSend = send;
     return send;
   }
 

@@ -1,11 +1,13 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
+import {useTransactionTracking} from '@app/hooks/use-transaction-tracking';
 import type {RootRoutes} from '@app/navigation/root-routes';
 import {MODAL_OPTIONS, STACK_OPTIONS} from '@app/navigation/screen-options';
 import {ContactsNavigator} from '@app/screens/contacts/contacts-navigator';
 import {ChangePasscodeScreen} from '@app/screens/lock/change-passcode-screen';
 import {AddWalletScreen} from '@app/screens/onboarding/add-wallet-screen';
 import {RevealPhraseScreen} from '@app/screens/onboarding/reveal-phrase-screen';
+import {ReviewScreen} from '@app/screens/review/review-screen';
 import {SendNavigator} from '@app/screens/send/send-navigator';
 
 import {TabsScreen} from './tabs-screen';
@@ -15,6 +17,7 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 
 /** Every screen that needs a wallet. */
 export function MainNavigator() {
+  useTransactionTracking();
   return (
     <ThemedNavigationContainer>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
@@ -32,6 +35,7 @@ export function MainNavigator() {
           options={MODAL_OPTIONS}
         />
         <Stack.Screen name="Contacts" component={ContactsNavigator} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

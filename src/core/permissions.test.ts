@@ -1,0 +1,100 @@
+import {TEST_ADDRESS} from '@dev/test-credentials';
+import {
+  LANDLORD_ADDRESS,
+  USDT_CONTRACT_ADDRESS,
+} from '@test/support/sample-addresses';
+
+import type {Account, Permission} from './account';
+import {findForeignSigners, findSigningPermissionId} from './permissions';
+
+const NO_STAKE = {
+  undelegatedSun: 0n,
+  delegatedOutSun: 0n,
+  legacySun: 0n,
+  delegatedInSun: 0n,
+};
+
+/** Only bit 1, which is TransferContract. */
+const TRANSFER_ONLY_HEX = '02'.padEnd(64, '0');
+
+function createPermission(
+  addresses: string[],
+  fields: Partial<Permission> = {},
+): Permission {
+  const keys = addresses.map(address => ({address, weight: 1n}));
+  return {id: 0, threshold: 1n, keys, operationsHex: null, ...fields};
+}
+
+function createAccount(
+  ownerPermission: Permission | null,
+  ...activePermissions: Permission[]
+): Account {
+  return {
+    address: TEST_ADDRESS,
+    isContract: false,
+    balanceSun: 0n,
+    stake: {bandwidth: NO_STAKE, energy: NO_STAKE},
+    unstakes: [],
+    votes: [],
+    lastClaimTimeMs: 0,
+    ownerPermission,
+    activePermissions,
+  };
+}
+
+describe('findSigningPermissionId', () => {
+  const transferOnlyAccount = createAccount(
+    createPermission([LANDLORD_ADDRESS]),
+    createPermission([TEST_ADDRESS], {id: 3, operationsHex: TRANSFER_ONLY_HEX}),
+  );
+
+  test('reads an absent owner permission as the own key', () => {
+    expect(findSigningPermissionId(createAccount(null), 'transfer')).toBe(0);
+  });
+
+  test('fault 19: finds none when the own key is below the threshold', () => {
+    const account = createAccount(
+      createPermission([TEST_ADDRESS, LANDLORD_ADDRESS], {threshold: 2n}),
+    );
+
+    expect(findSigningPermissionId(account, 'transfer')).toBeNull();
+  });
+
+  test('finds an active permission that allows the type', () => {
+    expect(findSigningPermissionId(transferOnlyAccount, 'transfer')).toBe(3);
+  });
+
+  test('ignores an active permission that does not allow the type', () => {
+    expect(
+      findSigningPermissionId(transferOnlyAccount, 'tokenTransfer'),
+    ).toBeNull();
+  });
+});
+
+describe('findForeignSigners', () => {
+  test('lists a foreign key in an active permission', () => {
+    const account = createAccount(
+      null,
+      createPermission([LANDLORD_ADDRESS], {id: 2}),
+    );
+
+    expect(findForeignSigners(account)).toEqual([LANDLORD_ADDRESS]);
+  });
+
+  test('lists foreign keys that meet the threshold together', () => {
+    const foreignAddresses = [LANDLORD_ADDRESS, USDT_CONTRACT_ADDRESS];
+    const account = createAccount(
+      createPermission([TEST_ADDRESS, ...foreignAddresses], {threshold: 2n}),
+    );
+
+    expect(findForeignSigners(account)).toEqual(foreignAddresses);
+  });
+
+  test('leaves out a foreign key that needs the own key', () => {
+    const account = createAccount(
+      createPermission([TEST_ADDRESS, LANDLORD_ADDRESS], {threshold: 2n}),
+    );
+
+    expect(findForeignSigners(account)).toEqual([]);
+  });
+});

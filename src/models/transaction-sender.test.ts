@@ -1,0 +1,354 @@
+import {fromBinary} from '@bufbuild/protobuf';
+import {bytesToHex, hexToBytes} from '@noble/hashes/utils.js';
+
+import {decodeAddress} from '@app/core/address';
+import {TransactionSchema} from '@app/core/transaction/tron_pb';
+import {TEST_ADDRESS} from '@dev/test-credentials';
+import {
+  LANDLORD_ADDRESS,
+  USDT_CONTRACT_ADDRESS,
+} from '@test/support/sample-addresses';
+import {
+  type TransactionModels,
+  createTrxTransfer,
+  createUsdtTransfer,
+  installFakeTimers,
+  launchTransactionModels,
+} from '@test/support/transaction-harness';
+
+let models: TransactionModels;
+
+beforeEach(async () => {
+  installFakeTimers();
+  models = await launchTransactionModels();
+});
+
+afterEach(() => models.stopTracking());
+
+function decodeLatestTransaction() {
+  const {signedHex} = models.store.state.value[0]!;
+  return fromBinary(TransactionSchema, hexToBytes(signedHex)).rawData!;
+}
+
+function failWritesAfter(successCount: number) {
+  let writeCount = 0;
+  models.device.storage.beforeWrite = () => {
+    if (writeCount++ >= successCount) {
+      throw new Error('disk is full');
+    }
+  };
+}
+
+describe('the path to the broadcast', () => {
+  test('pays the recipient and burns the estimated fee', async () => {
+    const result = await models.sendIntent(createUsdtTransfer());
+
+    expect(result.status).toBe('submitted');
+    expect(
+      models.node.getTokenBalance(LANDLORD_ADDRESS, USDT_CONTRACT_ADDRESS),
+    ).toBe(110_000_000n);
+    expect(models.node.getBalanceSun(TEST_ADDRESS)).toBe(
+      100_000_000n - 6_428_500n,
+    );
+  });
+
+  test('makes one round trip before the broadcast', async () => {
+    models.node.faults.latencyMs = 100;
+    const startTimeMs = Date.now();
+
+    void models.sendIntent(createUsdtTransfer());
+    await jest.advanceTimersByTimeAsync(1000);
+
+    const broadcast = models.node.requestLog.at(-1);
+    expect(broadcast).toMatchObject({
+      path: '/wallet/broadcasthex',
+      timeMs: startTimeMs + 100,
+    });
+  });
+
+  test('stores the signed bytes before it broadcasts them', async () => {
+    let storedHex: string | undefined;
+    models.node.faults.interceptor = (request, respond) => {
+      if (request.path === '/wallet/broadcasthex') {
+        storedHex = models.store.state.value[0]?.signedHex;
+      }
+      return respond();
+    };
+
+    await models.sendIntent(createTrxTransfer());
+
+    expect(models.listBroadcastHexes()).toEqual([storedHex]);
+  });
+
+  test('broadcasts nothing when the bytes cannot be stored', async () => {
+    failWritesAfter(0);
+
+    const result = await models.sendIntent(createTrxTransfer());
+
+    expect(result).toEqual({status: 'notSaved'});
+    expect(models.listBroadcastHexes()).toEqual([]);
+  });
+
+  test('signs nothing when the fee rose since the review', async () => {
+    models.node.setParameters({getEnergyFee: 200n});
+
+    const result = await models.sendIntent(createUsdtTransfer(), {
+      reviewedFeeSun: 6_428_500n,
+    });
+
+    expect(result).toEqual({
+      status: 'feeRose',
+      reviewedFeeSun: 6_428_500n,
+      currentFeeSun: 12_857_000n,
+    });
+    expect(models.signedTxIds).toEqual([]);
+  });
+
+  test('signs nothing when the intent is no longer valid', async () => {
+    models.node.updateAccount(TEST_ADDRESS, {balanceSun: 1n});
+
+    const result = await models.sendIntent(createTrxTransfer());
+
+    expect(result).toMatchObject({
+      status: 'invalid',
+      issue: {code: 'insufficientBalance'},
+    });
+    expect(models.signedTxIds).toEqual([]);
+  });
+
+  test('signs nothing when the node cannot be read', async () => {
+    models.node.faults.outage = 'errorReply';
+
+    const result = await models.sendIntent(createTrxTransfer());
+
+    expect(result).toMatchObject({status: 'error', error: {code: 'nodeError'}});
+    expect(models.signedTxIds).toEqual([]);
+  });
+
+  test('signs under an active permission when the owner permission is foreign', async () => {
+    const {activePermissions} = models.node.state.activateAccount(TEST_ADDRESS);
+    models.node.setControllingKey(TEST_ADDRESS, LANDLORD_ADDRESS);
+    models.node.updateAccount(TEST_ADDRESS, {activePermissions});
+
+    const result = await models.sendIntent(createTrxTransfer());
+
+    expect(result.status).toBe('submitted');
+    expect(decodeLatestTransaction().contract[0]?.permissionId).toBe(2);
+  });
+
+  test('fault 11: expires 60 s after the head block at Confirm, whatever the phone clock says', async () => {
+    models.device.clock.shiftWallTime(-3_600_000);
+    await models.reviewIntent(createTrxTransfer());
+    await jest.advanceTimersByTimeAsync(5 * 60_000);
+
+    const result = await models.sendIntent(createTrxTransfer());
+
+    expect(result.status).toBe('submitted');
+    expect(decodeLatestTransaction().expiration).toBe(
+      BigInt(models.node.blocks.getHeadTimeMs() + 60_000),
+    );
+  });
+
+  test('fault 12: references the solid block', async () => {
+    const {blocks} = models.node;
+
+    await models.sendIntent(createTrxTransfer());
+
+    const {id} = blocks.getBlock(blocks.getSolidNumber());
+    const {refBlockBytes, refBlockHash} = decodeLatestTransaction();
+    expect(bytesToHex(refBlockBytes) + bytesToHex(refBlockHash)).toBe(
+      id.slice(12, 32),
+    );
+  });
+});
+
+describe('an untrusted node', () => {
+  test('gets no signature for a recipient that it swaps into its replies', async () => {
+    const getAccountIdHex = (address: string) =>
+      bytesToHex(decodeAddress(address).subarray(1));
+    const recipientHex = getAccountIdHex(LANDLORD_ADDRESS);
+    models.node.faults.interceptor = async (_request, respond) =>
+      new Response(
+        (await respond().text())
+          .replaceAll(recipientHex, 'ab'.repeat(20))
+          .replaceAll(LANDLORD_ADDRESS, USDT_CONTRACT_ADDRESS),
+      );
+
+    await models.sendIntent(createUsdtTransfer());
+
+    expect(models.listBroadcastHexes()).toEqual([
+      expect.stringContaining(recipientHex),
+    ]);
+  });
+
+  test('cannot choose the txID that is tracked', async () => {
+    models.node.faults.interceptor = (request, respond) =>
+      request.path === '/wallet/broadcasthex'
+        ? Response.json({result: true, code: 'SUCCESS', txid: 'ab'.repeat(32)})
+        : respond();
+
+    const result = await models.sendIntent(createTrxTransfer());
+
+    expect(result).toEqual({status: 'submitted', txId: models.signedTxIds[0]});
+  });
+});
+
+describe('a refused broadcast', () => {
+  beforeEach(() => {
+    models.node.faults.broadcast = 'refused';
+    models.node.faults.refusal = {
+      code: 'TAPOS_ERROR',
+      message: 'Tapos check error.',
+    };
+  });
+
+  test("fault 12: gives the node's reason as text", async () => {
+    const result = await models.sendIntent(createTrxTransfer());
+
+    expect(result).toEqual({
+      status: 'refused',
+      code: 'TAPOS_ERROR',
+      message: 'Tapos check error.',
+    });
+  });
+
+  test('is removed and never resent', async () => {
+    await models.sendIntent(createTrxTransfer());
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(models.store.state.value).toEqual([]);
+    expect(models.listBroadcastHexes()).toHaveLength(1);
+  });
+
+  test('is not resent by a refresh while its reply is awaited', async () => {
+    models.node.faults.latencyMs = 1000;
+    void models.sendIntent(createTrxTransfer());
+    await jest.advanceTimersByTimeAsync(1500);
+
+    void models.tracker.checkPendingTransactions();
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(models.listBroadcastHexes()).toHaveLength(1);
+  });
+
+  test('stays pending when it cannot be removed', async () => {
+    failWritesAfter(1);
+
+    const result = await models.sendIntent(createTrxTransfer());
+
+    expect(result.status).toBe('submitted');
+  });
+});
+
+describe('double payment', () => {
+  test('fault 10: a duplicate error after a lost reply is pending, with one signature', async () => {
+    models.node.faults.interceptor = (request, respond) => {
+      const response = respond();
+      const isFirstBroadcast =
+        request.path === '/wallet/broadcasthex' &&
+        models.listBroadcastHexes().length === 1;
+      return isFirstBroadcast ? new Promise(() => {}) : response;
+    };
+
+    const send = models.sendIntent(createTrxTransfer());
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(await send).toEqual({
+      status: 'submitted',
+      txId: models.signedTxIds[0],
+    });
+    const {signedHex} = models.store.state.value[0]!;
+    expect(models.listBroadcastHexes()).toEqual([signedHex, signedHex]);
+  });
+
+  test('fault 10: two simultaneous sends of one payment make one signature', async () => {
+    const results = await Promise.all([
+      models.sendIntent(createTrxTransfer()),
+      models.sendIntent(createTrxTransfer()),
+    ]);
+
+    expect(results.map(result => result.status)).toEqual([
+      'submitted',
+      'duplicate',
+    ]);
+    expect(models.signedTxIds).toHaveLength(1);
+  });
+
+  test('an accepted duplicate within the same block is a second payment', async () => {
+    await models.sendIntent(createTrxTransfer());
+
+    await models.sendIntent(createTrxTransfer(), {isDuplicateAccepted: true});
+
+    expect(models.node.getBalanceSun(LANDLORD_ADDRESS)).toBe(120_000_000n);
+  });
+
+  test.each([
+    [9, 'duplicate'],
+    [11, 'submitted'],
+  ])(
+    'the same payment after %d minutes of block time is %s',
+    async (minuteCount, expectedStatus) => {
+      await models.sendIntent(createTrxTransfer());
+      await jest.advanceTimersByTimeAsync(minuteCount * 60_000);
+      models.device.clock.shiftWallTime(3_600_000);
+
+      const result = await models.sendIntent(createTrxTransfer());
+
+      expect(result.status).toBe(expectedStatus);
+    },
+  );
+
+  test('a transfer that the node has not seen counts against the balance', async () => {
+    models.node.faults.broadcast = 'dropped';
+    await models.sendIntent(createTrxTransfer({amountSun: 60_000_000n}));
+
+    const result = await models.sendIntent(
+      createTrxTransfer({amountSun: 50_000_000n}),
+    );
+
+    expect(result).toEqual({
+      status: 'invalid',
+      issue: {code: 'insufficientBalance', availableSun: 40_000_000n},
+    });
+  });
+
+  test('a transfer that the node has accepted is not subtracted twice', async () => {
+    await models.sendIntent(createTrxTransfer({amountSun: 60_000_000n}));
+
+    const result = await models.sendIntent(
+      createTrxTransfer({amountSun: 40_000_000n}),
+    );
+
+    expect(result.status).toBe('submitted');
+  });
+
+  test('a pending token transfer counts against the token balance', async () => {
+    models.node.faults.broadcast = 'dropped';
+    await models.sendIntent(createUsdtTransfer({amountBaseUnits: 60_000_000n}));
+
+    const result = await models.sendIntent(
+      createUsdtTransfer({amountBaseUnits: 50_000_000n}),
+    );
+
+    expect(result).toMatchObject({issue: {availableBaseUnits: 40_000_000n}});
+  });
+
+  test('sending an expired payment again first looks for its receipt', async () => {
+    await models.sendIntent(createTrxTransfer());
+    models.node.faults.interceptor = (request, respond) =>
+      request.path.endsWith('gettransactioninfobyid')
+        ? Response.json({})
+        : respond();
+    await jest.advanceTimersByTimeAsync(125_000);
+    await models.tracker.checkPendingTransactions();
+    expect(models.getLatestOutcome()?.status).toBe('expired');
+    models.node.clearFaults();
+
+    const result = await models.sendIntent(createTrxTransfer());
+
+    expect(result).toMatchObject({
+      status: 'duplicate',
+      transaction: {outcome: {status: 'confirmed'}},
+    });
+  });
+});

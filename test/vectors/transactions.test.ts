@@ -20,8 +20,8 @@ import {
 import {signTransaction} from '@app/core/transaction/signature';
 import {RawTransactionSchema} from '@app/core/transaction/tron_pb';
 import {encodeTransferCall} from '@app/core/trc20';
-import {parseReply} from '@app/services/chain/http-transport';
-import {operationSchema} from '@app/services/chain/replies/operation';
+import {TEST_ADDRESS} from '@dev/test-credentials';
+import {createClientWithReply} from '@test/support/stub-chain-client';
 
 const DATA_DIRECTORY = join(__dirname, '../../../shared/data');
 
@@ -69,9 +69,23 @@ function readJson(path: string) {
   return JSON.parse(readFileSync(join(DATA_DIRECTORY, path), 'utf8'));
 }
 
-function parseContract(contract: object, memoHex?: string): TransactionIntent {
-  const text = JSON.stringify({contract: [contract], data: memoHex});
-  return v.parse(transactionIntentSchema, parseReply(text, operationSchema));
+/** Reads the contract through the production client, as a row of the index. */
+async function parseContract(
+  contract: object,
+  memoHex?: string,
+): Promise<TransactionIntent> {
+  const row = {
+    txID: 'ab'.repeat(32),
+    block_timestamp: 1,
+    ret: [{contractRet: 'SUCCESS'}],
+    raw_data: {contract: [contract], data: memoHex},
+  };
+  const {rows} = await createClientWithReply({data: [row]}).getTransactionPage(
+    TEST_ADDRESS,
+    {limit: 1},
+  );
+  return v.parse(v.object({operation: transactionIntentSchema}), rows[0])
+    .operation;
 }
 
 /** Other wallets set the unused `support` field of a vote, or keep 0x41 in an ABI address word. */
@@ -118,13 +132,13 @@ describe('wallet-core', () => {
     'vectors/tron_signing_wallet_core.json',
   ).vectors;
 
-  test.each(vectors)('$name has the published txID', vector => {
+  test.each(vectors)('$name has the published txID', async vector => {
     const {contract, contract_type: type} = vector;
     const isTokenTransfer = type === 'TriggerSmartContract';
     const data = isTokenTransfer
       ? encodeTransferCall(contract.to_address!, BigInt(contract.amount!))
       : undefined;
-    const intent = parseContract({
+    const intent = await parseContract({
       type,
       parameter: {value: {...contract, data}},
     });
@@ -183,7 +197,7 @@ describe('mainnet', () => {
     };
   }
 
-  function getIntent({raw_data: raw}: TransactionJson): TransactionIntent {
+  function getIntent({raw_data: raw}: TransactionJson) {
     return parseContract(raw.contract[0], raw.data);
   }
 
@@ -195,11 +209,11 @@ describe('mainnet', () => {
 
   test.each(signableVectors)(
     '$name has the published bytes',
-    ({transaction}) => {
+    async ({transaction}) => {
       const {support, data} = transaction.raw_data.contract[0].parameter.value;
 
       const rawBytes = encodeTransaction(
-        getIntent(transaction),
+        await getIntent(transaction),
         getHeader(transaction),
       );
 
@@ -213,9 +227,9 @@ describe('mainnet', () => {
 
   test.each(
     signableVectors.filter(({transaction}) => 'net_usage' in transaction),
-  )('$name has the charged bandwidth', ({transaction}) => {
+  )('$name has the charged bandwidth', async ({transaction}) => {
     const units = computeBandwidthUnits(
-      getIntent(transaction),
+      await getIntent(transaction),
       getHeader(transaction),
     );
 

@@ -21,8 +21,10 @@ export function Sheet(props: SheetViewProps) {
   const {isLocked} = useOverlay();
   // The last visible content stays on screen while the sheet slides out.
   const [shownProps, setShownProps] = useState<SheetViewProps | null>(null);
-  if (isVisible && shownProps !== props) {
-    setShownProps(props);
+  const currentProps = isVisible ? props : shownProps;
+  const nextShownProps = isLocked ? null : currentProps;
+  if (nextShownProps !== shownProps) {
+    setShownProps(nextShownProps);
   }
 
   useEffect(() => {
@@ -41,7 +43,7 @@ export function Sheet(props: SheetViewProps) {
 
   useAndroidBack(isVisible && !isLocked, onClose);
 
-  if (!shownProps || isLocked) {
+  if (!shownProps) {
     return null;
   }
   return (

@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import {useState} from 'react';
 import * as v from 'valibot';
 
 import type {ChainClient} from '@app/services/chain/chain-client';
@@ -77,11 +78,19 @@ export function useCachedQuery<Data>(
     gcTime: 0,
   });
 
+  // React Query clears the error of a query with no data at each retry. Stored data stays stale until one succeeds.
+  const [failure, setFailure] = useState<{cacheKey: string; error: Error}>();
+  if (nodeQuery.error && nodeQuery.error !== failure?.error) {
+    setFailure({cacheKey, error: nodeQuery.error});
+  }
+  const isStoredDataStale =
+    !nodeQuery.data && storageQuery.data && failure?.cacheKey === cacheKey;
+
   const entry = nodeQuery.data ?? storageQuery.data;
   return {
     data: entry?.data,
     updatedTimeMs: entry?.updatedTimeMs,
-    error: nodeQuery.error,
+    error: isStoredDataStale ? failure.error : nodeQuery.error,
     isFetching: nodeQuery.isFetching,
     refetch: nodeQuery.refetch,
   };

@@ -7,6 +7,7 @@ import {ContactsNavigator} from '@app/screens/contacts/contacts-navigator';
 import {ChangePasscodeScreen} from '@app/screens/lock/change-passcode-screen';
 import {AddWalletScreen} from '@app/screens/onboarding/add-wallet-screen';
 import {RevealPhraseScreen} from '@app/screens/onboarding/reveal-phrase-screen';
+import {ReceiveScreen} from '@app/screens/receive/receive-screen';
 import {ReviewScreen} from '@app/screens/review/review-screen';
 import {SendNavigator} from '@app/screens/send/send-navigator';
 
@@ -22,6 +23,11 @@ export function MainNavigator() {
     <ThemedNavigationContainer>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabsScreen} />
+        <Stack.Screen
+          name="Receive"
+          component={ReceiveScreen}
+          options={MODAL_OPTIONS}
+        />
         <Stack.Screen
           name="AddWallet"
           component={AddWalletScreen}

@@ -1,7 +1,9 @@
 import type {LucideIcon} from 'lucide-react-native';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type {ComponentType} from 'react';
 
 import type {TabName} from '@app/navigation/root-routes';
+import {HomeScreen} from '@app/screens/home/home-screen';
 
 interface Tab {
   name: TabName;
@@ -10,4 +12,6 @@ interface Tab {
 }
 
 /** In the tab bar's order: home, history, staking, insights, settings. */
-export const TABS: readonly Tab[] = [];
+export const TABS: readonly Tab[] = [
+  {name: 'home', icon: Wallet, TabScreen: HomeScreen},
+];

@@ -1,0 +1,84 @@
+import type {Page} from '@playwright/test';
+
+import type {ScenarioName} from '@dev/scenarios/scenarios';
+import {TEST_PASSCODE} from '@dev/test-credentials';
+
+import {captureScreen} from '../support/capture-screen';
+import {expect, test} from '../support/fixtures';
+import {
+  openUnlockedPreview,
+  pressButton,
+  pressKeys,
+} from '../support/open-preview';
+
+function applyScenario(page: Page, scenarioName: ScenarioName) {
+  return page.evaluate(
+    name => window.preview.applyScenarios(name),
+    scenarioName,
+  );
+}
+
+async function restartApp(page: Page) {
+  await page.evaluate(() => window.preview.restartApp());
+  await pressKeys(page, TEST_PASSCODE);
+}
+
+test('loaded, paged and hidden', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await page.getByText('3 hidden').waitFor();
+  await captureScreen(page, 'home-loaded');
+
+  await pressButton(page, 'Next address');
+  await page.getByText('11,000.00', {exact: true}).waitFor();
+  await captureScreen(page, 'home-second-address');
+
+  await pressButton(page, 'Hide balances');
+  await captureScreen(page, 'home-hidden');
+
+  await pressButton(page, 'Next address');
+  await pressButton(page, 'Next address');
+  await captureScreen(page, 'home-add-address');
+});
+
+test('offline and stale', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await page.getByText('3 hidden').waitFor();
+  await applyScenario(page, 'offline');
+  await captureScreen(page, 'home-offline');
+
+  await applyScenario(page, 'unreachable');
+  await applyScenario(page, 'online');
+  await restartApp(page);
+  await expect(page.getByText(/Can’t reach.*Updated/)).toBeVisible();
+  await captureScreen(page, 'home-stale');
+});
+
+const STATES = [
+  {name: 'empty', scenarios: ['empty-wallet'], text: 'Your wallet is ready'},
+  {name: 'skeleton', scenarios: ['demo', 'stalled'], text: 'Assets'},
+  {
+    name: 'error',
+    scenarios: ['demo', 'unreachable'],
+    text: 'Couldn’t load your balances',
+  },
+  {
+    name: 'offline-no-cache',
+    scenarios: ['demo', 'offline'],
+    text: 'Couldn’t load your balances',
+  },
+  {
+    name: 'unactivated',
+    scenarios: ['unactivated'],
+    text: 'Sending needs an activated address',
+  },
+  {name: 'hard-content', scenarios: ['hard-content'], text: 'USDT'},
+  {name: 'large', scenarios: ['large'], text: '1 of 20'},
+];
+
+for (const {name, scenarios, text} of STATES) {
+  test(name, async ({page}) => {
+    await openUnlockedPreview(page, ...scenarios);
+    await page.getByText(text).first().waitFor();
+    await captureScreen(page, `home-${name}`);
+  });
+}

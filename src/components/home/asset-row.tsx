@@ -1,0 +1,69 @@
+import {TokenIcon} from '@app/components/tokens/token-icon';
+import {Badge} from '@app/components/ui/badge';
+import {ListRow} from '@app/components/ui/list-row';
+import {Text} from '@app/components/ui/text';
+import {formatRoundedAmount} from '@app/core/amount-format';
+import {
+  type ChangeDirection,
+  formatFiat,
+  formatPrice,
+  formatSignedPercent,
+  getChangeDirection,
+} from '@app/core/fiat';
+import type {Asset} from '@app/core/portfolio';
+import type {FiatCurrency} from '@app/core/price';
+import {t} from '@app/i18n/i18n';
+import type {ColorToken} from '@app/theme/colors';
+
+const CHANGE_COLORS: Record<ChangeDirection, ColorToken> = {
+  up: 'accent',
+  down: 'error',
+  flat: 'textSecondary',
+};
+
+interface AssetRowProps {
+  asset: Asset;
+  currency: FiatCurrency;
+  areBalancesHidden: boolean;
+  onPress: () => void;
+}
+
+export function AssetRow({
+  asset,
+  currency,
+  areBalancesHidden,
+  onPress,
+}: AssetRowProps) {
+  const {token, amountBaseUnits, price, value} = asset;
+  const priceLine = price && (
+    <>
+      {formatPrice(price.value, currency)}{' '}
+      {price.change24hPercent && (
+        <Text
+          variant="secondary"
+          color={CHANGE_COLORS[getChangeDirection(price.change24hPercent)]}>
+          {formatSignedPercent(price.change24hPercent)}
+        </Text>
+      )}
+    </>
+  );
+  return (
+    <ListRow
+      tile={<TokenIcon token={token} />}
+      title={token.symbol}
+      titleBadge={
+        token.status !== 'verified' && (
+          <Badge label={t('home.assets.unverified')} tone="warning" />
+        )
+      }
+      subtitle={priceLine ?? token.name}
+      value={
+        areBalancesHidden
+          ? t('common.hiddenAmount')
+          : formatRoundedAmount(amountBaseUnits, token.decimals)
+      }
+      subvalue={value && !areBalancesHidden && formatFiat(value, currency)}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {StyleSheet} from 'react-native';
+
+import {Icon} from '@app/components/ui/icon';
+import {SectionHeader} from '@app/components/ui/section-header';
+import {Text} from '@app/components/ui/text';
+import {Touchable} from '@app/components/ui/touchable';
+import {formatInteger} from '@app/core/amount-format';
+import {t} from '@app/i18n/i18n';
+import {SPACING} from '@app/theme/metrics';
+
+interface AssetsHeaderProps {
+  hiddenCount: number;
+  onOpenTokens: () => void;
+}
+
+export function AssetsHeader({hiddenCount, onOpenTokens}: AssetsHeaderProps) {
+  return (
+    <SectionHeader
+      title={t('home.assets.title')}
+      trailing={
+        <Touchable onPress={() => onOpenTokens()} style={styles.link}>
+          <Text variant="secondary" color="textSecondary">
+            {hiddenCount > 0
+              ? t('home.assets.hidden', {
+                  hiddenCount: formatInteger(hiddenCount),
+                })
+              : t('home.assets.manage')}
+          </Text>
+          <Icon icon={ChevronRight} color="textSecondary" size={16} />
+        </Touchable>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+});

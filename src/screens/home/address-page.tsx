@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+
+import {AddressCard} from '@app/components/home/address-card';
+import {CardBalance} from '@app/components/home/card-balance';
+import {useToast} from '@app/components/ui/use-toast';
+import type {WalletAddress} from '@app/core/wallet';
+import {useIsOnline} from '@app/hooks/use-is-online';
+import {usePortfolio} from '@app/hooks/use-portfolio';
+import {useServices} from '@app/hooks/use-services';
+import {useStores} from '@app/hooks/use-stores';
+import {t} from '@app/i18n/i18n';
+
+import {getBalanceText} from './balance-text';
+
+interface AddressPageProps {
+  address: WalletAddress;
+  colorIndex: number;
+}
+
+/** Reads only the cache. `HomeScreen` requests the selected address's data. */
+export const AddressPage = observer(
+  ({address, colorIndex}: AddressPageProps) => {
+    const navigation = useNavigation();
+    const {clipboard, clock} = useServices();
+    const {settings, wallets} = useStores();
+    const {showToast} = useToast();
+    const portfolio = usePortfolio(address.base58, {isCacheOnly: true});
+    const isStale = !useIsOnline() || portfolio.error !== null;
+
+    // A copied address receives funds, so it needs the same check as on Receive.
+    const copyAddress = async () => {
+      if (await wallets.verifyAddress(address).catch(() => false)) {
+        clipboard.writeText(address.base58);
+        showToast(t('common.addressCopied'));
+      } else {
+        showToast(t('receive.copyFailure'), 'error');
+      }
+    };
+
+    const balanceText = getBalanceText(portfolio, {
+      areBalancesHidden: settings.values.areBalancesHidden,
+      isStale,
+      nowMs: clock.getWallTimeMs(),
+    });
+    return (
+      <AddressCard
+        address={address}
+        colorIndex={colorIndex}
+        isSelected={address.id === wallets.selectedAddress?.id}
+        canTransact={!isStale}
+        onCopy={copyAddress}
+        onSend={() => navigation.navigate('Send')}
+        onReceive={() => navigation.navigate('Receive')}
+        onStake={() => navigation.navigate('Tabs', {tab: 'staking'})}>
+        <CardBalance text={balanceText} />
+      </AddressCard>
+    );
+  },
+);

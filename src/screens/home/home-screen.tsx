@@ -1,0 +1,117 @@
+import {useNavigation} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import {useQueryClient} from '@tanstack/react-query';
+import {observer} from 'mobx-react-lite';
+import {StyleSheet} from 'react-native';
+
+import {AssetRow} from '@app/components/home/asset-row';
+import {AssetsHeader} from '@app/components/home/assets-header';
+import {HomeHeader} from '@app/components/home/home-header';
+import {Screen} from '@app/components/ui/screen';
+import {useRefreshControl} from '@app/components/ui/use-refresh-control';
+import {useToast} from '@app/components/ui/use-toast';
+import {useIsOnline} from '@app/hooks/use-is-online';
+import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
+import {usePortfolio} from '@app/hooks/use-portfolio';
+import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {useStores} from '@app/hooks/use-stores';
+import {t} from '@app/i18n/i18n';
+import {SPACING} from '@app/theme/metrics';
+
+import {AssetsPlaceholder} from './assets-placeholder';
+import {HomeSummary} from './home-summary';
+
+const REFRESH_INTERVAL_MS = 60_000;
+
+export const HomeScreen = observer(() => {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const {network, settings, wallets} = useStores();
+  const {showToast} = useToast();
+  const isOnline = useIsOnline();
+  const address = useSelectedAddress().base58;
+  const portfolio = usePortfolio(address, {
+    isCacheOnly: !useIsScreenActive(),
+    refetchIntervalMs: REFRESH_INTERVAL_MS,
+  });
+
+  // Refetching by key includes the queries of every section. Offline, a request would wait for the connection.
+  const refreshData = async () => {
+    if (isOnline) {
+      await Promise.all([
+        queryClient.refetchQueries({
+          queryKey: [network.networkId, address],
+          type: 'active',
+        }),
+        portfolio.fiat.refetch(),
+      ]);
+    }
+  };
+  const refreshControl = useRefreshControl(refreshData);
+
+  const {areBalancesHidden} = settings.values;
+  const toggleBalances = () =>
+    settings
+      .updateSettings({areBalancesHidden: !areBalancesHidden})
+      .catch(() => showToast(t('common.saveFailed'), 'error'));
+
+  const {assets = [], hiddenCount = 0, isEmpty = false} = portfolio.data ?? {};
+  // TRX is always listed. A token that the user added keeps the list on screen without a balance.
+  const rows = isEmpty && assets.length === 1 ? [] : assets;
+  const isStale = !isOnline || portfolio.error !== null;
+  const isLoading = portfolio.data === undefined && !isStale;
+
+  return (
+    <Screen
+      layout="list"
+      isTabScreen
+      header={
+        <HomeHeader
+          walletName={wallets.selectedWallet?.name ?? ''}
+          networkId={network.networkId}
+          areBalancesHidden={areBalancesHidden}
+          isScanDisabled={isStale}
+          onToggleBalances={toggleBalances}
+          onOpenWallets={() => navigation.navigate('Wallets')}
+          onScan={() => navigation.navigate('Send', {shouldScan: true})}
+        />
+      }>
+      <FlashList
+        data={rows}
+        keyExtractor={({token}) => token.id}
+        renderItem={({item: asset}) => (
+          <AssetRow
+            asset={asset}
+            currency={portfolio.fiat.currency}
+            areBalancesHidden={areBalancesHidden}
+            onPress={() =>
+              navigation.navigate('Asset', {tokenId: asset.token.id})
+            }
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            <HomeSummary portfolio={portfolio} onRetry={refreshData} />
+            {(isLoading || rows.length > 0 || hiddenCount > 0) && (
+              <AssetsHeader
+                hiddenCount={hiddenCount}
+                onOpenTokens={() => navigation.navigate('Tokens')}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <AssetsPlaceholder portfolio={portfolio} onRetry={refreshData} />
+        }
+        // Anchoring the first row would scroll the card when a notice appears above the list.
+        maintainVisibleContentPosition={{disabled: true}}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      />
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md},
+});

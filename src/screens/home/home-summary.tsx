@@ -1,0 +1,55 @@
+import {observer} from 'mobx-react-lite';
+import {StyleSheet, View} from 'react-native';
+
+import {Notice} from '@app/components/ui/notice';
+import {useAccount} from '@app/hooks/use-account';
+import type {PortfolioQuery} from '@app/hooks/use-portfolio';
+import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {useStores} from '@app/hooks/use-stores';
+import {t} from '@app/i18n/i18n';
+import {SPACING} from '@app/theme/metrics';
+
+import {AddressPager} from './address-pager';
+import {FreshnessNotice} from './freshness-notice';
+import {PendingTransactions} from './pending-transactions';
+
+interface HomeSummaryProps {
+  portfolio: PortfolioQuery;
+  onRetry: () => void;
+}
+
+/** Everything above Home's asset list. A section with nothing to show renders `null`. */
+export const HomeSummary = observer(
+  ({portfolio, onRetry}: HomeSummaryProps) => {
+    const {selectedWallet} = useStores().wallets;
+    const address = useSelectedAddress().base58;
+    const account = useAccount(address, {isCacheOnly: true}).data;
+    const hasTokensOnly = account === null && portfolio.data?.isEmpty === false;
+    return (
+      <View>
+        <View style={styles.sections}>
+          <FreshnessNotice portfolio={portfolio} onRetry={onRetry} />
+          <View style={styles.fullWidth}>
+            {selectedWallet && (
+              <AddressPager key={selectedWallet.id} wallet={selectedWallet} />
+            )}
+          </View>
+        </View>
+        <View style={styles.sections}>
+          <PendingTransactions address={address} />
+          {hasTokensOnly && (
+            <Notice
+              title={t('home.notActivated.title')}
+              text={t('home.notActivated.text')}
+            />
+          )}
+        </View>
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  sections: {gap: SPACING.md},
+  fullWidth: {marginHorizontal: -SPACING.gutter},
+});

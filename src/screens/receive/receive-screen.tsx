@@ -1,0 +1,92 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import {observer} from 'mobx-react-lite';
+
+import {ReceiveCard} from '@app/components/receive/receive-card';
+import {Button} from '@app/components/ui/button';
+import {ButtonRow} from '@app/components/ui/button-row';
+import {ErrorState} from '@app/components/ui/error-state';
+import {Header} from '@app/components/ui/header';
+import {Notice} from '@app/components/ui/notice';
+import {Screen} from '@app/components/ui/screen';
+import {useToast} from '@app/components/ui/use-toast';
+import {useAccount} from '@app/hooks/use-account';
+import {useAddressVerification} from '@app/hooks/use-address-verification';
+import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {useServices} from '@app/hooks/use-services';
+import {useStores} from '@app/hooks/use-stores';
+import {t} from '@app/i18n/i18n';
+import type {RootScreenProps} from '@app/navigation/root-routes';
+
+export const ReceiveScreen = observer(
+  ({navigation}: RootScreenProps<'Receive'>) => {
+    const {clipboard, externalApps} = useServices();
+    const {network, wallets} = useStores();
+    const {showToast} = useToast();
+    const address = useSelectedAddress();
+    const {status, retry} = useAddressVerification(address);
+    const account = useAccount(address.base58).data;
+
+    const copyAddress = () => {
+      clipboard.writeText(address.base58);
+      showToast(t('common.addressCopied'));
+    };
+    const shareAddress = () =>
+      externalApps
+        .shareText(address.base58)
+        .catch(() => showToast(t('receive.shareFailure'), 'error'));
+
+    const header = (
+      <Header title={t('receive.title')} onClose={navigation.goBack} />
+    );
+    if (status === 'mismatch' || status === 'unreadable') {
+      return (
+        <Screen header={header}>
+          <ErrorState
+            icon={ShieldAlert}
+            title={t(`receive.${status}.title`)}
+            text={t(`receive.${status}.text`)}
+            onRetry={retry}
+          />
+        </Screen>
+      );
+    }
+
+    const isVerified = status === 'verified';
+    return (
+      <Screen
+        header={header}
+        footer={
+          <ButtonRow>
+            <Button
+              label={t('common.copy')}
+              icon={Copy}
+              variant="secondary"
+              isDisabled={!isVerified}
+              onPress={copyAddress}
+            />
+            <Button
+              label={t('common.share')}
+              icon={Share}
+              isDisabled={!isVerified}
+              onPress={shareAddress}
+            />
+          </ButtonRow>
+        }>
+        <ReceiveCard
+          colorIndex={wallets.selectedWallet?.colorIndex ?? 0}
+          name={address.name}
+          address={isVerified ? address.base58 : null}
+        />
+        <Notice
+          tone="warning"
+          text={t(
+            network.isMainnet ? 'receive.network' : 'receive.testNetwork',
+          )}
+        />
+        {account === null && <Notice text={t('receive.notActivated')} />}
+      </Screen>
+    );
+  },
+);

@@ -12,8 +12,6 @@ export const chainParametersSchema = v.object({
   activationFeeSun: v.bigint(),
   /** getCreateNewAccountBandwidthRate */
   activationBandwidthRate: v.bigint(),
-  /** getMaxCreateAccountTxSize */
-  maxActivationByteCount: v.bigint(),
   /** getMemoFee */
   memoFeeSun: v.bigint(),
   /** getMaxFeeLimit */

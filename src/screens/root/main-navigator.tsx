@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTransactionTracking} from '@app/hooks/use-transaction-tracking';
 import type {RootRoutes} from '@app/navigation/root-routes';
 import {MODAL_OPTIONS, STACK_OPTIONS} from '@app/navigation/screen-options';
+import {AssetScreen} from '@app/screens/asset/asset-screen';
 import {ContactsNavigator} from '@app/screens/contacts/contacts-navigator';
 import {ChangePasscodeScreen} from '@app/screens/lock/change-passcode-screen';
 import {AddWalletScreen} from '@app/screens/onboarding/add-wallet-screen';
@@ -10,6 +11,7 @@ import {RevealPhraseScreen} from '@app/screens/onboarding/reveal-phrase-screen';
 import {ReceiveScreen} from '@app/screens/receive/receive-screen';
 import {ReviewScreen} from '@app/screens/review/review-screen';
 import {SendNavigator} from '@app/screens/send/send-navigator';
+import {TokensScreen} from '@app/screens/tokens/tokens-screen';
 
 import {TabsScreen} from './tabs-screen';
 import {ThemedNavigationContainer} from './themed-navigation-container';
@@ -23,6 +25,8 @@ export function MainNavigator() {
     <ThemedNavigationContainer>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabsScreen} />
+        <Stack.Screen name="Asset" component={AssetScreen} />
+        <Stack.Screen name="Tokens" component={TokensScreen} />
         <Stack.Screen
           name="Receive"
           component={ReceiveScreen}

@@ -1,0 +1,16 @@
+import type {ClassifiedToken} from '@app/core/token-classification';
+import {t} from '@app/i18n/i18n';
+
+import {Badge} from '../ui/badge';
+
+const STATUS_TONES = {
+  verified: 'success',
+  unverified: 'warning',
+  spam: 'error',
+} as const;
+
+export function TokenBadge({status}: Pick<ClassifiedToken, 'status'>) {
+  return (
+    <Badge label={t(`tokens.badge.${status}`)} tone={STATUS_TONES[status]} />
+  );
+}

@@ -1,0 +1,17 @@
+import type {ClassifiedToken} from '@app/core/token-classification';
+
+import {TokenBadge} from './token-badge';
+import {TokenIcon} from './token-icon';
+import {ListRow} from '../ui/list-row';
+
+/** A token's logo, symbol, status and name. */
+export function TokenSummary({token}: {token: ClassifiedToken}) {
+  return (
+    <ListRow
+      tile={<TokenIcon token={token} />}
+      title={token.symbol}
+      titleBadge={<TokenBadge status={token.status} />}
+      subtitle={token.name}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import * as v from 'valibot';
+
+import {type ChartRange, chartPointSchema} from '@app/core/price';
+import {TRX} from '@app/core/token';
+import {readTotalSupply} from '@app/services/chain/token-contract';
+
+import {useCachedQuery} from './use-cached-query';
+import {usePriceSource} from './use-price-source';
+
+const CHART_STALE_TIME_MS = 5 * 60_000;
+const SUPPLY_STALE_TIME_MS = 60 * 60_000;
+
+/** The node has no call for it. 94.81 billion TRX on 2026-05-27, which changes about 0.1% a quarter. */
+const ESTIMATED_TRX_SUPPLY_SUN = 94_810_000_000_000_000n;
+
+const chartSchema = v.array(chartPointSchema);
+const supplySchema = v.bigint();
+
+/** `symbol` is that of a priced token. */
+export function usePriceChart(symbol: string, range: ChartRange) {
+  const priceSource = usePriceSource();
+  return useCachedQuery({
+    key: ['chart', symbol, range],
+    schema: chartSchema,
+    fetchData: () => priceSource.getChart(symbol, range),
+    staleTimeMs: CHART_STALE_TIME_MS,
+  });
+}
+
+/** In base units. A TRC20 supply counts only the tokens on TRON, treasury holdings included. */
+export function useTokenSupply(tokenId: string) {
+  return useCachedQuery({
+    key: ['supply', tokenId],
+    schema: supplySchema,
+    fetchData: async chainClient =>
+      tokenId === TRX.id
+        ? ESTIMATED_TRX_SUPPLY_SUN
+        : readTotalSupply(chainClient, tokenId),
+    staleTimeMs: SUPPLY_STALE_TIME_MS,
+  });
+}

@@ -1,0 +1,178 @@
+import {parseISO} from 'date-fns/parseISO';
+import {observer} from 'mobx-react-lite';
+import {StyleSheet, View} from 'react-native';
+
+import {FigureTile} from '@app/components/asset/figure-tile';
+import {UnpricedHeadline} from '@app/components/asset/unpriced-headline';
+import {TokenWarning} from '@app/components/tokens/token-warning';
+import {DetailRow} from '@app/components/ui/detail-row';
+import {Notice} from '@app/components/ui/notice';
+import {Panel} from '@app/components/ui/panel';
+import {StaleBanner} from '@app/components/ui/stale-banner';
+import {Text} from '@app/components/ui/text';
+import {getTotalStakedSun, sumUnstakes} from '@app/core/account';
+import {formatTokenAmount} from '@app/core/amount-format';
+import {MAINNET_ID} from '@app/core/network';
+import {findPricedToken} from '@app/core/price-feeds';
+import {TRX} from '@app/core/token';
+import type {ClassifiedToken} from '@app/core/token-classification';
+import {useAccount} from '@app/hooks/use-account';
+import {useIsOnline} from '@app/hooks/use-is-online';
+import type {Portfolio, PortfolioQuery} from '@app/hooks/use-portfolio';
+import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {useServices} from '@app/hooks/use-services';
+import {useStores} from '@app/hooks/use-stores';
+import {getChainErrorMessage} from '@app/i18n/chain-error-message';
+import {t} from '@app/i18n/i18n';
+import {formatDate} from '@app/i18n/time-format';
+import {TokenContract} from '@app/screens/tokens/token-contract';
+import {SPACING} from '@app/theme/metrics';
+
+import {AssetPrice, MarketCapTile} from './asset-market';
+
+function getAmountBaseUnits(portfolio: Portfolio, tokenId: string): bigint {
+  const asset = [...portfolio.assets, ...portfolio.hiddenAssets].find(
+    ({token}) => token.id === tokenId,
+  );
+  return asset?.amountBaseUnits ?? 0n;
+}
+
+/** Says why the balance is old or missing. */
+function BalanceNotice({portfolio}: {portfolio: PortfolioQuery}) {
+  const {clock} = useServices();
+  const isOnline = useIsOnline();
+  const {updatedTimeMs, error, refetch} = portfolio;
+  if (isOnline && error === null) {
+    return null;
+  }
+  if (updatedTimeMs === undefined) {
+    return (
+      <Notice
+        tone="error"
+        title={t('asset.balanceFailed')}
+        text={isOnline ? getChainErrorMessage(error) : t('common.offline')}
+        action={
+          isOnline ? {label: t('common.retry'), onPress: refetch} : undefined
+        }
+      />
+    );
+  }
+  return (
+    <StaleBanner
+      reason={t(isOnline ? 'asset.staleBalance' : 'common.offline')}
+      updatedTimeMs={updatedTimeMs}
+      nowMs={clock.getWallTimeMs()}
+      onRetry={isOnline ? refetch : undefined}
+    />
+  );
+}
+
+const TrxBreakdown = observer(
+  ({formatAmount}: {formatAmount: (amountSun: bigint) => string}) => {
+    const {data: account} = useAccount(useSelectedAddress().base58, {
+      isCacheOnly: true,
+    });
+    if (!account) {
+      return null;
+    }
+    return (
+      <Panel padding="rows">
+        <DetailRow
+          label={t('asset.available')}
+          value={formatAmount(account.balanceSun)}
+        />
+        <DetailRow
+          label={t('asset.staked')}
+          value={formatAmount(getTotalStakedSun(account))}
+        />
+        <DetailRow
+          label={t('asset.unfreezing')}
+          value={formatAmount(sumUnstakes(account.unstakes))}
+        />
+      </Panel>
+    );
+  },
+);
+
+interface AssetOverviewProps {
+  token: ClassifiedToken;
+  portfolio: PortfolioQuery;
+}
+
+/** Everything above the asset's history. */
+export const AssetOverview = observer(
+  ({token, portfolio}: AssetOverviewProps) => {
+    const {clock} = useServices();
+    const {network, settings} = useStores();
+    const isOnline = useIsOnline();
+    const {data, fiat, error} = portfolio;
+    const {areBalancesHidden} = settings.values;
+    const isPriced = findPricedToken(network.networkId, token.id) !== undefined;
+
+    const formatAmount = (amountBaseUnits: bigint) =>
+      areBalancesHidden
+        ? t('common.hiddenAmount')
+        : formatTokenAmount(amountBaseUnits, token);
+    const amountBaseUnits = data && getAmountBaseUnits(data, token.id);
+    const placeholder =
+      isOnline && error === null ? undefined : t('asset.unavailable');
+    const balanceText =
+      amountBaseUnits === undefined
+        ? placeholder
+        : formatAmount(amountBaseUnits);
+    const valueText =
+      amountBaseUnits === undefined || areBalancesHidden
+        ? null
+        : fiat.formatValue(token.id, amountBaseUnits);
+
+    return (
+      <View style={styles.overview}>
+        <BalanceNotice portfolio={portfolio} />
+        {isPriced ? (
+          <>
+            <AssetPrice token={token} fiat={fiat} />
+            <View style={styles.tiles}>
+              <FigureTile
+                label={t('asset.balance')}
+                value={balanceText}
+                note={valueText}
+              />
+              <MarketCapTile token={token} fiat={fiat} />
+            </View>
+          </>
+        ) : (
+          <UnpricedHeadline token={token} balanceText={balanceText} />
+        )}
+        {!isPriced && token.status === 'verified' && (
+          <Notice
+            text={t(
+              network.networkId === MAINNET_ID
+                ? 'asset.noPrice.noFeed'
+                : 'asset.noPrice.testnet',
+            )}
+          />
+        )}
+        <TokenWarning token={token} />
+        {token.id === TRX.id && <TrxBreakdown formatAmount={formatAmount} />}
+        {token.id !== TRX.id && !isPriced && (
+          <TokenContract contractAddress={token.id} />
+        )}
+        {isPriced && fiat.rateDate !== null && (
+          <Text variant="caption" color="textSecondary">
+            {t('home.card.rateDate', {
+              date: formatDate(
+                parseISO(fiat.rateDate).getTime(),
+                clock.getWallTimeMs(),
+              ),
+            })}
+          </Text>
+        )}
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  overview: {gap: SPACING.md},
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+});

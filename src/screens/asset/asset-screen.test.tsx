@@ -1,0 +1,66 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import {
+  type FakeEnvironment,
+  createFakeEnvironment,
+} from '@dev/fakes/fake-services';
+import {applyScenarios} from '@dev/scenarios/scenarios';
+import {TEST_ADDRESS} from '@dev/test-credentials';
+import {pressButton, renderUnlockedApp} from '@test/support/render-app';
+
+let environment: FakeEnvironment;
+
+beforeEach(async () => {
+  environment = createFakeEnvironment();
+  await applyScenarios(environment, 'funded-wallet');
+});
+
+async function openAsset(rowName: RegExp) {
+  await renderUnlockedApp(environment);
+  await pressButton(rowName);
+}
+
+test('the TRX balance includes the stake', async () => {
+  environment.node.setStake(TEST_ADDRESS, 'energy', 250_000_000n);
+
+  await openAsset(/^TRX/);
+
+  expect(await screen.findByText('1,250.00 TRX')).toBeOnTheScreen();
+});
+
+test('the market cap of a token is its supply times its price', async () => {
+  await openAsset(/^USDT/);
+
+  expect(await screen.findByText('≈ $80B')).toBeOnTheScreen();
+});
+
+test('the chart of the selected period has a summary for screen readers', async () => {
+  await openAsset(/^TRX/);
+
+  fireEvent.press(await screen.findByRole('radio', {name: '30D'}));
+
+  expect(
+    await screen.findByLabelText(/^Price over 30 days: .* to \$0\.3341\./),
+  ).toBeOnTheScreen();
+});
+
+test('a failed chart loads on Retry', async () => {
+  environment.priceSource.status = 'failing';
+  await openAsset(/^TRX/);
+  await screen.findByText("Couldn't load the chart.");
+  environment.priceSource.status = 'available';
+
+  await pressButton('Retry');
+
+  expect(
+    await screen.findByLabelText(/^Price over 24 hours/),
+  ).toBeOnTheScreen();
+});
+
+test('Send is disabled offline', async () => {
+  await openAsset(/^TRX/);
+
+  act(() => environment.device.connectivity.setValue(false));
+
+  expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
+});

@@ -1,0 +1,126 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+
+import {TokenIcon} from '@app/components/tokens/token-icon';
+import {Button} from '@app/components/ui/button';
+import {ButtonRow} from '@app/components/ui/button-row';
+import {EmptyState} from '@app/components/ui/empty-state';
+import {ErrorState} from '@app/components/ui/error-state';
+import {Header} from '@app/components/ui/header';
+import {IconButton} from '@app/components/ui/icon-button';
+import {Screen} from '@app/components/ui/screen';
+import {SkeletonList} from '@app/components/ui/skeleton-list';
+import {TRX} from '@app/core/token';
+import {useIsOnline} from '@app/hooks/use-is-online';
+import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
+import {usePortfolio} from '@app/hooks/use-portfolio';
+import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {
+  type TokenQuery,
+  useToken,
+  useTokenClassifier,
+} from '@app/hooks/use-token';
+import {getChainErrorMessage} from '@app/i18n/chain-error-message';
+import {t} from '@app/i18n/i18n';
+import type {RootScreenProps} from '@app/navigation/root-routes';
+import {TokenSheet} from '@app/screens/tokens/token-sheet';
+
+import {AssetOverview} from './asset-overview';
+
+const REFRESH_INTERVAL_MS = 60_000;
+const HEADER_ICON_SIZE = 24;
+
+function TokenPlaceholder({token, error, refetch}: TokenQuery) {
+  const isOnline = useIsOnline();
+  if (token === null) {
+    return (
+      <EmptyState
+        icon={FileQuestionMark}
+        title={t('asset.notToken.title')}
+        text={t('asset.notToken.text')}
+      />
+    );
+  }
+  if (isOnline && error === null) {
+    return <SkeletonList tileShape="circle" />;
+  }
+  return (
+    <ErrorState
+      title={t('asset.loadFailed')}
+      text={isOnline ? getChainErrorMessage(error) : t('common.offline')}
+      onRetry={refetch}
+    />
+  );
+}
+
+export const AssetScreen = observer(
+  ({navigation, route}: RootScreenProps<'Asset'>) => {
+    const {tokenId} = route.params;
+    const isOnline = useIsOnline();
+    const portfolio = usePortfolio(useSelectedAddress().base58, {
+      isCacheOnly: !useIsScreenActive(),
+      refetchIntervalMs: REFRESH_INTERVAL_MS,
+    });
+    const tokenQuery = useToken(tokenId);
+    const {findToken} = useTokenClassifier();
+    const token = tokenQuery.token ?? findToken(tokenId);
+    const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+    if (token === undefined) {
+      return (
+        <Screen
+          header={
+            <Header
+              title={t('tokens.unknownToken')}
+              onBack={navigation.goBack}
+            />
+          }>
+          <TokenPlaceholder {...tokenQuery} />
+        </Screen>
+      );
+    }
+
+    return (
+      <Screen
+        header={
+          <Header
+            title={token.symbol}
+            onBack={navigation.goBack}
+            right={
+              tokenId !== TRX.id && (
+                <IconButton
+                  icon={Ellipsis}
+                  label={t('asset.details')}
+                  onPress={() => setIsSheetVisible(true)}
+                />
+              )
+            }>
+            <TokenIcon token={token} size={HEADER_ICON_SIZE} />
+          </Header>
+        }
+        onRefresh={async () => isOnline && portfolio.refetch()}
+        footer={
+          <ButtonRow>
+            <Button
+              label={t('asset.receive')}
+              variant="secondary"
+              onPress={() => navigation.navigate('Receive')}
+            />
+            <Button
+              label={t('asset.send')}
+              isDisabled={!isOnline || portfolio.error !== null}
+              onPress={() => navigation.navigate('Send', {tokenId})}
+            />
+          </ButtonRow>
+        }>
+        <AssetOverview token={token} portfolio={portfolio} />
+        <TokenSheet
+          tokenId={isSheetVisible ? tokenId : null}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      </Screen>
+    );
+  },
+);

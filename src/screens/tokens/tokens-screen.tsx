@@ -1,0 +1,220 @@
+import {FlashList} from '@shopify/flash-list';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {type TokenListItem, TokenRow} from '@app/components/tokens/token-row';
+import {Button} from '@app/components/ui/button';
+import {EmptyState} from '@app/components/ui/empty-state';
+import {ErrorState} from '@app/components/ui/error-state';
+import {Header} from '@app/components/ui/header';
+import {Notice} from '@app/components/ui/notice';
+import {Screen} from '@app/components/ui/screen';
+import {SearchField} from '@app/components/ui/search-field';
+import {SegmentedControl} from '@app/components/ui/segmented-control';
+import {Sheet} from '@app/components/ui/sheet';
+import {SkeletonList} from '@app/components/ui/skeleton-list';
+import {StaleBanner} from '@app/components/ui/stale-banner';
+import {formatInteger} from '@app/core/amount-format';
+import type {Asset} from '@app/core/portfolio';
+import {useIsOnline} from '@app/hooks/use-is-online';
+import {type Portfolio, usePortfolio} from '@app/hooks/use-portfolio';
+import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {useServices} from '@app/hooks/use-services';
+import {useTokenDiscovery} from '@app/hooks/use-token-discovery';
+import {getChainErrorMessage} from '@app/i18n/chain-error-message';
+import {t} from '@app/i18n/i18n';
+import type {RootScreenProps} from '@app/navigation/root-routes';
+import {SPACING} from '@app/theme/metrics';
+
+import {AddTokenForm} from './add-token-form';
+import {TokenSheet} from './token-sheet';
+
+const MIN_SEARCHABLE_COUNT = 12;
+
+type Filter = 'hidden' | 'shown';
+
+function listItems(portfolio: Portfolio, filter: Filter): TokenListItem[] {
+  const createItem = ({token}: Asset) => ({id: token.id, token});
+  return filter === 'shown'
+    ? portfolio.assets.map(createItem)
+    : [
+        ...portfolio.hiddenAssets.map(createItem),
+        ...portfolio.unidentifiedTokenIds.map(id => ({id, token: null})),
+      ];
+}
+
+function searchItems(items: TokenListItem[], query: string): TokenListItem[] {
+  const term = query.trim().toLowerCase();
+  return items.filter(({id, token}) =>
+    [id, token?.symbol, token?.name].join(' ').toLowerCase().includes(term),
+  );
+}
+
+/** Identifies the remaining tokens while it is mounted, and shows the progress. */
+const DiscoveryNotice = observer(
+  ({tokenIds}: {tokenIds: readonly string[]}) => {
+    const {pendingCount, error, refetch} = useTokenDiscovery(tokenIds, {
+      isEnabled: true,
+    });
+    if (error) {
+      return (
+        <Notice
+          tone="warning"
+          title={t('tokens.discoveryFailed')}
+          text={getChainErrorMessage(error)}
+          action={{label: t('common.retry'), onPress: refetch}}
+        />
+      );
+    }
+    return pendingCount > 0 ? (
+      <Notice
+        text={t('tokens.discovering', {remaining: formatInteger(pendingCount)})}
+      />
+    ) : null;
+  },
+);
+
+export const TokensScreen = observer(
+  ({navigation}: RootScreenProps<'Tokens'>) => {
+    const {clock} = useServices();
+    const isOnline = useIsOnline();
+    const {data, updatedTimeMs, error, isFetching, refetch} = usePortfolio(
+      useSelectedAddress().base58,
+    );
+    const [filter, setFilter] = useState<Filter>('hidden');
+    const [query, setQuery] = useState('');
+    const [selectedTokenId, setSelectedTokenId] = useState<string | null>(null);
+    const [isAdding, setIsAdding] = useState(false);
+    const isStale = !isOnline || error !== null;
+
+    function renderList(portfolio: Portfolio) {
+      const {assets, hiddenCount, unidentifiedTokenIds} = portfolio;
+      const items = listItems(portfolio, filter);
+      return (
+        <>
+          <View style={styles.controls}>
+            <SegmentedControl<Filter>
+              label={t('tokens.filter')}
+              options={[
+                {
+                  value: 'hidden',
+                  label: t('tokens.hiddenFilter', {
+                    total: formatInteger(hiddenCount),
+                  }),
+                },
+                {
+                  value: 'shown',
+                  label: t('tokens.shownFilter', {
+                    total: formatInteger(assets.length),
+                  }),
+                },
+              ]}
+              value={filter}
+              onChange={setFilter}
+            />
+            {hiddenCount + assets.length >= MIN_SEARCHABLE_COUNT && (
+              <SearchField
+                label={t('tokens.search')}
+                value={query}
+                onChangeText={setQuery}
+              />
+            )}
+            {isStale && updatedTimeMs !== undefined ? (
+              <StaleBanner
+                reason={t(isOnline ? 'tokens.stale' : 'common.offline')}
+                updatedTimeMs={updatedTimeMs}
+                nowMs={clock.getWallTimeMs()}
+                onRetry={isOnline ? refetch : undefined}
+              />
+            ) : (
+              <DiscoveryNotice tokenIds={unidentifiedTokenIds} />
+            )}
+          </View>
+          <FlashList
+            key={filter}
+            data={searchItems(items, query)}
+            keyExtractor={({id}) => id}
+            renderItem={({item}) => (
+              <TokenRow {...item} onPress={setSelectedTokenId} />
+            )}
+            ListEmptyComponent={
+              items.length === 0 ? (
+                <EmptyState
+                  icon={EyeOff}
+                  title={t('tokens.empty.title')}
+                  text={t('tokens.empty.text')}
+                />
+              ) : (
+                <EmptyState
+                  icon={Search}
+                  title={t('tokens.noMatch.title')}
+                  text={t('tokens.noMatch.text')}
+                />
+              )
+            }
+            maintainVisibleContentPosition={{disabled: true}}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.list}
+          />
+        </>
+      );
+    }
+
+    function renderPlaceholder() {
+      return isStale ? (
+        <ErrorState
+          title={t('tokens.loadFailed')}
+          text={isOnline ? getChainErrorMessage(error) : t('common.offline')}
+          onRetry={refetch}
+          isRetrying={isFetching}
+        />
+      ) : (
+        <SkeletonList tileShape="circle" />
+      );
+    }
+
+    return (
+      <Screen
+        layout={data ? 'list' : 'scroll'}
+        header={<Header title={t('tokens.title')} onBack={navigation.goBack} />}
+        footer={
+          <Button
+            label={t('tokens.add.title')}
+            icon={Plus}
+            variant="secondary"
+            onPress={() => setIsAdding(true)}
+          />
+        }>
+        {data ? renderList(data) : renderPlaceholder()}
+        <TokenSheet
+          tokenId={selectedTokenId}
+          onClose={() => setSelectedTokenId(null)}
+        />
+        <Sheet
+          isVisible={isAdding}
+          onClose={() => setIsAdding(false)}
+          title={t('tokens.add.title')}>
+          <AddTokenForm
+            onAdded={() => {
+              setIsAdding(false);
+              setFilter('shown');
+            }}
+          />
+        </Sheet>
+      </Screen>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  controls: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.sm,
+  },
+  list: {paddingHorizontal: SPACING.gutter},
+});

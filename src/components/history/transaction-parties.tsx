@@ -1,0 +1,61 @@
+import {AddressText} from '@app/components/ui/address-text';
+import {DetailRow} from '@app/components/ui/detail-row';
+import {type HistoryEntry, getTargetAddress} from '@app/core/history/history-entry';
+import type {LabeledAddress} from '@app/core/labeled-address';
+import {formatVoteCount} from '@app/i18n/history-entry-text';
+import {t} from '@app/i18n/i18n';
+
+interface AddressRowProps {
+  label: string;
+  value?: string;
+  address: string;
+}
+
+function AddressRow({label, value, address}: AddressRowProps) {
+  return (
+    <DetailRow label={label} value={value}>
+      <AddressText address={address} />
+    </DetailRow>
+  );
+}
+
+function getTargetLabel({operation}: HistoryEntry): string {
+  switch (operation.type) {
+    case 'approval':
+      return t('history.detail.spender');
+    case 'contractCall':
+      return t('history.detail.contract');
+    default:
+      return t('history.detail.to');
+  }
+}
+
+interface TransactionPartiesProps {
+  entry: HistoryEntry;
+  labeledAddresses: ReadonlyMap<string, LabeledAddress>;
+}
+
+/** Every address that the entry involves, in full. */
+export function TransactionParties({entry, labeledAddresses}: TransactionPartiesProps) {
+  const {operation, token} = entry;
+  const targetAddress = getTargetAddress(operation);
+  const describeAddress = (address: string) => ({address, value: labeledAddresses.get(address)?.label});
+  const isTokenOperation = operation.type === 'tokenTransfer' || operation.type === 'approval';
+  return (
+    <>
+      <AddressRow label={t('history.detail.from')} {...describeAddress(operation.ownerAddress)} />
+      {targetAddress !== null && <AddressRow label={getTargetLabel(entry)} {...describeAddress(targetAddress)} />}
+      {isTokenOperation && token?.status !== 'verified' && (
+        <AddressRow
+          label={t('history.detail.token')}
+          value={t('history.detail.tokenUnverified')}
+          address={operation.contractAddress}
+        />
+      )}
+      {operation.type === 'vote' &&
+        operation.votes.map(({address, count}, index) => (
+          <AddressRow key={index} label={t('history.detail.to')} value={formatVoteCount(count)} address={address} />
+        ))}
+    </>
+  );
+}

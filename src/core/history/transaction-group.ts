@@ -1,0 +1,48 @@
+import type {IndexedTransaction, InternalTransfer, TokenEvent} from '@app/core/index-records';
+import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
+
+import type {IndexHistory} from './index-history';
+
+/** Everything that the device knows about one txID. */
+export interface TransactionGroup {
+  txId: string;
+  timeMs: number;
+  indexed?: IndexedTransaction;
+  tracked?: TrackedTransaction;
+  internalTransfers: InternalTransfer[];
+  tokenEvents: TokenEvent[];
+}
+
+function getTrackedTimeMs({outcome, createdTimeMs}: TrackedTransaction): number {
+  const receipt = outcome.status === 'expired' ? null : outcome.receipt;
+  return receipt?.blockTimeMs ?? createdTimeMs;
+}
+
+/** Returns the groups by txID, in no particular order. */
+export function groupByTransaction(
+  history: IndexHistory | null,
+  trackedTransactions: readonly TrackedTransaction[],
+): Map<string, TransactionGroup> {
+  const groups = new Map<string, TransactionGroup>();
+  function ensureGroup(txId: string, timeMs: number): TransactionGroup {
+    const group = groups.get(txId) ?? {txId, timeMs, internalTransfers: [], tokenEvents: []};
+    groups.set(txId, group);
+    return group;
+  }
+
+  for (const row of history?.transactions.rows ?? []) {
+    const group = ensureGroup(row.txId, row.blockTimeMs);
+    if (row.kind === 'transaction') {
+      group.indexed = row;
+    } else {
+      group.internalTransfers.push(row);
+    }
+  }
+  for (const event of history?.tokenEvents.rows ?? []) {
+    ensureGroup(event.txId, event.blockTimeMs).tokenEvents.push(event);
+  }
+  for (const tracked of trackedTransactions) {
+    ensureGroup(tracked.txId, getTrackedTimeMs(tracked)).tracked = tracked;
+  }
+  return groups;
+}

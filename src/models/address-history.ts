@@ -1,0 +1,62 @@
+import {makeObservable, observable, observableRef, runInAction} from 'mobx';
+
+import {type IndexHistory, indexHistorySchema, truncateHistory} from '@app/core/history/index-history';
+import type {HistoryReader} from '@app/services/history/history-reader';
+import type {CacheStorage} from '@app/services/storage/cache-storage';
+
+/** Rows of each list. The second count applies when long memos make the first too large to store. */
+const CACHED_ROW_COUNTS = [300, 25];
+
+/** The index rows of one address on one network. Updates run one at a time, after the cache is read. */
+export class AddressHistory {
+  history: IndexHistory | null = null;
+  isCacheRead = false;
+  private lastUpdate: Promise<unknown>;
+
+  constructor(
+    private readonly cache: CacheStorage,
+    private readonly cacheKey: string,
+  ) {
+    makeObservable(this, {history: observableRef, isCacheRead: observable});
+    this.lastUpdate = this.readCache();
+  }
+
+  refreshHistory(reader: HistoryReader): Promise<void> {
+    return this.queueUpdate(history => reader.refreshHistory(history));
+  }
+
+  extendHistory(reader: HistoryReader, minTimeMs?: number): Promise<void> {
+    return this.queueUpdate(history =>
+      history ? reader.extendHistory(history, minTimeMs) : reader.refreshHistory(null),
+    );
+  }
+
+  /** A failed update rejects and changes nothing. */
+  private queueUpdate(fetchNext: (history: IndexHistory | null) => Promise<IndexHistory>): Promise<void> {
+    const update = this.lastUpdate.then(async () => {
+      const history = await fetchNext(this.history);
+      runInAction(() => {
+        this.history = history;
+      });
+      await this.writeCache(history);
+    });
+    this.lastUpdate = update.catch(() => undefined);
+    return update;
+  }
+
+  private async readCache(): Promise<void> {
+    const history = await this.cache.readEntry(this.cacheKey, indexHistorySchema);
+    runInAction(() => {
+      this.history = history;
+      this.isCacheRead = true;
+    });
+  }
+
+  private async writeCache(history: IndexHistory): Promise<void> {
+    for (const rowCount of CACHED_ROW_COUNTS) {
+      if (await this.cache.writeEntry(this.cacheKey, truncateHistory(history, rowCount))) {
+        return;
+      }
+    }
+  }
+}

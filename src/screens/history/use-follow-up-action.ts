@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+
+import {useToast} from '@app/components/ui/use-toast';
+import type {HistoryEntry} from '@app/core/history/history-entry';
+import {serializeIntent} from '@app/core/transaction/intent';
+import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
+import {useExpiryCheck} from '@app/hooks/use-expiry-check';
+import {useIsOnline} from '@app/hooks/use-is-online';
+import {useStores} from '@app/hooks/use-stores';
+import {getChainErrorMessage} from '@app/i18n/chain-error-message';
+import {t} from '@app/i18n/i18n';
+
+export interface FollowUpAction {
+  label: string;
+  onPress: () => void;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+}
+
+/** The primary button of the detail screen, if the transaction suggests a next step. */
+export function useFollowUpAction(
+  entry: HistoryEntry,
+  tracked: TrackedTransaction | undefined,
+  isOverdue: boolean,
+): FollowUpAction | null {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const {showToast} = useToast();
+  const expiryCheck = useExpiryCheck();
+  const {transactionTracker} = useStores();
+  const statusCheck = useMutation({
+ mutationFn: () => transactionTracker.checkPendingTransactions(),
+});
+
+  function sendAgain(transaction: TrackedTransaction) {
+    expiryCheck.mutate(transaction, {
+      onSuccess: ({status}) => {
+        if (status === 'expired') {
+          navigation.navigate('Review', {serializedIntent: serializeIntent(transaction.intent)});
+        }
+      },
+      onError: error => showToast(getChainErrorMessage(error), 'error'),
+    });
+  }
+
+  if (tracked && entry.status === 'expired') {
+    return {
+      label: t('history.detail.sendAgain'),
+      onPress: () => sendAgain(tracked),
+      isLoading: expiryCheck.isPending,
+      isDisabled: !isOnline,
+    };
+  }
+  if (isOverdue) {
+    return {
+      label: t('history.detail.checkAgain'),
+      onPress: statusCheck.mutate,
+      isLoading: statusCheck.isPending,
+      isDisabled: !isOnline,
+    };
+  }
+  return null;
+}

@@ -10,9 +10,13 @@ export function useExpiryCheck() {
   const {network, transactionTracker} = useStores();
   return useMutation({
     mutationFn: async (transaction: TrackedTransaction) => {
-      const outcome = await fetchOutcomeAfterExpiration(network.chainClient, transaction.txId, {
-        priority: 'high',
-      });
+      const outcome = await fetchOutcomeAfterExpiration(
+        network.chainClient,
+        transaction.txId,
+        {
+          priority: 'high',
+        },
+      );
       await transactionTracker.recordOutcome(transaction, outcome);
       return outcome;
     },

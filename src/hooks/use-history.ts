@@ -2,7 +2,10 @@ import {useMutation, useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 
 import type {HistorySources} from '@app/core/history/entry-builder';
-import {getCoveredTimeMs, hasUnconfirmedRows} from '@app/core/history/index-history';
+import {
+  getCoveredTimeMs,
+  hasUnconfirmedRows,
+} from '@app/core/history/index-history';
 import type {ClassifiedToken} from '@app/core/token-classification';
 import {HistoryReader} from '@app/services/history/history-reader';
 
@@ -37,7 +40,9 @@ function useTokenResolver(): HistorySources['resolveToken'] {
     const tokensById = new Map<string, ClassifiedToken>();
     return (tokenId, declaredToken) => {
       const token =
-        tokensById.get(tokenId) ?? findToken(tokenId) ?? (declaredToken && classifyToken(declaredToken));
+        tokensById.get(tokenId) ??
+        findToken(tokenId) ??
+        (declaredToken && classifyToken(declaredToken));
       if (token) {
         tokensById.set(tokenId, token);
       }
@@ -58,17 +63,21 @@ export function useHistorySources(address: string): HistorySources {
       address,
       history,
       trackedTransactions: storedTransactions.filter(
-        transaction => transaction.networkId === networkId && transaction.intent.ownerAddress === address,
+        transaction =>
+          transaction.networkId === networkId &&
+          transaction.intent.ownerAddress === address,
       ),
       resolveToken,
     }),
     [address, history, networkId, resolveToken, storedTransactions],
   );
-
 }
 
 /** Loads the history of `address` on the selected network. With `isCacheOnly`, it makes no request by itself. */
-export function useHistory(address: string, {isCacheOnly}: {isCacheOnly: boolean}): HistoryQuery {
+export function useHistory(
+  address: string,
+  {isCacheOnly}: {isCacheOnly: boolean},
+): HistoryQuery {
   const {clock} = useServices();
   const {histories, network, transactionTracker} = useStores();
   const {chainClient, networkId} = network;
@@ -87,12 +96,15 @@ export function useHistory(address: string, {isCacheOnly}: {isCacheOnly: boolean
     enabled: !isCacheOnly,
     staleTime: history ? STALE_TIME_MS : 0,
     refetchInterval:
-      history && hasUnconfirmedRows(history) ? UNCONFIRMED_REFRESH_INTERVAL_MS : REFRESH_INTERVAL_MS,
+      history && hasUnconfirmedRows(history)
+        ? UNCONFIRMED_REFRESH_INTERVAL_MS
+        : REFRESH_INTERVAL_MS,
   });
 
   const olderMutation = useMutation({
     mutationKey: [networkId, address, 'olderHistory'],
-    mutationFn: (minTimeMs?: number) => addressHistory.extendHistory(reader, minTimeMs),
+    mutationFn: (minTimeMs?: number) =>
+      addressHistory.extendHistory(reader, minTimeMs),
   });
 
   return {

@@ -18,12 +18,18 @@ export function useWithdrawnAmount(entry: HistoryEntry) {
     key: ['withdrawnAmount', entry.txId],
     schema: amountSchema,
     fetchData: async chainClient => {
-      const receipt = await chainClient.getReceipt(entry.txId, 'full', {priority: 'low'});
+      const receipt = await chainClient.getReceipt(entry.txId, 'full', {
+        priority: 'low',
+      });
       return receipt?.withdrawnSun ?? null;
     },
     staleTimeMs: Infinity,
     isCacheOnly: !isReceiptNeeded,
   });
   const withdrawnSun = entry.withdrawnSun ?? data ?? null;
-  return {entry: {...entry, withdrawnSun}, error: withdrawnSun === null ? error : null, refetch};
+  return {
+    entry: {...entry, withdrawnSun},
+    error: withdrawnSun === null ? error : null,
+    refetch,
+  };
 }

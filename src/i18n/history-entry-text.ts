@@ -11,7 +11,11 @@ import {
 
 import {t} from './i18n';
 
-const TRANSFER_TITLE_KEYS = {in: 'received', out: 'sent', self: 'self'} as const;
+const TRANSFER_TITLE_KEYS = {
+  in: 'received',
+  out: 'sent',
+  self: 'self',
+} as const;
 const SIGNS = {in: '+', out: '\u2212', self: ''};
 
 export function getEntryTitle(entry: HistoryEntry): string {
@@ -27,13 +31,21 @@ export function getEntryTitle(entry: HistoryEntry): string {
   switch (operation.type) {
     case 'transfer':
     case 'tokenTransfer':
-      return t(`history.titles.${isSpenderTransfer(entry) ? 'spender' : TRANSFER_TITLE_KEYS[direction]}`);
+      return t(
+        `history.titles.${isSpenderTransfer(entry) ? 'spender' : TRANSFER_TITLE_KEYS[direction]}`,
+      );
     case 'approval':
-      return t(`history.titles.${operation.amountBaseUnits === 0n ? 'approvalRevoked' : 'approval'}`);
+      return t(
+        `history.titles.${operation.amountBaseUnits === 0n ? 'approvalRevoked' : 'approval'}`,
+      );
     case 'delegate':
-      return t(`history.titles.${direction === 'in' ? 'delegationReceived' : 'delegate'}`);
+      return t(
+        `history.titles.${direction === 'in' ? 'delegationReceived' : 'delegate'}`,
+      );
     case 'undelegate':
-      return t(`history.titles.${direction === 'in' ? 'delegationEnded' : 'undelegate'}`);
+      return t(
+        `history.titles.${direction === 'in' ? 'delegationEnded' : 'undelegate'}`,
+      );
     default:
       return t(`history.titles.${operation.type}`);
   }
@@ -63,7 +75,9 @@ export function formatEntryAmount(
 ): string | null {
   const {operation, token} = entry;
   if (operation.type === 'vote') {
-    return formatVoteCount(operation.votes.reduce((sum, {count}) => sum + count, 0n));
+    return formatVoteCount(
+      operation.votes.reduce((sum, {count}) => sum + count, 0n),
+    );
   }
   const amount = getEntryAmount(entry);
   if (amount === null) {

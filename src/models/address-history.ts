@@ -1,6 +1,10 @@
 import {makeObservable, observable, observableRef, runInAction} from 'mobx';
 
-import {type IndexHistory, indexHistorySchema, truncateHistory} from '@app/core/history/index-history';
+import {
+  type IndexHistory,
+  indexHistorySchema,
+  truncateHistory,
+} from '@app/core/history/index-history';
 import type {HistoryReader} from '@app/services/history/history-reader';
 import type {CacheStorage} from '@app/services/storage/cache-storage';
 
@@ -27,12 +31,16 @@ export class AddressHistory {
 
   extendHistory(reader: HistoryReader, minTimeMs?: number): Promise<void> {
     return this.queueUpdate(history =>
-      history ? reader.extendHistory(history, minTimeMs) : reader.refreshHistory(null),
+      history
+        ? reader.extendHistory(history, minTimeMs)
+        : reader.refreshHistory(null),
     );
   }
 
   /** A failed update rejects and changes nothing. */
-  private queueUpdate(fetchNext: (history: IndexHistory | null) => Promise<IndexHistory>): Promise<void> {
+  private queueUpdate(
+    fetchNext: (history: IndexHistory | null) => Promise<IndexHistory>,
+  ): Promise<void> {
     const update = this.lastUpdate.then(async () => {
       const history = await fetchNext(this.history);
       runInAction(() => {
@@ -45,7 +53,10 @@ export class AddressHistory {
   }
 
   private async readCache(): Promise<void> {
-    const history = await this.cache.readEntry(this.cacheKey, indexHistorySchema);
+    const history = await this.cache.readEntry(
+      this.cacheKey,
+      indexHistorySchema,
+    );
     runInAction(() => {
       this.history = history;
       this.isCacheRead = true;
@@ -54,7 +65,12 @@ export class AddressHistory {
 
   private async writeCache(history: IndexHistory): Promise<void> {
     for (const rowCount of CACHED_ROW_COUNTS) {
-      if (await this.cache.writeEntry(this.cacheKey, truncateHistory(history, rowCount))) {
+      if (
+        await this.cache.writeEntry(
+          this.cacheKey,
+          truncateHistory(history, rowCount),
+        )
+      ) {
         return;
       }
     }

@@ -19,7 +19,8 @@ export class HistoryStore {
 
   getAddressHistory(networkId: NetworkId, address: string): AddressHistory {
     const key = `${networkId}/${address}`;
-    const history = this.histories.get(key) ?? new AddressHistory(this.cache, key);
+    const history =
+      this.histories.get(key) ?? new AddressHistory(this.cache, key);
     this.histories.delete(key);
     this.histories.set(key, history);
 

@@ -4,6 +4,7 @@ import {CacheStorage} from '@app/services/storage/cache-storage';
 
 import {AddressDirectory} from './address-directory';
 import {ContactsStore} from './contacts-store';
+import {HistoryStore} from './history-store';
 import {NetworkStore} from './network-store';
 import {RecoveryStore} from './recovery-store';
 import {SessionStore} from './session-store';
@@ -61,6 +62,7 @@ export async function loadStores(services: AppServices) {
   return {
     addressDirectory: new AddressDirectory(wallets, contacts),
     contacts,
+    histories: new HistoryStore(services.storage),
     network,
     queryCache,
     recovery,

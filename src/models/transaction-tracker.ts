@@ -13,7 +13,7 @@ import type {NetworkStore} from './network-store';
 import type {TransactionStore} from './transaction-store';
 
 const POLL_INTERVAL_MS = 5000;
-const POLL_DURATION_MS = 2 * 60_000;
+export const POLL_DURATION_MS = 2 * 60_000;
 
 type TransactionListener = (transaction: TrackedTransaction) => void;
 

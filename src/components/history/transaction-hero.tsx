@@ -9,7 +9,11 @@ import Animated, {useReducedMotion} from 'react-native-reanimated';
 import {IconTile} from '@app/components/ui/icon-tile';
 import {Text} from '@app/components/ui/text';
 import {formatExactAmount} from '@app/core/amount-format';
-import {type HistoryEntry, isAllowanceWarning, isUnsuccessful} from '@app/core/history/history-entry';
+import {
+  type HistoryEntry,
+  isAllowanceWarning,
+  isUnsuccessful,
+} from '@app/core/history/history-entry';
 import {formatEntryAmount, getEntryTitle} from '@app/i18n/history-entry-text';
 import type {Tone} from '@app/theme/colors';
 import {DURATIONS_MS, SPACING} from '@app/theme/metrics';
@@ -27,13 +31,19 @@ const STATUS_EMBLEMS: Record<HistoryEntry['status'], Emblem> = {
 const WARNING_EMBLEM: Emblem = {icon: ShieldAlert, tone: 'warning'};
 
 const PULSE_ANIMATION = {
-  animationName: {from: {transform: [{scale: 1}]}, to: {transform: [{scale: 0.9}]}},
+  animationName: {
+    from: {transform: [{scale: 1}]},
+    to: {transform: [{scale: 0.9}]},
+  },
   animationDuration: 900,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
 } as const;
 const APPEAR_ANIMATION = {
-  animationName: {from: {transform: [{scale: 0.6}]}, to: {transform: [{scale: 1}]}},
+  animationName: {
+    from: {transform: [{scale: 0.6}]},
+    to: {transform: [{scale: 1}]},
+  },
   animationDuration: DURATIONS_MS.standard,
 } as const;
 
@@ -44,18 +54,26 @@ interface TransactionHeroProps {
 
 export function TransactionHero({entry, fiatText}: TransactionHeroProps) {
   const isMotionReduced = useReducedMotion();
-  const emblem = entry.suspicion || isAllowanceWarning(entry) ? WARNING_EMBLEM : STATUS_EMBLEMS[entry.status];
-  const animation = entry.status === 'pending' ? PULSE_ANIMATION : APPEAR_ANIMATION;
+  const emblem =
+    entry.suspicion || isAllowanceWarning(entry)
+      ? WARNING_EMBLEM
+      : STATUS_EMBLEMS[entry.status];
+  const animation =
+    entry.status === 'pending' ? PULSE_ANIMATION : APPEAR_ANIMATION;
   const amountText = formatEntryAmount(entry, formatExactAmount);
   const headline = amountText ?? getEntryTitle(entry);
   const isVoid = amountText !== null && isUnsuccessful(entry);
   return (
     <View style={styles.hero}>
-      <Animated.View key={entry.status} style={[styles.emblem, !isMotionReduced && animation]}>
+      <Animated.View
+        key={entry.status}
+        style={[styles.emblem, !isMotionReduced && animation]}>
         <IconTile {...emblem} size={72} shape="circle" />
       </Animated.View>
       <Text
-        variant={headline.length > MAX_LARGE_AMOUNT_LENGTH ? 'subtitle' : 'title'}
+        variant={
+          headline.length > MAX_LARGE_AMOUNT_LENGTH ? 'subtitle' : 'title'
+        }
         color={isVoid ? 'textSecondary' : 'textPrimary'}
         align="center"
         style={[styles.headline, isVoid && styles.void]}>
@@ -67,7 +85,11 @@ export function TransactionHero({entry, fiatText}: TransactionHeroProps) {
 }
 
 const styles = StyleSheet.create({
-  hero: {alignItems: 'center', paddingTop: SPACING.sm, paddingBottom: SPACING.xs},
+  hero: {
+    alignItems: 'center',
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
   emblem: {marginBottom: SPACING.sm},
   headline: {alignSelf: 'stretch'},
   void: {textDecorationLine: 'line-through'},

@@ -2,7 +2,11 @@ import Clock from 'lucide-react-native/icons/clock';
 
 import {Notice} from '@app/components/ui/notice';
 import {formatExactAmount} from '@app/core/amount-format';
-import {type HistoryEntry, isSpenderTransfer, isUnlimitedAllowance} from '@app/core/history/history-entry';
+import {
+  type HistoryEntry,
+  isSpenderTransfer,
+  isUnlimitedAllowance,
+} from '@app/core/history/history-entry';
 import {formatEntryAmount} from '@app/i18n/history-entry-text';
 import {t} from '@app/i18n/i18n';
 
@@ -21,7 +25,10 @@ type NoticeName =
   | 'spender';
 
 function getNoticeText(name: NoticeName) {
-  return {title: t(`history.notices.${name}.title`), text: t(`history.notices.${name}.text`)};
+  return {
+    title: t(`history.notices.${name}.title`),
+    text: t(`history.notices.${name}.text`),
+  };
 }
 
 /** Says what the entry means and what to do. An ordinary confirmed entry has no notice. */
@@ -43,8 +50,16 @@ export function TransactionNotice({entry, isOverdue}: TransactionNoticeProps) {
     const text =
       isUnlimitedAllowance(operation.amountBaseUnits) || entry.token === null
         ? t('history.notices.approval.unlimitedText')
-        : t('history.notices.approval.text', {amount: formatEntryAmount(entry, formatExactAmount)});
-    return <Notice tone="warning" title={t('history.notices.approval.title')} text={text} />;
+        : t('history.notices.approval.text', {
+            amount: formatEntryAmount(entry, formatExactAmount),
+          });
+    return (
+      <Notice
+        tone="warning"
+        title={t('history.notices.approval.title')}
+        text={text}
+      />
+    );
   }
   if (status === 'confirmed') {
     return null;
@@ -52,6 +67,9 @@ export function TransactionNotice({entry, isOverdue}: TransactionNoticeProps) {
   return isOverdue ? (
     <Notice tone="warning" {...getNoticeText('overdue')} />
   ) : (
-    <Notice icon={Clock} {...getNoticeText(entry.origin === 'foreign' ? 'incoming' : 'pending')} />
+    <Notice
+      icon={Clock}
+      {...getNoticeText(entry.origin === 'foreign' ? 'incoming' : 'pending')}
+    />
   );
 }

@@ -8,7 +8,11 @@ import {Text} from '@app/components/ui/text';
 import {Touchable} from '@app/components/ui/touchable';
 import {shortenAddress} from '@app/core/address';
 import {formatInteger, formatTrx} from '@app/core/amount-format';
-import {type HistoryEntry, type TransactionCost, isPayoutOperation} from '@app/core/history/history-entry';
+import {
+  type HistoryEntry,
+  type TransactionCost,
+  isPayoutOperation,
+} from '@app/core/history/history-entry';
 import type {Operation} from '@app/core/index-records';
 import {sanitizeDisplayText} from '@app/core/invisible-characters';
 import type {LabeledAddress} from '@app/core/labeled-address';
@@ -40,16 +44,26 @@ function getTypeName(operation: Operation): string {
 
 function formatResources({energyUsed, bandwidthUsed}: TransactionCost): string {
   return [
-    energyUsed > 0n && t('history.detail.energy', {amount: formatInteger(energyUsed)}),
-    bandwidthUsed > 0n && t('history.detail.bandwidth', {amount: formatInteger(bandwidthUsed)}),
+    energyUsed > 0n &&
+      t('history.detail.energy', {amount: formatInteger(energyUsed)}),
+    bandwidthUsed > 0n &&
+      t('history.detail.bandwidth', {amount: formatInteger(bandwidthUsed)}),
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
-function CostRows({entry, estimatedFeeSun}: Pick<TransactionPanelProps, 'entry' | 'estimatedFeeSun'>) {
+function CostRows({
+  entry,
+  estimatedFeeSun,
+}: Pick<TransactionPanelProps, 'entry' | 'estimatedFeeSun'>) {
   if (entry.origin === 'foreign') {
-    return <DetailRow label={t('history.detail.fee')} value={t('history.detail.feePaidByOther')} />;
+    return (
+      <DetailRow
+        label={t('history.detail.fee')}
+        value={t('history.detail.feePaidByOther')}
+      />
+    );
   }
   if (entry.status === 'expired') {
     return <DetailRow label={t('history.detail.fee')} value={formatTrx(0n)} />;
@@ -57,15 +71,26 @@ function CostRows({entry, estimatedFeeSun}: Pick<TransactionPanelProps, 'entry' 
   if (entry.cost === null) {
     return (
       estimatedFeeSun !== undefined && (
-        <DetailRow label={t('history.detail.estimatedFee')} value={formatTrx(estimatedFeeSun)} />
+        <DetailRow
+          label={t('history.detail.estimatedFee')}
+          value={formatTrx(estimatedFeeSun)}
+        />
       )
     );
   }
   const resourcesText = formatResources(entry.cost);
   return (
     <>
-      <DetailRow label={t('history.detail.fee')} value={formatTrx(entry.cost.feeSun)} />
-      {resourcesText !== '' && <DetailRow label={t('history.detail.resources')} value={resourcesText} />}
+      <DetailRow
+        label={t('history.detail.fee')}
+        value={formatTrx(entry.cost.feeSun)}
+      />
+      {resourcesText !== '' && (
+        <DetailRow
+          label={t('history.detail.resources')}
+          value={resourcesText}
+        />
+      )}
     </>
   );
 }
@@ -79,8 +104,11 @@ export function TransactionPanel({
 }: TransactionPanelProps) {
   const {operation, status} = entry;
   // The memo of a suspicious transfer is the scam's message.
-  const memo = 'memo' in operation && !entry.suspicion ? operation.memo : undefined;
-  const alsoWithdrawnSun = isPayoutOperation(operation) ? 0n : (entry.withdrawnSun ?? 0n);
+  const memo =
+    'memo' in operation && !entry.suspicion ? operation.memo : undefined;
+  const alsoWithdrawnSun = isPayoutOperation(operation)
+    ? 0n
+    : (entry.withdrawnSun ?? 0n);
   return (
     <Panel padding="rows">
       <DetailRow
@@ -88,14 +116,26 @@ export function TransactionPanel({
         value={t(`history.statuses.${status}`)}
         valueColor={entry.suspicion ? 'textPrimary' : STATUS_COLORS[status]}
       />
-      <DetailRow label={t('history.detail.type')} value={getTypeName(operation)} />
+      <DetailRow
+        label={t('history.detail.type')}
+        value={getTypeName(operation)}
+      />
       {'resource' in operation && (
-        <DetailRow label={t('history.detail.resource')} value={t(`history.resources.${operation.resource}`)} />
+        <DetailRow
+          label={t('history.detail.resource')}
+          value={t(`history.resources.${operation.resource}`)}
+        />
       )}
       {alsoWithdrawnSun > 0n && (
-        <DetailRow label={t('history.detail.alsoWithdrawn')} value={formatTrx(alsoWithdrawnSun)} />
+        <DetailRow
+          label={t('history.detail.alsoWithdrawn')}
+          value={formatTrx(alsoWithdrawnSun)}
+        />
       )}
-      <DetailRow label={t('history.detail.time')} value={formatDateTime(entry.timeMs, nowMs)} />
+      <DetailRow
+        label={t('history.detail.time')}
+        value={formatDateTime(entry.timeMs, nowMs)}
+      />
       <Divider />
       <TransactionParties entry={entry} labeledAddresses={labeledAddresses} />
       {memo ? (
@@ -105,7 +145,9 @@ export function TransactionPanel({
       ) : null}
       <Divider />
       <CostRows entry={entry} estimatedFeeSun={estimatedFeeSun} />
-      <Touchable aria-label={t('history.detail.hashCopy')} onPress={() => onCopyHash()}>
+      <Touchable
+        aria-label={t('history.detail.hashCopy')}
+        onPress={() => onCopyHash()}>
         <DetailRow
           label={t('history.detail.hash')}
           value={shortenAddress(entry.txId, HASH_EDGE_LENGTH)}

@@ -1,6 +1,9 @@
 import {AddressText} from '@app/components/ui/address-text';
 import {DetailRow} from '@app/components/ui/detail-row';
-import {type HistoryEntry, getTargetAddress} from '@app/core/history/history-entry';
+import {
+  type HistoryEntry,
+  getTargetAddress,
+} from '@app/core/history/history-entry';
 import type {LabeledAddress} from '@app/core/labeled-address';
 import {formatVoteCount} from '@app/i18n/history-entry-text';
 import {t} from '@app/i18n/i18n';
@@ -36,15 +39,30 @@ interface TransactionPartiesProps {
 }
 
 /** Every address that the entry involves, in full. */
-export function TransactionParties({entry, labeledAddresses}: TransactionPartiesProps) {
+export function TransactionParties({
+  entry,
+  labeledAddresses,
+}: TransactionPartiesProps) {
   const {operation, token} = entry;
   const targetAddress = getTargetAddress(operation);
-  const describeAddress = (address: string) => ({address, value: labeledAddresses.get(address)?.label});
-  const isTokenOperation = operation.type === 'tokenTransfer' || operation.type === 'approval';
+  const describeAddress = (address: string) => ({
+    address,
+    value: labeledAddresses.get(address)?.label,
+  });
+  const isTokenOperation =
+    operation.type === 'tokenTransfer' || operation.type === 'approval';
   return (
     <>
-      <AddressRow label={t('history.detail.from')} {...describeAddress(operation.ownerAddress)} />
-      {targetAddress !== null && <AddressRow label={getTargetLabel(entry)} {...describeAddress(targetAddress)} />}
+      <AddressRow
+        label={t('history.detail.from')}
+        {...describeAddress(operation.ownerAddress)}
+      />
+      {targetAddress !== null && (
+        <AddressRow
+          label={getTargetLabel(entry)}
+          {...describeAddress(targetAddress)}
+        />
+      )}
       {isTokenOperation && token?.status !== 'verified' && (
         <AddressRow
           label={t('history.detail.token')}
@@ -54,7 +72,12 @@ export function TransactionParties({entry, labeledAddresses}: TransactionParties
       )}
       {operation.type === 'vote' &&
         operation.votes.map(({address, count}, index) => (
-          <AddressRow key={index} label={t('history.detail.to')} value={formatVoteCount(count)} address={address} />
+          <AddressRow
+            key={index}
+            label={t('history.detail.to')}
+            value={formatVoteCount(count)}
+            address={address}
+          />
         ))}
     </>
   );

@@ -1,9 +1,20 @@
-import type {InternalTransfer, Operation, TokenEvent} from '@app/core/index-records';
+import type {
+  InternalTransfer,
+  Operation,
+  TokenEvent,
+} from '@app/core/index-records';
 import type {Token} from '@app/core/token';
 import type {ClassifiedToken} from '@app/core/token-classification';
-import {type TrackedTransaction, isPending} from '@app/core/transaction/tracked-transaction';
+import {
+  type TrackedTransaction,
+  isPending,
+} from '@app/core/transaction/tracked-transaction';
 
-import {type HistoryEntry, getOperationTokenId, getTargetAddress} from './history-entry';
+import {
+  type HistoryEntry,
+  getOperationTokenId,
+  getTargetAddress,
+} from './history-entry';
 import {type IndexHistory, getCoveredTimeMs} from './index-history';
 import {findSuspicion} from './suspicion';
 import {type TransactionGroup, groupByTransaction} from './transaction-group';
@@ -17,18 +28,32 @@ export interface HistorySources {
   /** Those that `address` signed on this device. */
   trackedTransactions: readonly TrackedTransaction[];
   /** `declaredToken` is the untrusted metadata of a token event. */
-  resolveToken: (tokenId: string, declaredToken?: Token) => ClassifiedToken | null;
+  resolveToken: (
+    tokenId: string,
+    declaredToken?: Token,
+  ) => ClassifiedToken | null;
 }
 
-type Outcome = Pick<HistoryEntry, 'status' | 'failure' | 'cost' | 'withdrawnSun'>;
+type Outcome = Pick<
+  HistoryEntry,
+  'status' | 'failure' | 'cost' | 'withdrawnSun'
+>;
 
 interface Action extends Pick<HistoryEntry, 'operation' | 'origin'> {
   declaredToken?: Token;
 }
 
 function convertTokenEvent(event: TokenEvent, memo?: string): Operation {
-  const {senderAddress: ownerAddress, recipientAddress, amountBaseUnits} = event;
-  const fields = {ownerAddress, contractAddress: event.token.id, amountBaseUnits};
+  const {
+    senderAddress: ownerAddress,
+    recipientAddress,
+    amountBaseUnits,
+  } = event;
+  const fields = {
+    ownerAddress,
+    contractAddress: event.token.id,
+    amountBaseUnits,
+  };
   return event.kind === 'tokenTransfer'
     ? {type: 'tokenTransfer', ...fields, recipientAddress, memo}
     : {type: 'approval', ...fields, spenderAddress: recipientAddress};
@@ -41,7 +66,8 @@ function convertInternalTransfer(transfer: InternalTransfer): Operation {
 
 /** The amount is not compared, because a token that charges a transfer fee reports a smaller one. */
 function isEventOfOperation(event: TokenEvent, operation: Operation): boolean {
-  const expectedType = event.kind === 'tokenTransfer' ? 'tokenTransfer' : 'approval';
+  const expectedType =
+    event.kind === 'tokenTransfer' ? 'tokenTransfer' : 'approval';
   return (
     operation.type === expectedType &&
     event.token.id === operation.contractAddress &&
@@ -78,9 +104,14 @@ function listActions(group: TransactionGroup, address: string): Action[] {
   }
 
   for (const event of group.tokenEvents) {
-    const isAllowanceReceived = event.kind === 'tokenApproval' && event.senderAddress !== address;
+    const isAllowanceReceived =
+      event.kind === 'tokenApproval' && event.senderAddress !== address;
     if (event !== ownEvent && !isAllowanceReceived) {
-      actions.push({operation: convertTokenEvent(event), origin, declaredToken: event.token});
+      actions.push({
+        operation: convertTokenEvent(event),
+        origin,
+        declaredToken: event.token,
+      });
     }
   }
   for (const transfer of group.internalTransfers) {
@@ -99,7 +130,10 @@ function getTrackedOutcome({outcome}: TrackedTransaction): Outcome {
   };
 }
 
-function getOutcome({indexed, tracked, timeMs}: TransactionGroup, {address, history}: HistorySources): Outcome {
+function getOutcome(
+  {indexed, tracked, timeMs}: TransactionGroup,
+  {address, history}: HistorySources,
+): Outcome {
   // "No funds moved" is never shown for a transaction that the index lists.
   if (tracked && !(indexed && tracked.outcome.status === 'expired')) {
     return getTrackedOutcome(tracked);
@@ -107,42 +141,54 @@ function getOutcome({indexed, tracked, timeMs}: TransactionGroup, {address, hist
   const failure = indexed?.failure ?? null;
   const settledStatus = failure ? 'failed' : 'confirmed';
   return {
-    status: history && timeMs <= history.solidTimeMs ? settledStatus : 'pending',
+    status:
+      history && timeMs <= history.solidTimeMs ? settledStatus : 'pending',
     failure,
     cost: indexed?.operation.ownerAddress === address ? indexed : null,
     withdrawnSun: null,
   };
 }
 
-function getDirection(operation: Operation, address: string): HistoryEntry['direction'] {
+function getDirection(
+  operation: Operation,
+  address: string,
+): HistoryEntry['direction'] {
   if (operation.ownerAddress !== address) {
     return 'in';
   }
   return getTargetAddress(operation) === address ? 'self' : 'out';
 }
 
-function buildGroupEntries(group: TransactionGroup, sources: HistorySources): HistoryEntry[] {
+function buildGroupEntries(
+  group: TransactionGroup,
+  sources: HistorySources,
+): HistoryEntry[] {
   const {txId, timeMs} = group;
   const {status, failure, cost, withdrawnSun} = getOutcome(group, sources);
-  return listActions(group, sources.address).map(({operation, origin, declaredToken}, index) => {
-    const tokenId = getOperationTokenId(operation);
-    const entry: HistoryEntry = {
-      id: `${txId}/${index}`,
-      txId,
-      timeMs,
-      operation,
-      origin,
-      direction: getDirection(operation, sources.address),
-      status,
-      failure,
-      cost,
-      withdrawnSun,
-      token: tokenId === null ? null : sources.resolveToken(tokenId, declaredToken),
-      suspicion: null,
-    };
-    entry.suspicion = findSuspicion(entry);
-    return entry;
-  });
+  return listActions(group, sources.address).map(
+    ({operation, origin, declaredToken}, index) => {
+      const tokenId = getOperationTokenId(operation);
+      const entry: HistoryEntry = {
+        id: `${txId}/${index}`,
+        txId,
+        timeMs,
+        operation,
+        origin,
+        direction: getDirection(operation, sources.address),
+        status,
+        failure,
+        cost,
+        withdrawnSun,
+        token:
+          tokenId === null
+            ? null
+            : sources.resolveToken(tokenId, declaredToken),
+        suspicion: null,
+      };
+      entry.suspicion = findSuspicion(entry);
+      return entry;
+    },
+  );
 }
 
 /** Newest first, down to the time that both index lists cover. A pending transaction is always listed. */
@@ -150,13 +196,22 @@ export function buildHistoryEntries(sources: HistorySources): HistoryEntry[] {
   const {history, trackedTransactions} = sources;
   const coveredTimeMs = history ? getCoveredTimeMs(history) : Infinity;
   return [...groupByTransaction(history, trackedTransactions).values()]
-    .filter(({timeMs, tracked}) => timeMs >= coveredTimeMs || (tracked && isPending(tracked)))
+    .filter(
+      ({timeMs, tracked}) =>
+        timeMs >= coveredTimeMs || (tracked && isPending(tracked)),
+    )
     .sort((first, second) => second.timeMs - first.timeMs)
     .flatMap(group => buildGroupEntries(group, sources));
 }
 
 /** The entries of one transaction, with the signed operation first. */
-export function buildTransactionEntries(sources: HistorySources, txId: string): HistoryEntry[] {
-  const group = groupByTransaction(sources.history, sources.trackedTransactions).get(txId);
+export function buildTransactionEntries(
+  sources: HistorySources,
+  txId: string,
+): HistoryEntry[] {
+  const group = groupByTransaction(
+    sources.history,
+    sources.trackedTransactions,
+  ).get(txId);
   return group ? buildGroupEntries(group, sources) : [];
 }

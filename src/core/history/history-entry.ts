@@ -6,7 +6,10 @@ import type {TransactionOutcome} from '@app/core/transaction/tracked-transaction
 
 export type Suspicion = 'zeroValue' | 'dust' | 'spamToken' | 'forged';
 
-export type TransactionCost = Pick<Receipt, 'feeSun' | 'bandwidthUsed' | 'energyUsed'>;
+export type TransactionCost = Pick<
+  Receipt,
+  'feeSun' | 'bandwidthUsed' | 'energyUsed'
+>;
 
 /** One operation or transfer, as seen from one address. A transaction can have several. */
 export interface HistoryEntry {
@@ -84,12 +87,19 @@ export function getTargetAddress(operation: Operation): string | null {
     case 'contractCall':
       return operation.contractAddress;
     default:
-      return 'recipientAddress' in operation ? operation.recipientAddress : null;
+      return 'recipientAddress' in operation
+        ? operation.recipientAddress
+        : null;
   }
 }
 
-export function getCounterpartyAddress({direction, operation}: HistoryEntry): string | null {
-  return direction === 'in' ? operation.ownerAddress : getTargetAddress(operation);
+export function getCounterpartyAddress({
+  direction,
+  operation,
+}: HistoryEntry): string | null {
+  return direction === 'in'
+    ? operation.ownerAddress
+    : getTargetAddress(operation);
 }
 
 /** In base units of `entry.token`. For an approval, it is the allowance. */
@@ -129,9 +139,14 @@ export function isUnlimitedAllowance(amountBaseUnits: bigint): boolean {
 }
 
 /** The amount that has a fiat value. An allowance, or an amount that never moved, has none. */
-export function getValuedAmount(entry: HistoryEntry): {tokenId: string; amountBaseUnits: bigint} | null {
+export function getValuedAmount(
+  entry: HistoryEntry,
+): {tokenId: string; amountBaseUnits: bigint} | null {
   const amountBaseUnits = getEntryAmount(entry);
-  const hasValue = entry.operation.type !== 'approval' && !isUnsuccessful(entry) && !entry.suspicion;
+  const hasValue =
+    entry.operation.type !== 'approval' &&
+    !isUnsuccessful(entry) &&
+    !entry.suspicion;
   return hasValue && entry.token && amountBaseUnits !== null
     ? {tokenId: entry.token.id, amountBaseUnits}
     : null;
@@ -140,14 +155,21 @@ export function getValuedAmount(entry: HistoryEntry): {tokenId: string; amountBa
 /** True when the entry lets a spender take tokens, or shows that one did. */
 export function isAllowanceWarning(entry: HistoryEntry): boolean {
   const {operation} = entry;
-  const isGranted = operation.type === 'approval' && operation.amountBaseUnits > 0n && !isUnsuccessful(entry);
+  const isGranted =
+    operation.type === 'approval' &&
+    operation.amountBaseUnits > 0n &&
+    !isUnsuccessful(entry);
   return isGranted || isSpenderTransfer(entry);
 }
 
 /** The counterparty of a payment that gives no cause for suspicion. */
 export function getSavableAddress(entry: HistoryEntry): string | null {
   const {operation, origin, direction, suspicion} = entry;
-  const isPayment = operation.type === 'transfer' || operation.type === 'tokenTransfer';
-  const isSentOrReceived = origin === 'signed' || (origin === 'foreign' && direction === 'in');
-  return isPayment && isSentOrReceived && !suspicion ? getCounterpartyAddress(entry) : null;
+  const isPayment =
+    operation.type === 'transfer' || operation.type === 'tokenTransfer';
+  const isSentOrReceived =
+    origin === 'signed' || (origin === 'foreign' && direction === 'in');
+  return isPayment && isSentOrReceived && !suspicion
+    ? getCounterpartyAddress(entry)
+    : null;
 }

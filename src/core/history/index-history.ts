@@ -23,10 +23,15 @@ export interface ListSegment<Row extends TimedRow> {
 /** What the device holds of the two index lists of an address. */
 export const indexHistorySchema = v.object({
   transactions: v.object({
-    rows: v.array(v.variant('kind', [indexedTransactionSchema, internalTransferSchema])),
+    rows: v.array(
+      v.variant('kind', [indexedTransactionSchema, internalTransferSchema]),
+    ),
     startTimeMs: v.number(),
   }),
-  tokenEvents: v.object({rows: v.array(tokenEventSchema), startTimeMs: v.number()}),
+  tokenEvents: v.object({
+    rows: v.array(tokenEventSchema),
+    startTimeMs: v.number(),
+  }),
   /** The solid block's time at the last refresh. A later row can still vanish. */
   solidTimeMs: v.number(),
   /** The wall time of the last refresh. */
@@ -35,7 +40,10 @@ export const indexHistorySchema = v.object({
 export type IndexHistory = v.InferOutput<typeof indexHistorySchema>;
 
 /** The time from which both lists are complete. */
-export function getCoveredTimeMs({transactions, tokenEvents}: IndexHistory): number {
+export function getCoveredTimeMs({
+  transactions,
+  tokenEvents,
+}: IndexHistory): number {
   return Math.max(transactions.startTimeMs, tokenEvents.startTimeMs);
 }
 
@@ -48,7 +56,10 @@ export function createSegmentAfter<Row extends TimedRow>(
   rows: readonly Row[],
   timeMs: number,
 ): ListSegment<Row> {
-  return {rows: rows.filter(row => row.blockTimeMs > timeMs), startTimeMs: timeMs + 1};
+  return {
+    rows: rows.filter(row => row.blockTimeMs > timeMs),
+    startTimeMs: timeMs + 1,
+  };
 }
 
 /** `older` must reach up to the start of `newer`. Where they overlap, `newer` replaces it. */
@@ -57,7 +68,9 @@ export function joinSegments<Row extends TimedRow>(
   older: ListSegment<Row>,
 ): ListSegment<Row> {
   return {
-    rows: newer.rows.concat(older.rows.filter(row => row.blockTimeMs < newer.startTimeMs)),
+    rows: newer.rows.concat(
+      older.rows.filter(row => row.blockTimeMs < newer.startTimeMs),
+    ),
     startTimeMs: Math.min(newer.startTimeMs, older.startTimeMs),
   };
 }
@@ -67,11 +80,16 @@ function truncateSegment<Row extends TimedRow>(
   maxRowCount: number,
 ): ListSegment<Row> {
   const firstExcessRow = segment.rows[maxRowCount];
-  return firstExcessRow ? createSegmentAfter(segment.rows, firstExcessRow.blockTimeMs) : segment;
+  return firstExcessRow
+    ? createSegmentAfter(segment.rows, firstExcessRow.blockTimeMs)
+    : segment;
 }
 
 /** Keeps at most the newest `maxRowCount` rows of each list. */
-export function truncateHistory(history: IndexHistory, maxRowCount: number): IndexHistory {
+export function truncateHistory(
+  history: IndexHistory,
+  maxRowCount: number,
+): IndexHistory {
   return {
     ...history,
     transactions: truncateSegment(history.transactions, maxRowCount),
@@ -79,6 +97,12 @@ export function truncateHistory(history: IndexHistory, maxRowCount: number): Ind
   };
 }
 
-export function hasUnconfirmedRows({transactions, tokenEvents, solidTimeMs}: IndexHistory): boolean {
-  return [transactions, tokenEvents].some(({rows}) => (rows[0]?.blockTimeMs ?? 0) > solidTimeMs);
+export function hasUnconfirmedRows({
+  transactions,
+  tokenEvents,
+  solidTimeMs,
+}: IndexHistory): boolean {
+  return [transactions, tokenEvents].some(
+    ({rows}) => (rows[0]?.blockTimeMs ?? 0) > solidTimeMs,
+  );
 }

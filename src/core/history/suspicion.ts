@@ -12,14 +12,21 @@ import {
  * At most 0.01 of TRX or a dollar stablecoin, or 0.000001 of any other token,
  * whose unit may be worth far more. The rule needs no price.
  */
-export function isDustAmount(amountBaseUnits: bigint, token: ClassifiedToken): boolean {
-  const isStablecoin = token.status === 'verified' && token.symbol.includes('USD');
-  const dustAmountsPerUnit = token.id === TRX.id || isStablecoin ? 100n : 1_000_000n;
+export function isDustAmount(
+  amountBaseUnits: bigint,
+  token: ClassifiedToken,
+): boolean {
+  const isStablecoin =
+    token.status === 'verified' && token.symbol.includes('USD');
+  const dustAmountsPerUnit =
+    token.id === TRX.id || isStablecoin ? 100n : 1_000_000n;
   return amountBaseUnits * dustAmountsPerUnit <= 10n ** BigInt(token.decimals);
 }
 
 /** An operation that the address signed is never suspicious. */
-export function findSuspicion(entry: Omit<HistoryEntry, 'suspicion'>): Suspicion | null {
+export function findSuspicion(
+  entry: Omit<HistoryEntry, 'suspicion'>,
+): Suspicion | null {
   const {operation, origin, direction, token} = entry;
   const amountBaseUnits = getEntryAmount(entry);
   if (origin === 'signed' || token === null || amountBaseUnits === null) {

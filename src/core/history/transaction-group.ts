@@ -1,4 +1,8 @@
-import type {IndexedTransaction, InternalTransfer, TokenEvent} from '@app/core/index-records';
+import type {
+  IndexedTransaction,
+  InternalTransfer,
+  TokenEvent,
+} from '@app/core/index-records';
 import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
 
 import type {IndexHistory} from './index-history';
@@ -13,7 +17,10 @@ export interface TransactionGroup {
   tokenEvents: TokenEvent[];
 }
 
-function getTrackedTimeMs({outcome, createdTimeMs}: TrackedTransaction): number {
+function getTrackedTimeMs({
+  outcome,
+  createdTimeMs,
+}: TrackedTransaction): number {
   const receipt = outcome.status === 'expired' ? null : outcome.receipt;
   return receipt?.blockTimeMs ?? createdTimeMs;
 }
@@ -25,7 +32,12 @@ export function groupByTransaction(
 ): Map<string, TransactionGroup> {
   const groups = new Map<string, TransactionGroup>();
   function ensureGroup(txId: string, timeMs: number): TransactionGroup {
-    const group = groups.get(txId) ?? {txId, timeMs, internalTransfers: [], tokenEvents: []};
+    const group = groups.get(txId) ?? {
+      txId,
+      timeMs,
+      internalTransfers: [],
+      tokenEvents: [],
+    };
     groups.set(txId, group);
     return group;
   }

@@ -13,7 +13,11 @@ import {IconButton} from '@app/components/ui/icon-button';
 import {Notice} from '@app/components/ui/notice';
 import {Screen} from '@app/components/ui/screen';
 import {useToast} from '@app/components/ui/use-toast';
-import {type HistoryEntry, getSavableAddress, getValuedAmount} from '@app/core/history/history-entry';
+import {
+  type HistoryEntry,
+  getSavableAddress,
+  getValuedAmount,
+} from '@app/core/history/history-entry';
 import {getExplorerTransactionUrl} from '@app/core/network';
 import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
 import {useLabeledAddresses} from '@app/hooks/use-address-label';
@@ -32,80 +36,108 @@ interface TransactionDetailProps {
   tracked: TrackedTransaction | undefined;
 }
 
-export const TransactionDetail = observer(({entry: listedEntry, tracked}: TransactionDetailProps) => {
-  const navigation = useNavigation();
-  const {clipboard, clock, externalApps} = useServices();
-  const {network} = useStores();
-  const {showToast} = useToast();
-  const labeledAddresses = useLabeledAddresses();
-  const fiat = useFiat({isCacheOnly: true});
-  const {entry, error: amountError, refetch: refetchAmount} = useWithdrawnAmount(listedEntry);
-  const isOverdue = useIsOverdue(tracked);
-  const followUpAction = useFollowUpAction(entry, tracked, isOverdue);
-  useStatusFeedback(entry.status);
+export const TransactionDetail = observer(
+  ({entry: listedEntry, tracked}: TransactionDetailProps) => {
+    const navigation = useNavigation();
+    const {clipboard, clock, externalApps} = useServices();
+    const {network} = useStores();
+    const {showToast} = useToast();
+    const labeledAddresses = useLabeledAddresses();
+    const fiat = useFiat({isCacheOnly: true});
+    const {
+      entry,
+      error: amountError,
+      refetch: refetchAmount,
+    } = useWithdrawnAmount(listedEntry);
+    const isOverdue = useIsOverdue(tracked);
+    const followUpAction = useFollowUpAction(entry, tracked, isOverdue);
+    useStatusFeedback(entry.status);
 
-  const valuedAmount = getValuedAmount(entry);
-  const savableAddress = getSavableAddress(entry);
-  const isOnChain = entry.status !== 'expired';
-  const explorerUrl = isOnChain ? getExplorerTransactionUrl(network.networkId, entry.txId) : null;
+    const valuedAmount = getValuedAmount(entry);
+    const savableAddress = getSavableAddress(entry);
+    const isOnChain = entry.status !== 'expired';
+    const explorerUrl = isOnChain
+      ? getExplorerTransactionUrl(network.networkId, entry.txId)
+      : null;
 
-  const showOpenFailure = () => showToast(t('history.detail.openFailed'), 'error');
-  const shareTransaction = () => void externalApps.shareText(explorerUrl ?? entry.txId).catch(showOpenFailure);
-  function copyHash() {
-    clipboard.writeText(entry.txId);
-    showToast(t('history.detail.hashCopied'));
-  }
+    const showOpenFailure = () =>
+      showToast(t('history.detail.openFailed'), 'error');
+    const shareTransaction = () =>
+      externalApps.shareText(explorerUrl ?? entry.txId).catch(showOpenFailure);
+    function copyHash() {
+      clipboard.writeText(entry.txId);
+      showToast(t('history.detail.hashCopied'));
+    }
 
-  return (
-    <Screen
-      header={
-        <Header
-          title={t('history.detail.title')}
-          onClose={() => navigation.goBack()}
-          right={isOnChain && <IconButton icon={Share} label={t('common.share')} onPress={shareTransaction} />}
+    return (
+      <Screen
+        header={
+          <Header
+            title={t('history.detail.title')}
+            onClose={() => navigation.goBack()}
+            right={
+              isOnChain && (
+                <IconButton
+                  icon={Share}
+                  label={t('common.share')}
+                  onPress={shareTransaction}
+                />
+              )
+            }
+          />
+        }
+        footer={
+          <>
+            {followUpAction && <Button {...followUpAction} />}
+            {explorerUrl !== null && (
+              <Button
+                variant="secondary"
+                label={t('history.detail.explorer')}
+                icon={ArrowUpRight}
+                iconPosition="end"
+                onPress={() =>
+                  externalApps.openUrl(explorerUrl).catch(showOpenFailure)
+                }
+              />
+            )}
+          </>
+        }>
+        <TransactionHero
+          entry={entry}
+          fiatText={
+            valuedAmount &&
+            fiat.formatValue(valuedAmount.tokenId, valuedAmount.amountBaseUnits)
+          }
         />
-      }
-      footer={
-        <>
-          {followUpAction && <Button {...followUpAction} />}
-          {explorerUrl !== null && (
-            <Button
-              variant="secondary"
-              label={t('history.detail.explorer')}
-              icon={ArrowUpRight}
-              iconPosition="end"
-              onPress={() => void externalApps.openUrl(explorerUrl).catch(showOpenFailure)}
-            />
-          )}
-        </>
-      }>
-      <TransactionHero
-        entry={entry}
-        fiatText={valuedAmount && fiat.formatValue(valuedAmount.tokenId, valuedAmount.amountBaseUnits)}
-      />
-      <TransactionNotice entry={entry} isOverdue={isOverdue} />
-      {amountError && (
-        <Notice
-          text={t('history.detail.amountFailed')}
-          action={{label: t('common.retry'), onPress: () => void refetchAmount()}}
+        <TransactionNotice entry={entry} isOverdue={isOverdue} />
+        {amountError && (
+          <Notice
+            text={t('history.detail.amountFailed')}
+            action={{
+              label: t('common.retry'),
+              onPress: refetchAmount,
+            }}
+          />
+        )}
+        <TransactionPanel
+          entry={entry}
+          estimatedFeeSun={tracked?.estimatedFeeSun}
+          labeledAddresses={labeledAddresses}
+          nowMs={clock.getWallTimeMs()}
+          onCopyHash={copyHash}
         />
-      )}
-      <TransactionPanel
-        entry={entry}
-        estimatedFeeSun={tracked?.estimatedFeeSun}
-        labeledAddresses={labeledAddresses}
-        nowMs={clock.getWallTimeMs()}
-        onCopyHash={copyHash}
-      />
-      {savableAddress !== null && !labeledAddresses.has(savableAddress) && (
-        <Button
-          variant="text"
-          size="medium"
-          icon={UserPlus}
-          label={t('history.detail.saveContact')}
-          onPress={() => navigation.navigate('Contacts', {newAddress: savableAddress})}
-        />
-      )}
-    </Screen>
-  );
-});
+        {savableAddress !== null && !labeledAddresses.has(savableAddress) && (
+          <Button
+            variant="text"
+            size="medium"
+            icon={UserPlus}
+            label={t('history.detail.saveContact')}
+            onPress={() =>
+              navigation.navigate('Contacts', {newAddress: savableAddress})
+            }
+          />
+        )}
+      </Screen>
+    );
+  },
+);

@@ -30,14 +30,16 @@ export function useFollowUpAction(
   const expiryCheck = useExpiryCheck();
   const {transactionTracker} = useStores();
   const statusCheck = useMutation({
- mutationFn: () => transactionTracker.checkPendingTransactions(),
-});
+    mutationFn: () => transactionTracker.checkPendingTransactions(),
+  });
 
   function sendAgain(transaction: TrackedTransaction) {
     expiryCheck.mutate(transaction, {
       onSuccess: ({status}) => {
         if (status === 'expired') {
-          navigation.navigate('Review', {serializedIntent: serializeIntent(transaction.intent)});
+          navigation.navigate('Review', {
+            serializedIntent: serializeIntent(transaction.intent),
+          });
         }
       },
       onError: error => showToast(getChainErrorMessage(error), 'error'),

@@ -1,6 +1,9 @@
 import {useEffect, useState} from 'react';
 
-import {type TrackedTransaction, isPending} from '@app/core/transaction/tracked-transaction';
+import {
+  type TrackedTransaction,
+  isPending,
+} from '@app/core/transaction/tracked-transaction';
 import {useServices} from '@app/hooks/use-services';
 import {POLL_DURATION_MS} from '@app/models/transaction-tracker';
 
@@ -8,7 +11,8 @@ import {POLL_DURATION_MS} from '@app/models/transaction-tracker';
 export function useIsOverdue(tracked: TrackedTransaction | undefined): boolean {
   const {clock} = useServices();
   const [isElapsed, setIsElapsed] = useState(false);
-  const createdTimeMs = tracked && isPending(tracked) ? tracked.createdTimeMs : null;
+  const createdTimeMs =
+    tracked && isPending(tracked) ? tracked.createdTimeMs : null;
 
   useEffect(() => {
     if (createdTimeMs === null) {
@@ -16,7 +20,10 @@ export function useIsOverdue(tracked: TrackedTransaction | undefined): boolean {
     }
     // `createdTimeMs` is block time, which is ahead of a slow device clock.
     const ageMs = Math.max(0, clock.getWallTimeMs() - createdTimeMs);
-    const timer = setTimeout(() => setIsElapsed(true), Math.max(0, POLL_DURATION_MS - ageMs));
+    const timer = setTimeout(
+      () => setIsElapsed(true),
+      Math.max(0, POLL_DURATION_MS - ageMs),
+    );
     return () => clearTimeout(timer);
   }, [clock, createdTimeMs]);
 

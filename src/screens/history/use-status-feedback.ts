@@ -12,7 +12,9 @@ export function useStatusFeedback(status: HistoryEntry['status']): void {
   useEffect(() => {
     if (status !== previousStatus.current && status !== 'pending') {
       playHaptic(status === 'confirmed' ? 'success' : 'error');
-      AccessibilityInfo.announceForAccessibility(t(`history.statuses.${status}`));
+      AccessibilityInfo.announceForAccessibility(
+        t(`history.statuses.${status}`),
+      );
     }
     previousStatus.current = status;
   }, [playHaptic, status]);

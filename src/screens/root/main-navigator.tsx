@@ -5,6 +5,7 @@ import type {RootRoutes} from '@app/navigation/root-routes';
 import {MODAL_OPTIONS, STACK_OPTIONS} from '@app/navigation/screen-options';
 import {AssetScreen} from '@app/screens/asset/asset-screen';
 import {ContactsNavigator} from '@app/screens/contacts/contacts-navigator';
+import {TransactionDetailScreen} from '@app/screens/history/transaction-detail-screen';
 import {ChangePasscodeScreen} from '@app/screens/lock/change-passcode-screen';
 import {AddWalletScreen} from '@app/screens/onboarding/add-wallet-screen';
 import {RevealPhraseScreen} from '@app/screens/onboarding/reveal-phrase-screen';
@@ -46,6 +47,11 @@ export function MainNavigator() {
         />
         <Stack.Screen name="Contacts" component={ContactsNavigator} />
         <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen
+          name="TransactionDetail"
+          component={TransactionDetailScreen}
+          options={MODAL_OPTIONS}
+        />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

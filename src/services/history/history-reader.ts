@@ -8,7 +8,12 @@ import {
 import type {ChainClient, PageQuery} from '@app/services/chain/chain-client';
 import type {Clock} from '@app/services/device/clock';
 
-import {PAGE_SIZE, type PageReader, extendSegment, refreshSegment} from './segment-reader';
+import {
+  PAGE_SIZE,
+  type PageReader,
+  extendSegment,
+  refreshSegment,
+} from './segment-reader';
 
 /** Bounds the requests that continue after the user has left the screen. */
 const MAX_BATCH_ROW_COUNT = 15 * PAGE_SIZE;
@@ -39,10 +44,18 @@ export class HistoryReader {
    * Adds a page to the list that covers less. With `minTimeMs`, it adds a batch
    * to both. A batch grows with the history, so a long period takes few updates.
    */
-  async extendHistory(history: IndexHistory, minTimeMs?: number): Promise<IndexHistory> {
+  async extendHistory(
+    history: IndexHistory,
+    minTimeMs?: number,
+  ): Promise<IndexHistory> {
     const isBatch = minTimeMs !== undefined;
-    const rowCount = isBatch ? Math.min(countRows(history), MAX_BATCH_ROW_COUNT) : PAGE_SIZE;
-    const extendList = <Row extends TimedRow>(readPage: PageReader<Row>, segment: ListSegment<Row>) =>
+    const rowCount = isBatch
+      ? Math.min(countRows(history), MAX_BATCH_ROW_COUNT)
+      : PAGE_SIZE;
+    const extendList = <Row extends TimedRow>(
+      readPage: PageReader<Row>,
+      segment: ListSegment<Row>,
+    ) =>
       isBatch || segment.startTimeMs === getCoveredTimeMs(history)
         ? extendSegment(readPage, segment, {rowCount, minTimeMs})
         : segment;

@@ -46,7 +46,10 @@ async function readSegment<Row extends TimedRow>(
     }
     cursor = page.nextCursor;
   }
-  throw new ChainError('invalidReply', `index list has no complete block in ${MAX_PAGE_COUNT} pages`);
+  throw new ChainError(
+    'invalidReply',
+    `index list has no complete block in ${MAX_PAGE_COUNT} pages`,
+  );
 }
 
 /** Reads the rows that are new since `segment`, and again its newest ones, which may have vanished. */
@@ -59,7 +62,11 @@ export async function refreshSegment<Row extends TimedRow>(
     return readSegment(readPage, {limit: FIRST_PAGE_SIZE}, FIRST_PAGE_SIZE);
   }
   const minTimeMs = newestRow.blockTimeMs - REFRESH_OVERLAP_MS;
-  const newer = await readSegment(readPage, {limit: PAGE_SIZE, minTimeMs}, MAX_REFRESH_ROW_COUNT);
+  const newer = await readSegment(
+    readPage,
+    {limit: PAGE_SIZE, minTimeMs},
+    MAX_REFRESH_ROW_COUNT,
+  );
   const hasGap = newer.startTimeMs > newestRow.blockTimeMs;
   return hasGap ? newer : joinSegments(newer, segment);
 }
@@ -73,10 +80,17 @@ export async function extendSegment<Row extends TimedRow>(
   if (segment.startTimeMs <= (minTimeMs ?? 0)) {
     return segment;
   }
-  const query = {limit: PAGE_SIZE, minTimeMs, maxTimeMs: segment.startTimeMs - 1};
+  const query = {
+    limit: PAGE_SIZE,
+    minTimeMs,
+    maxTimeMs: segment.startTimeMs - 1,
+  };
   const older = await readSegment(readPage, query, rowCount);
   if (older.startTimeMs >= segment.startTimeMs) {
-    throw new ChainError('invalidReply', `index list ignored max_timestamp ${query.maxTimeMs}`);
+    throw new ChainError(
+      'invalidReply',
+      `index list ignored max_timestamp ${query.maxTimeMs}`,
+    );
   }
   return joinSegments(segment, older);
 }

@@ -33,10 +33,6 @@ export interface WalletDraft {
 /** Returns the default name of the address at `index`, in the user's language. */
 type AddressNamer = (index: number) => string;
 
-function getNextColorIndex(wallets: Wallet[]): number {
-  return Math.max(-1, ...wallets.map(({colorIndex}) => colorIndex)) + 1;
-}
-
 export class WalletStore {
   readonly list: WalletList;
   /** The wallet that was just restored, until the offer to scan it has been answered. */
@@ -85,6 +81,10 @@ export class WalletStore {
     );
   }
 
+  get nextColorIndex(): number {
+    return Math.max(-1, ...this.wallets.map(({colorIndex}) => colorIndex)) + 1;
+  }
+
   async load(): Promise<void> {
     await Promise.all([this.list.load(), this.selectedAddressId.load()]);
   }
@@ -114,7 +114,7 @@ export class WalletStore {
       accountPublicKey: await deriveAccountPublicKey(crypto, mnemonic),
       wordCount: mnemonic.split(' ').length,
       createdTimeMs: clock.getWallTimeMs(),
-      colorIndex: getNextColorIndex(this.wallets),
+      colorIndex: this.nextColorIndex,
       name,
       firstAddressName,
     };

@@ -9,7 +9,7 @@ export type OnboardingRoutes = {
   Phrase: undefined;
   ConfirmPhrase: undefined;
   Restore: undefined;
-  NameWallet: undefined;
+  NameWallet: {firstAddress: string};
   SetPasscode: undefined;
   EnableBiometrics: {biometryType: BiometryType};
 };

@@ -20,7 +20,7 @@ export function StepHero({
   title,
   description,
 }: StepHeroProps) {
-  const width = useIsCompactHeight() ? 110 : 240;
+  const width = useIsCompactHeight() ? 130 : 240;
   return (
     <View style={styles.hero}>
       <Illustration name={illustrationName} icon={icon} width={width} />

@@ -1,12 +1,14 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
 
+import {WalletPreview} from '@app/components/onboarding/wallet-preview';
 import {Button} from '@app/components/ui/button';
 import {Notice} from '@app/components/ui/notice';
 import {PageTitle} from '@app/components/ui/page-title';
 import {Screen} from '@app/components/ui/screen';
 import {TextField} from '@app/components/ui/text-field';
 import {type LabelError, parseLabel} from '@app/core/label';
+import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import {getLabelErrorMessage} from '@app/i18n/label-error-message';
 import type {OnboardingScreenProps} from '@app/navigation/onboarding-routes';
@@ -17,7 +19,10 @@ import {useWalletSaver} from './use-wallet-saver';
 
 export function NameWalletScreen({
   navigation,
+  route,
 }: OnboardingScreenProps<'NameWallet'>) {
+  const {wallets} = useStores();
+  const [colorIndex] = useState(() => wallets.nextColorIndex);
   const {isFirstWallet, defaultWalletName, values, updateValues} = useSetup();
   const {isSaving, hasSaveFailed, saveFurtherWallet} = useWalletSaver();
   const [text, setText] = useState(values.name || defaultWalletName);
@@ -74,6 +79,11 @@ export function NameWalletScreen({
         selectTextOnFocus
         autoComplete="off"
         returnKeyType="done"
+      />
+      <WalletPreview
+        name={text}
+        address={route.params.firstAddress}
+        colorIndex={colorIndex}
       />
     </Screen>
   );

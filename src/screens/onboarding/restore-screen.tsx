@@ -12,6 +12,10 @@ import {PageTitle} from '@app/components/ui/page-title';
 import {Screen} from '@app/components/ui/screen';
 import {useToast} from '@app/components/ui/use-toast';
 import {
+  createAddressDeriver,
+  deriveAccountPublicKey,
+} from '@app/core/derivation';
+import {
   MAX_MNEMONIC_TEXT_LENGTH,
   type MnemonicError,
   completeLastWord,
@@ -72,9 +76,17 @@ export function RestoreScreen({navigation}: OnboardingScreenProps<'Restore'>) {
     setStatus('testing');
     try {
       await runCryptoSelfTest(services);
+      const accountPublicKey = await deriveAccountPublicKey(
+        services.crypto,
+        result.value,
+      );
+      const firstAddress = createAddressDeriver(
+        services.crypto,
+        accountPublicKey,
+      )(0);
       updateValues({mnemonic: result.value, isRestored: true});
       setStatus('idle');
-      navigation.navigate('NameWallet');
+      navigation.navigate('NameWallet', {firstAddress});
     } catch {
       setStatus('failed');
     }

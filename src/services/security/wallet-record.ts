@@ -69,7 +69,7 @@ export async function readMnemonic(
   return mnemonic;
 }
 
-/** Resolves only when the item has been read back and decrypts to `mnemonic`. Otherwise it is removed. */
+/** Resolves only when the item has been read back and decrypts to `mnemonic`. Otherwise a new item is removed. */
 export async function writeWalletRecord(
   services: SecurityServices,
   encryptionKey: Uint8Array,
@@ -84,13 +84,16 @@ export async function writeWalletRecord(
     [mnemonicRef, descriptor.accountPublicKey],
     mnemonic,
   );
+  const isNewItem = (await keystore.getItem(mnemonicRef)) === null;
   await writeRecord(keystore, mnemonicRef, {descriptor, encryptedMnemonic});
   try {
     if ((await readMnemonic(services, encryptionKey, walletId)) !== mnemonic) {
       throw new Error(`keystore item ${mnemonicRef} differs after the write`);
     }
   } catch (error) {
-    await keystore.removeItem(mnemonicRef);
+    if (isNewItem) {
+      await keystore.removeItem(mnemonicRef);
+    }
     throw error;
   }
 }

@@ -5,3 +5,8 @@ export function minBigInt(first: bigint, ...others: bigint[]): bigint {
 export function maxBigInt(first: bigint, ...others: bigint[]): bigint {
   return others.reduce((max, value) => (value > max ? value : max), first);
 }
+
+/** For a `dividend` of 0 or more and a positive `divisor`. */
+export function divideRoundingUp(dividend: bigint, divisor: bigint): bigint {
+  return (dividend + divisor - 1n) / divisor;
+}

@@ -1,0 +1,48 @@
+import type {Resource} from '@app/core/account';
+import {BLOCK_INTERVAL_MS, DAY_MS} from '@app/core/block';
+import type {Delegation} from '@app/core/delegation';
+import {
+  DEFAULT_LOCK_PERIOD_BLOCKS,
+  isDelegationLocked,
+} from '@app/core/staking-limits';
+
+const LOCK_OPTION_DAYS = [1, 3, 7, 14, 30];
+
+export function convertDaysToBlocks(days: number): number {
+  return (days * DAY_MS) / BLOCK_INTERVAL_MS;
+}
+
+/** The lock periods on offer, in days, up to the network's maximum. */
+export function listLockOptionDays(maxLockPeriodBlocks: number): number[] {
+  return LOCK_OPTION_DAYS.filter(
+    days => convertDaysToBlocks(days) <= maxLockPeriodBlocks,
+  );
+}
+
+export function computeLockExpiryTimeMs(
+  lockPeriodBlocks: number,
+  headTimeMs: number,
+): number {
+  return (
+    headTimeMs +
+    (lockPeriodBlocks || DEFAULT_LOCK_PERIOD_BLOCKS) * BLOCK_INTERVAL_MS
+  );
+}
+
+/** Divides one pair's delegations of `resource` by whether they can be undelegated now. */
+export function sumDelegations(
+  delegations: readonly Delegation[],
+  resource: Resource,
+  headTimeMs: number,
+): {unlockedSun: bigint; lockedSun: bigint} {
+  const totals = {unlockedSun: 0n, lockedSun: 0n};
+  for (const delegation of delegations) {
+    if (delegation.resource === resource) {
+      const key = isDelegationLocked(delegation, headTimeMs)
+        ? 'lockedSun'
+        : 'unlockedSun';
+      totals[key] += delegation.amountSun;
+    }
+  }
+  return totals;
+}

@@ -1,0 +1,70 @@
+import type {Resource} from '@app/core/account';
+import {divideRoundingUp, maxBigInt} from '@app/core/bigint-math';
+import type {ChainParameters} from '@app/core/chain-parameters';
+import type {AccountResources} from '@app/core/resources';
+
+import {convertUnitsToStakeSun} from './resource-conversion';
+import type {ResourceCost} from './resource-recovery';
+
+const DAYS_PER_MONTH = 30n;
+/** A stake gives fewer units as the network's total stake grows. */
+const MARGIN_PERCENT = 101n;
+
+interface PlanInput {
+  dailyTransferCount: bigint;
+  transferCost: ResourceCost;
+  resources: AccountResources;
+  parameters: Pick<ChainParameters, 'bandwidthPriceSun' | 'energyPriceSun'>;
+}
+
+export interface StakePlan {
+  /** To stake in addition to the account's current resources. */
+  stakeSun: Record<Resource, bigint>;
+  /** What the transfers burn in 30 days without that stake. */
+  monthlySavingSun: bigint;
+}
+
+/** The stake that makes `dailyTransferCount` transfers a day free. */
+export function planStake({
+  dailyTransferCount,
+  transferCost: {bandwidthUnits, energyUnits},
+  resources,
+  parameters,
+}: PlanInput): StakePlan {
+  const {energy, freeBandwidth, stakedBandwidth, networkSupply} = resources;
+  const missingEnergy = maxBigInt(
+    0n,
+    dailyTransferCount * energyUnits - energy.limit,
+  );
+
+  // One bandwidth pool pays for a whole transfer, or all of its bytes are burned.
+  const uncoveredTransferCount = maxBigInt(
+    0n,
+    dailyTransferCount -
+      freeBandwidth.limit / bandwidthUnits -
+      stakedBandwidth.limit / bandwidthUnits,
+  );
+  const burnedBandwidth = uncoveredTransferCount * bandwidthUnits;
+  const missingBandwidth = maxBigInt(
+    0n,
+    burnedBandwidth - (stakedBandwidth.limit % bandwidthUnits),
+  );
+
+  const computeStakeSun = (units: bigint, resource: Resource) =>
+    convertUnitsToStakeSun(
+      divideRoundingUp(units * MARGIN_PERCENT, 100n),
+      resource,
+      networkSupply,
+    );
+  const dailyBurnSun =
+    missingEnergy * parameters.energyPriceSun +
+    burnedBandwidth * parameters.bandwidthPriceSun;
+
+  return {
+    stakeSun: {
+      energy: computeStakeSun(missingEnergy, 'energy'),
+      bandwidth: computeStakeSun(missingBandwidth, 'bandwidth'),
+    },
+    monthlySavingSun: dailyBurnSun * DAYS_PER_MONTH,
+  };
+}

@@ -1,0 +1,102 @@
+import {
+  type Account,
+  type Resource,
+  type Unstake,
+  getTotalStakedSun,
+  sumUnstakes,
+} from '@app/core/account';
+import {maxBigInt} from '@app/core/bigint-math';
+import {DAY_MS} from '@app/core/block';
+import {isUnstakeMatured} from '@app/core/staking-limits';
+import {SUN_PER_TRX} from '@app/core/token';
+import {type TransactionFacts, getFact} from '@app/core/transaction/facts';
+
+import {convertStakeToUnits} from './resource-conversion';
+import {scaleVotesToStake, sumVotes} from './votes';
+
+interface StakeChange {
+  resource: Resource;
+  amountSun: bigint;
+}
+
+/** The daily resource units and the vote power that are gained or lost. */
+export interface StakeEffect {
+  units: bigint;
+  votePower: bigint;
+}
+
+export interface UnstakeEffect extends StakeEffect {
+  /** Votes already cast that the node takes back. */
+  revokedVoteCount: bigint;
+  unlockTimeMs: number;
+  /** Matured unstakes, which the same transaction withdraws. */
+  withdrawnSun: bigint;
+}
+
+/** `pending` is ordered by unlock time, earliest first. */
+export function partitionUnstakes(
+  unstakes: readonly Unstake[],
+  headTimeMs: number,
+): {matured: Unstake[]; pending: Unstake[]} {
+  return {
+    matured: unstakes.filter(unstake => isUnstakeMatured(unstake, headTimeMs)),
+    pending: unstakes
+      .filter(unstake => !isUnstakeMatured(unstake, headTimeMs))
+      .sort((first, second) => first.unlockTimeMs - second.unlockTimeMs),
+  };
+}
+
+export function getWithdrawableSun(
+  account: Account | null,
+  headTimeMs: number,
+): bigint {
+  return sumUnstakes(
+    partitionUnstakes(account?.unstakes ?? [], headTimeMs).matured,
+  );
+}
+
+export function computeStakeEffect(
+  {resource, amountSun}: StakeChange,
+  {account, resources}: TransactionFacts,
+): StakeEffect {
+  const stakedSun = account ? getTotalStakedSun(account) : 0n;
+  return {
+    units: convertStakeToUnits(amountSun, resource, resources.networkSupply),
+    votePower: (stakedSun + amountSun) / SUN_PER_TRX - stakedSun / SUN_PER_TRX,
+  };
+}
+
+export function computeUnstakeEffect(
+  {resource, amountSun}: StakeChange,
+  facts: TransactionFacts,
+): UnstakeEffect {
+  const {account, parameters, resources} = facts;
+  const headTimeMs = getFact(facts, 'headTimeMs');
+  const stakedSun = account ? getTotalStakedSun(account) : 0n;
+  const remainingSun = maxBigInt(0n, stakedSun - amountSun);
+  const votes = account?.votes ?? [];
+  return {
+    units: convertStakeToUnits(amountSun, resource, resources.networkSupply),
+    votePower: stakedSun / SUN_PER_TRX - remainingSun / SUN_PER_TRX,
+    revokedVoteCount:
+      sumVotes(votes) - sumVotes(scaleVotesToStake(votes, remainingSun)),
+    unlockTimeMs: headTimeMs + parameters.unstakeDelayDays * DAY_MS,
+    withdrawnSun: getWithdrawableSun(account, headTimeMs),
+  };
+}
+
+/** What cancelling stakes again: the pending unstakes of each resource that has any. */
+export function listRestakes(
+  account: Account | null,
+  headTimeMs: number,
+): StakeChange[] {
+  const {pending} = partitionUnstakes(account?.unstakes ?? [], headTimeMs);
+  return (['energy', 'bandwidth'] as const)
+    .map(resource => ({
+      resource,
+      amountSun: sumUnstakes(
+        pending.filter(unstake => unstake.resource === resource),
+      ),
+    }))
+    .filter(restake => restake.amountSun > 0n);
+}

@@ -101,15 +101,17 @@ export function useHistory(
         : REFRESH_INTERVAL_MS,
   });
 
+  const updatedTimeMs = history?.updatedTimeMs;
+  // A new key resets the mutation, so a successful refresh clears its error.
   const olderMutation = useMutation({
-    mutationKey: [networkId, address, 'olderHistory'],
+    mutationKey: [networkId, address, 'olderHistory', updatedTimeMs],
     mutationFn: (minTimeMs?: number) =>
       addressHistory.extendHistory(reader, minTimeMs),
   });
 
   return {
     isCacheRead,
-    updatedTimeMs: history?.updatedTimeMs,
+    updatedTimeMs,
     coveredTimeMs: history ? getCoveredTimeMs(history) : Infinity,
     error,
     isFetching,

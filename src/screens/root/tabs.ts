@@ -1,8 +1,10 @@
 import type {LucideIcon} from 'lucide-react-native';
+import History from 'lucide-react-native/icons/history';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type {ComponentType} from 'react';
 
 import type {TabName} from '@app/navigation/root-routes';
+import {HistoryScreen} from '@app/screens/history/history-screen';
 import {HomeScreen} from '@app/screens/home/home-screen';
 
 interface Tab {
@@ -14,4 +16,5 @@ interface Tab {
 /** In the tab bar's order: home, history, staking, insights, settings. */
 export const TABS: readonly Tab[] = [
   {name: 'home', icon: Wallet, TabScreen: HomeScreen},
+  {name: 'history', icon: History, TabScreen: HistoryScreen},
 ];

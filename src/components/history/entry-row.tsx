@@ -1,0 +1,122 @@
+import {StyleSheet} from 'react-native';
+
+import {ListRow} from '@app/components/ui/list-row';
+import {Text} from '@app/components/ui/text';
+import {shortenAddress} from '@app/core/address';
+import {formatRoundedAmount, formatTrx} from '@app/core/amount-format';
+import {
+  type HistoryEntry,
+  getCounterpartyAddress,
+  isUnsuccessful,
+} from '@app/core/history/history-entry';
+import {
+  formatEntryAmount,
+  getAmountSign,
+  getEntryTitle,
+} from '@app/i18n/history-entry-text';
+import {t} from '@app/i18n/i18n';
+
+import {EntryTile} from './entry-tile';
+import {STATUS_COLORS} from './status-colors';
+
+export interface EntryRowProps {
+  entry: HistoryEntry;
+  timeText: string;
+  counterpartyLabel: string | undefined;
+  fiatText: string | null;
+  areBalancesHidden: boolean;
+  onPress: () => void;
+}
+
+function describeEntry(
+  entry: HistoryEntry,
+  counterpartyLabel: string | undefined,
+): string | null {
+  const {operation, status, suspicion} = entry;
+  if (suspicion) {
+    return t(`history.suspicions.${suspicion}`);
+  }
+  if (isUnsuccessful(entry)) {
+    return t(
+      `history.failures.${status === 'expired' ? status : (entry.failure ?? 'other')}`,
+    );
+  }
+  if (counterpartyLabel !== undefined) {
+    return t(entry.direction === 'in' ? 'history.row.from' : 'history.row.to', {
+      name: counterpartyLabel,
+    });
+  }
+  const counterpartyAddress = getCounterpartyAddress(entry);
+  if (counterpartyAddress !== null) {
+    return shortenAddress(counterpartyAddress);
+  }
+  if (operation.type === 'vote') {
+    const total = operation.votes.length;
+    return total === 1
+      ? t('history.row.representativesOne')
+      : t('history.row.representatives', {total});
+  }
+  return 'resource' in operation
+    ? t(`history.resources.${operation.resource}`)
+    : null;
+}
+
+function getSubvalue({
+  entry,
+  fiatText,
+  areBalancesHidden,
+}: EntryRowProps): string | null {
+  const feeSun = entry.cost?.feeSun ?? 0n;
+  const isFeeShown =
+    entry.status === 'failed' || entry.operation.type === 'contractCall';
+  if (isFeeShown && feeSun > 0n) {
+    return t('history.row.fee', {amount: formatTrx(feeSun)});
+  }
+  if (entry.token && entry.token.status !== 'verified') {
+    return t('history.row.unverified');
+  }
+  return areBalancesHidden ? null : fiatText;
+}
+
+export function EntryRow(props: EntryRowProps) {
+  const {entry, timeText, counterpartyLabel, areBalancesHidden, onPress} =
+    props;
+  const isConfirmed = entry.status === 'confirmed';
+  const description = describeEntry(entry, counterpartyLabel);
+  const amountText = formatEntryAmount(entry, formatRoundedAmount);
+  const isVoid = isUnsuccessful(entry);
+  const isIncome = isConfirmed && getAmountSign(entry) === '+';
+  const settledColor = isIncome ? 'accent' : 'textPrimary';
+  return (
+    <ListRow
+      tile={<EntryTile entry={entry} />}
+      title={getEntryTitle(entry)}
+      subtitle={
+        <>
+          {isConfirmed ? (
+            timeText
+          ) : (
+            <Text variant="secondary" color={STATUS_COLORS[entry.status]}>
+              {t(`history.statuses.${entry.status}`)}
+            </Text>
+          )}
+          {description !== null && ` · ${description}`}
+        </>
+      }
+      value={
+        amountText !== null && (
+          <Text
+            weight="semibold"
+            color={isVoid || entry.suspicion ? 'textSecondary' : settledColor}
+            style={isVoid && styles.void}>
+            {areBalancesHidden ? t('common.hiddenAmount') : amountText}
+          </Text>
+        )
+      }
+      subvalue={getSubvalue(props)}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({void: {textDecorationLine: 'line-through'}});

@@ -1,0 +1,71 @@
+import * as v from 'valibot';
+
+import type {
+  IndexedTransaction,
+  InternalTransfer,
+  Operation,
+} from '@app/core/index-records';
+import {getPaymentBaseUnits} from '@app/core/transaction/payment';
+import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
+
+const MAX_PAYMENT_COUNT = 2000;
+
+/** A successful, non-zero payment that the address signed. A token event never counts: anyone can emit one. */
+export const signedPaymentSchema = v.object({
+  txId: v.string(),
+  recipientAddress: v.string(),
+});
+export type SignedPayment = v.InferOutput<typeof signedPaymentSchema>;
+
+function convertToPayments(
+  txId: string,
+  operation: Operation,
+): SignedPayment[] {
+  const isPayment =
+    operation.type === 'transfer' || operation.type === 'tokenTransfer';
+  return isPayment && getPaymentBaseUnits(operation) > 0n
+    ? [{txId, recipientAddress: operation.recipientAddress}]
+    : [];
+}
+
+export function listIndexedPayments(
+  address: string,
+  rows: ReadonlyArray<IndexedTransaction | InternalTransfer>,
+): SignedPayment[] {
+  return rows.flatMap(row =>
+    row.kind === 'transaction' &&
+    row.failure === null &&
+    row.operation.ownerAddress === address
+      ? convertToPayments(row.txId, row.operation)
+      : [],
+  );
+}
+
+export function listTrackedPayments(
+  transactions: readonly TrackedTransaction[],
+): SignedPayment[] {
+  return transactions.flatMap(({txId, intent, outcome}) =>
+    outcome.status === 'confirmed' ? convertToPayments(txId, intent) : [],
+  );
+}
+
+/** Keeps each txID once, and drops the oldest payments beyond the limit. */
+export function mergePayments(
+  older: readonly SignedPayment[],
+  newer: readonly SignedPayment[],
+): SignedPayment[] {
+  const paymentsByTxId = new Map(
+    [...newer, ...older].map(payment => [payment.txId, payment]),
+  );
+  return [...paymentsByTxId.values()].slice(0, MAX_PAYMENT_COUNT);
+}
+
+export function countPaymentsByRecipient(
+  payments: readonly SignedPayment[],
+): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const {recipientAddress} of payments) {
+    counts.set(recipientAddress, (counts.get(recipientAddress) ?? 0) + 1);
+  }
+  return counts;
+}

@@ -1,0 +1,178 @@
+import {FlashList} from '@shopify/flash-list';
+import {observer} from 'mobx-react-lite';
+import {type ReactNode, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {PagingFooter} from '@app/components/history/paging-footer';
+import {SuspiciousRow} from '@app/components/history/suspicious-row';
+import {SectionHeader} from '@app/components/ui/section-header';
+import {SkeletonList} from '@app/components/ui/skeleton-list';
+import {useRefreshControl} from '@app/components/ui/use-refresh-control';
+import {buildHistoryEntries} from '@app/core/history/entry-builder';
+import {
+  type HistoryFilter,
+  type HistoryItem,
+  buildHistoryItems,
+  matchesFilter,
+} from '@app/core/history/history-items';
+import {useFiat} from '@app/hooks/use-fiat';
+import {useHistory, useHistorySources} from '@app/hooks/use-history';
+import {useIsOnline} from '@app/hooks/use-is-online';
+import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
+import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {useServices} from '@app/hooks/use-services';
+import {useStores} from '@app/hooks/use-stores';
+import {t} from '@app/i18n/i18n';
+import {
+  formatDateTime,
+  formatDayHeading,
+  formatTime,
+} from '@app/i18n/time-format';
+import {SPACING} from '@app/theme/metrics';
+
+import {HistoryEmptyState} from './history-empty-state';
+import {HistoryRow} from './history-row';
+import {HistoryPlaceholder, HistoryStaleBanner} from './history-status';
+import {useHistoryPaging} from './use-history-paging';
+
+/** FlashList would otherwise keep new rows above the top of the screen. */
+const SCROLL_ANCHORING = {disabled: true};
+
+interface HistoryListProps {
+  filter: HistoryFilter;
+  /** Scrolls with the list, inside the gutter. A list with a header leaves the offline banner to it. */
+  header?: ReactNode;
+  /** Runs with the history's own refresh, on pull-to-refresh. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+const AddressHistoryList = observer(
+  ({
+    address,
+    header,
+    onRefresh,
+    ...props
+  }: HistoryListProps & {address: string}) => {
+    // The list is remounted when the filter's value changes, so callers may pass a new object each time.
+    const [filter] = useState(props.filter);
+    const nowMs = useServices().clock.getWallTimeMs();
+    const isOnline = useIsOnline();
+    const isCacheOnly = !useIsScreenActive();
+    const query = useHistory(address, {isCacheOnly});
+    const sources = useHistorySources(address);
+    const fiat = useFiat({isCacheOnly});
+
+    const [expandedDays, setExpandedDays] = useState<number[]>([]);
+    const items = useMemo(() => {
+      const entries = buildHistoryEntries(sources).filter(entry =>
+        matchesFilter(entry, filter),
+      );
+      return buildHistoryItems(entries, expandedDays);
+    }, [sources, filter, expandedDays]);
+    const paging = useHistoryPaging(query, items.length);
+
+    // A refetch is paused while offline, and would keep the spinner turning.
+    const refreshControl = useRefreshControl(
+      async () => isOnline && Promise.all([query.refetch(), onRefresh?.()]),
+    );
+
+    function toggleDay(dayStartTimeMs: number) {
+      setExpandedDays(days =>
+        days.includes(dayStartTimeMs)
+          ? days.filter(day => day !== dayStartTimeMs)
+          : [...days, dayStartTimeMs],
+      );
+    }
+
+    function renderItem({item}: {item: HistoryItem}) {
+      switch (item.type) {
+        case 'day':
+          return (
+            <SectionHeader
+              size="small"
+              title={formatDayHeading(item.dayStartTimeMs, nowMs)}
+            />
+          );
+        case 'entry':
+          return (
+            <HistoryRow
+              entry={item.entry}
+              timeText={formatTime(item.entry.timeMs)}
+              fiat={fiat}
+            />
+          );
+        case 'suspicious':
+          return (
+            <SuspiciousRow
+              entryCount={item.entryCount}
+              isExpanded={item.isExpanded}
+              onToggle={() => toggleDay(item.dayStartTimeMs)}
+            />
+          );
+      }
+    }
+
+    function renderFooter() {
+      if (sources.history === null) {
+        return (
+          <HistoryPlaceholder
+            query={query}
+            errorTitle={t('history.error.title')}
+            skeleton={<SkeletonList />}
+          />
+        );
+      }
+      if (items.length === 0 && paging.status === 'complete') {
+        return <HistoryEmptyState filter={filter} />;
+      }
+      return (
+        <PagingFooter
+          status={paging.status}
+          coveredTimeText={formatDateTime(query.coveredTimeMs, nowMs)}
+          onResume={paging.resumePaging}
+        />
+      );
+    }
+
+    return (
+      <FlashList
+        data={items}
+        keyExtractor={item => item.key}
+        getItemType={item => item.type}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            {(header === undefined || isOnline) && (
+              <HistoryStaleBanner query={query} />
+            )}
+          </View>
+        }
+        ListFooterComponent={renderFooter()}
+        ListFooterComponentStyle={items.length === 0 ? styles.fill : undefined}
+        onEndReached={paging.handleEndReached}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      />
+    );
+  },
+);
+
+/** The selected address's history, for a `Screen` with the `list` layout. */
+export const HistoryList = observer((props: HistoryListProps) => {
+  const {networkId} = useStores().network;
+  const address = useSelectedAddress().base58;
+  const key = JSON.stringify([networkId, address, props.filter]);
+  return <AddressHistoryList key={key} address={address} {...props} />;
+});
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.md,
+  },
+  header: {gap: SPACING.md},
+  fill: {flexGrow: 1},
+});

@@ -1,0 +1,142 @@
+import type {Page} from '@playwright/test';
+
+import {USDT} from '@dev/node/default-tokens';
+import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
+import type {ScenarioName} from '@dev/scenarios/scenarios';
+import {SECOND_TEST_MNEMONIC, TEST_ADDRESS} from '@dev/test-credentials';
+
+import {captureScreen} from '../support/capture-screen';
+import {test} from '../support/fixtures';
+import {
+  openUnlockedPreview,
+  pressButton,
+  pressKeys,
+} from '../support/open-preview';
+
+const {landlord, stranger} = DEMO_ADDRESSES;
+
+function fillRecipient(page: Page, text: string) {
+  return page.getByRole('textbox', {name: 'Recipient'}).fill(text);
+}
+
+function applyScenario(page: Page, name: ScenarioName) {
+  return page.evaluate(value => window.preview.applyScenarios(value), name);
+}
+
+async function startSend(page: Page, scenario: ScenarioName, symbol: string) {
+  await openUnlockedPreview(page, scenario);
+  await pressButton(page, 'Send');
+  await pressButton(page, new RegExp(`^${symbol}`));
+}
+
+async function enterRecipient(page: Page, text: string) {
+  await fillRecipient(page, text);
+  await pressButton(page, 'Continue');
+}
+
+test('asset and recipient', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await pressButton(page, 'Send');
+  await captureScreen(page, 'send-asset');
+  await pressButton(page, /^USDT/);
+  await captureScreen(page, 'send-recipient');
+  await fillRecipient(page, 'sa');
+  await captureScreen(page, 'send-recipient-search');
+  await fillRecipient(page, `0x${'ab'.repeat(20)}`);
+  await captureScreen(page, 'send-recipient-invalid');
+  await fillRecipient(page, SECOND_TEST_MNEMONIC);
+  await captureScreen(page, 'send-recipient-phrase');
+  await fillRecipient(page, TEST_ADDRESS);
+  await captureScreen(page, 'send-recipient-sender');
+  await fillRecipient(page, landlord);
+  await captureScreen(page, 'send-recipient-contact');
+  await fillRecipient(page, `tron:${stranger}?amount=100.00&memo=Order+4471`);
+  await captureScreen(page, 'send-recipient-request');
+  await pressButton(page, 'Continue');
+  await captureScreen(page, 'send-asset-sheet');
+});
+
+test('nothing to send', async ({page}) => {
+  await openUnlockedPreview(page, 'empty-wallet');
+  await pressButton(page, 'Send');
+  await captureScreen(page, 'send-asset-empty');
+});
+
+test('scanner', async ({page}) => {
+  await startSend(page, 'funded-wallet', 'USDT');
+  await captureScreen(page, 'send-recipient-empty');
+  await pressButton(page, 'Scan QR code');
+  await captureScreen(page, 'scanner');
+  await page.evaluate(() =>
+    window.preview.environment.device.qrPayload.setValue('https://example.com'),
+  );
+  await captureScreen(page, 'scanner-rejected');
+  for (const permission of ['denied', 'unavailable'] as const) {
+    await pressButton(page, 'Close');
+    await page.evaluate(value => {
+      window.preview.environment.device.cameraPermission = value;
+    }, permission);
+    await pressButton(page, 'Scan QR code');
+    await captureScreen(page, `scanner-${permission}`);
+  }
+});
+
+test('token amount', async ({page}) => {
+  await startSend(page, 'demo', 'USDT');
+  await enterRecipient(page, landlord);
+  await captureScreen(page, 'send-amount-empty');
+  await pressKeys(page, '250');
+  await page.getByText('No fee').waitFor();
+  await captureScreen(page, 'send-amount');
+  await pressKeys(page, '00');
+  await captureScreen(page, 'send-amount-above-balance');
+  await page.evaluate(() => {
+    window.preview.environment.device.clipboardText = '1,234';
+  });
+  await pressButton(page, 'Paste amount');
+  await captureScreen(page, 'send-amount-ambiguous');
+  await applyScenario(page, 'unreachable');
+  await pressButton(page, /^1234/);
+  await page.getByRole('button', {name: 'Retry'}).waitFor();
+  await captureScreen(page, 'send-amount-error');
+  await applyScenario(page, 'offline');
+  await captureScreen(page, 'send-amount-offline');
+});
+
+test('TRX amount with a memo', async ({page}) => {
+  await startSend(page, 'funded-wallet', 'TRX');
+  await enterRecipient(page, stranger);
+  await pressButton(page, 'Max');
+  await pressButton(page, 'Add memo');
+  const memoField = page.getByRole('textbox', {name: 'Memo'});
+  await memoField.fill('Rent '.repeat(60));
+  await captureScreen(page, 'send-memo-too-long');
+  await memoField.fill('Rent for January');
+  await captureScreen(page, 'send-memo');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'send-amount-fee');
+});
+
+test('missing TRX and a blocked transfer', async ({page}) => {
+  await startSend(page, 'no-trx', 'USDT');
+  await enterRecipient(page, stranger);
+  await pressButton(page, 'Max');
+  await page.getByText('Add TRX').waitFor();
+  await captureScreen(page, 'send-amount-no-trx');
+  await pressButton(page, 'Change recipient');
+  await enterRecipient(page, USDT.id);
+  await page.getByText('own contract').waitFor();
+  await captureScreen(page, 'send-amount-blocked');
+});
+
+test('hard content', async ({page}) => {
+  await openUnlockedPreview(page, 'hard-content');
+  await pressButton(page, 'Send');
+  await captureScreen(page, 'send-asset-hard');
+  await pressButton(page, /^JST/);
+  await captureScreen(page, 'send-recipient-hard');
+  await pressButton(page, /^WWW/);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Max');
+  await captureScreen(page, 'send-amount-hard');
+});

@@ -25,6 +25,7 @@ import {
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
+import {HistoryList} from '@app/screens/history/history-list';
 import {TokenSheet} from '@app/screens/tokens/token-sheet';
 
 import {AssetOverview} from './asset-overview';
@@ -100,7 +101,7 @@ export const AssetScreen = observer(
             <TokenIcon token={token} size={HEADER_ICON_SIZE} />
           </Header>
         }
-        onRefresh={async () => isOnline && portfolio.refetch()}
+        layout="list"
         footer={
           <ButtonRow>
             <Button
@@ -115,7 +116,7 @@ export const AssetScreen = observer(
             />
           </ButtonRow>
         }>
-        <AssetOverview token={token} portfolio={portfolio} />
+        <HistoryList filter={{type: 'asset', tokenId}} header={<AssetOverview token={token} portfolio={portfolio} />} onRefresh={portfolio.refetch} />
         <TokenSheet
           tokenId={isSheetVisible ? tokenId : null}
           onClose={() => setIsSheetVisible(false)}

@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import History from 'lucide-react-native/icons/history';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type {ComponentType} from 'react';
@@ -6,6 +7,7 @@ import type {ComponentType} from 'react';
 import type {TabName} from '@app/navigation/root-routes';
 import {HistoryScreen} from '@app/screens/history/history-screen';
 import {HomeScreen} from '@app/screens/home/home-screen';
+import {InsightsScreen} from '@app/screens/insights/insights-screen';
 
 interface Tab {
   name: TabName;
@@ -17,4 +19,5 @@ interface Tab {
 export const TABS: readonly Tab[] = [
   {name: 'home', icon: Wallet, TabScreen: HomeScreen},
   {name: 'history', icon: History, TabScreen: HistoryScreen},
+  {name: 'insights', icon: ChartNoAxesColumn, TabScreen: InsightsScreen},
 ];

@@ -1,0 +1,71 @@
+import type Decimal from 'decimal.js';
+import {StyleSheet, View} from 'react-native';
+
+import {Divider} from '@app/components/ui/divider';
+import {Panel} from '@app/components/ui/panel';
+import {Text} from '@app/components/ui/text';
+import {formatFiat} from '@app/core/fiat';
+import type {Insights} from '@app/core/insights/insights';
+import type {InsightsPeriod} from '@app/core/insights/period';
+import type {FiatCurrency} from '@app/core/price';
+import {t} from '@app/i18n/i18n';
+import {SPACING} from '@app/theme/metrics';
+
+import {AssetFlowRow} from './asset-flow-row';
+import {FlowChart} from './flow-chart';
+
+/** Every priced token fits. The limit keeps a flood of unverified tokens off the screen. */
+const MAX_ASSET_COUNT = 20;
+
+interface FlowPanelProps {
+  insights: Insights;
+  period: InsightsPeriod;
+  currency: FiatCurrency;
+  areBalancesHidden: boolean;
+}
+
+function FlowTotal({direction, text}: {direction: 'in' | 'out'; text: string}) {
+  const align = direction === 'in' ? 'left' : 'right';
+  return (
+    <View style={styles.total}>
+      <Text variant="secondary" color="textSecondary" align={align}>
+        {t(`insights.${direction}`)}
+      </Text>
+      <Text variant="heading" color={direction === 'in' ? 'accent' : 'textPrimary'} align={align}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** With no priced asset there is no total, rather than a total of zero. */
+export function FlowPanel({insights, period, currency, areBalancesHidden}: FlowPanelProps) {
+  const {totals, buckets, assets} = insights;
+  const formatValue = (value: Decimal) => (areBalancesHidden ? t('common.hiddenAmount') : formatFiat(value, currency));
+  return (
+    <Panel style={styles.panel}>
+      {assets.some(asset => asset.values !== null) && (
+        <View>
+          <View style={styles.totals}>
+            <FlowTotal direction="in" text={formatValue(totals.inValue)} />
+            <FlowTotal direction="out" text={formatValue(totals.outValue)} />
+          </View>
+          <FlowChart buckets={buckets} period={period} formatValue={formatValue} />
+          <Divider />
+        </View>
+      )}
+      <View style={styles.assets}>
+        {assets.slice(0, MAX_ASSET_COUNT).map(asset => (
+          <AssetFlowRow key={asset.token.id} asset={asset} currency={currency} areBalancesHidden={areBalancesHidden} />
+        ))}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {gap: SPACING.sm},
+  totals: {flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md, marginBottom: SPACING.md},
+  total: {flexShrink: 1},
+  assets: {gap: SPACING.md},
+});

@@ -2,7 +2,12 @@ import type {Page} from '@playwright/test';
 
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
-import {applyScenario, openUnlockedPreview, pressButton, selectTab} from '../support/open-preview';
+import {
+  applyScenario,
+  openUnlockedPreview,
+  pressButton,
+  selectTab,
+} from '../support/open-preview';
 
 async function openHistory(page: Page, ...scenarios: string[]) {
   await openUnlockedPreview(page, ...scenarios);

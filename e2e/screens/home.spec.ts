@@ -1,22 +1,15 @@
 import type {Page} from '@playwright/test';
 
-import type {ScenarioName} from '@dev/scenarios/scenarios';
 import {TEST_PASSCODE} from '@dev/test-credentials';
 
 import {captureScreen} from '../support/capture-screen';
 import {expect, test} from '../support/fixtures';
 import {
+  applyScenario,
   openUnlockedPreview,
   pressButton,
   pressKeys,
 } from '../support/open-preview';
-
-function applyScenario(page: Page, scenarioName: ScenarioName) {
-  return page.evaluate(
-    name => window.preview.applyScenarios(name),
-    scenarioName,
-  );
-}
 
 async function restartApp(page: Page) {
   await page.evaluate(() => window.preview.restartApp());

@@ -2,7 +2,11 @@ import type {Page} from '@playwright/test';
 
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
-import {applyScenario, openUnlockedPreview, selectTab} from '../support/open-preview';
+import {
+  applyScenario,
+  openUnlockedPreview,
+  selectTab,
+} from '../support/open-preview';
 
 async function openInsights(page: Page, ...scenarios: string[]) {
   await openUnlockedPreview(page, ...scenarios);

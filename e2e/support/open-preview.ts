@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 
+import type {ScenarioName} from '@dev/scenarios/scenarios';
 import {TEST_PASSCODE} from '@dev/test-credentials';
 
 export async function openPreview(page: Page, ...scenarios: string[]) {
@@ -24,4 +25,16 @@ export async function openUnlockedPreview(page: Page, ...scenarios: string[]) {
   await openPreview(page, ...scenarios);
   await pressKeys(page, TEST_PASSCODE);
   await page.getByRole('tab', {name: 'Home'}).waitFor();
+}
+
+/** Changes the phone or the node while the app runs. */
+export function applyScenario(page: Page, scenarioName: ScenarioName) {
+  return page.evaluate(
+    name => window.preview.applyScenarios(name),
+    scenarioName,
+  );
+}
+
+export async function selectTab(page: Page, name: string) {
+  await page.getByRole('tab', {name}).click();
 }

@@ -2,7 +2,10 @@ import {useEffect, useMemo} from 'react';
 
 import {buildHistoryEntries} from '@app/core/history/entry-builder';
 import {computeInsights} from '@app/core/insights/insights';
-import {type InsightsPeriod, getPeriodStartTimeMs} from '@app/core/insights/period';
+import {
+  type InsightsPeriod,
+  getPeriodStartTimeMs,
+} from '@app/core/insights/period';
 
 import {useFiat} from './use-fiat';
 import {useHistory, useHistorySources} from './use-history';
@@ -18,11 +21,21 @@ export function useInsights(address: string, period: InsightsPeriod) {
   const fiat = useFiat({isCacheOnly: !isActive});
 
   const endTimeMs = sources.history?.solidTimeMs;
-  const startTimeMs = endTimeMs === undefined ? undefined : getPeriodStartTimeMs(period, endTimeMs);
-  const {coveredTimeMs, isFetching, isLoadingOlder, olderError, loadOlder} = query;
+  const startTimeMs =
+    endTimeMs === undefined
+      ? undefined
+      : getPeriodStartTimeMs(period, endTimeMs);
+  const {coveredTimeMs, isFetching, isLoadingOlder, olderError, loadOlder} =
+    query;
   const isIncomplete = startTimeMs !== undefined && coveredTimeMs > startTimeMs;
 
-  const shouldLoad = isIncomplete && isOnline && isActive && !isFetching && !isLoadingOlder && !olderError;
+  const shouldLoad =
+    isIncomplete &&
+    isOnline &&
+    isActive &&
+    !isFetching &&
+    !isLoadingOlder &&
+    !olderError;
   useEffect(() => {
     if (shouldLoad) {
       loadOlder(startTimeMs);
@@ -32,9 +45,18 @@ export function useInsights(address: string, period: InsightsPeriod) {
   const entries = useMemo(() => buildHistoryEntries(sources), [sources]);
   const {getValue} = fiat;
   const insights = useMemo(
-    () => (endTimeMs === undefined ? undefined : computeInsights(entries, {period, endTimeMs, getValue})),
+    () =>
+      endTimeMs === undefined
+        ? undefined
+        : computeInsights(entries, {period, endTimeMs, getValue}),
     [endTimeMs, entries, getValue, period],
   );
 
-  return {insights, isIncomplete, resumeLoading: () => loadOlder(startTimeMs), query, fiat};
+  return {
+    insights,
+    isIncomplete,
+    resumeLoading: () => loadOlder(startTimeMs),
+    query,
+    fiat,
+  };
 }

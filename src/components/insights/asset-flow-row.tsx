@@ -23,7 +23,10 @@ interface AssetFlowRowProps {
 function formatFlows({asset, currency, areBalancesHidden}: AssetFlowRowProps) {
   const {token, inBaseUnits, outBaseUnits, values} = asset;
   if (areBalancesHidden) {
-    return {inValue: t('common.hiddenAmount'), outValue: t('common.hiddenAmount')};
+    return {
+      inValue: t('common.hiddenAmount'),
+      outValue: t('common.hiddenAmount'),
+    };
   }
   if (values) {
     return {
@@ -41,22 +44,43 @@ export function AssetFlowRow(props: AssetFlowRowProps) {
   const styles = useStyles();
   const {token, inBaseUnits, outBaseUnits} = props.asset;
   const texts = formatFlows(props);
-  const inShare = new Decimal(inBaseUnits.toString()).div((inBaseUnits + outBaseUnits).toString()).toNumber();
+  const inShare = new Decimal(inBaseUnits.toString())
+    .div((inBaseUnits + outBaseUnits).toString())
+    .toNumber();
   return (
-    <View accessible role="group" aria-label={t('insights.asset', {symbol: token.symbol, ...texts})} style={styles.row}>
+    <View
+      accessible
+      role="group"
+      aria-label={t('insights.asset', {symbol: token.symbol, ...texts})}
+      style={styles.row}>
       <TokenIcon token={token} size={ICON_SIZE} />
       <View style={styles.body}>
         <View style={styles.figures}>
-          <Text variant="secondary" weight="medium" color={inBaseUnits > 0n ? 'accent' : 'textSecondary'} style={styles.figure}>
+          <Text
+            variant="secondary"
+            weight="medium"
+            color={inBaseUnits > 0n ? 'accent' : 'textSecondary'}
+            style={styles.figure}>
             {texts.inValue}
           </Text>
-          <Text variant="secondary" weight="medium" color={outBaseUnits > 0n ? 'textPrimary' : 'textSecondary'} align="right" style={styles.figure}>
+          <Text
+            variant="secondary"
+            weight="medium"
+            color={outBaseUnits > 0n ? 'textPrimary' : 'textSecondary'}
+            align="right"
+            style={styles.figure}>
             {texts.outValue}
           </Text>
         </View>
         <View style={styles.bar}>
-          {inBaseUnits > 0n && <View style={[styles.segment, styles.inSegment, {flexGrow: inShare}]} />}
-          {outBaseUnits > 0n && <View style={[styles.segment, {flexGrow: 1 - inShare}]} />}
+          {inBaseUnits > 0n && (
+            <View
+              style={[styles.segment, styles.inSegment, {flexGrow: inShare}]}
+            />
+          )}
+          {outBaseUnits > 0n && (
+            <View style={[styles.segment, {flexGrow: 1 - inShare}]} />
+          )}
         </View>
       </View>
     </View>
@@ -66,9 +90,18 @@ export function AssetFlowRow(props: AssetFlowRowProps) {
 const useStyles = createThemedStyles(colors => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   body: {flex: 1, gap: SPACING.xs},
-  figures: {flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm},
+  figures: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
   figure: {flexShrink: 1},
   bar: {flexDirection: 'row', gap: 2},
-  segment: {minWidth: 6, height: 6, borderRadius: 3, backgroundColor: colors.textDisabled},
+  segment: {
+    minWidth: 6,
+    height: 6,
+    borderRadius: 3,
+    backgroundColor: colors.textDisabled,
+  },
   inSegment: {backgroundColor: colors.chartPrimary},
 }));

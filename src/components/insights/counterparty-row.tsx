@@ -12,7 +12,11 @@ interface CounterpartyRowProps {
   volumeText: string | null;
 }
 
-export function CounterpartyRow({counterparty, label, volumeText}: CounterpartyRowProps) {
+export function CounterpartyRow({
+  counterparty,
+  label,
+  volumeText,
+}: CounterpartyRowProps) {
   const {address, transferCount} = counterparty;
   const name = label ?? shortenAddress(address);
   return (
@@ -20,7 +24,9 @@ export function CounterpartyRow({counterparty, label, volumeText}: CounterpartyR
       tile={<Avatar name={name} colorSeed={address} />}
       title={name}
       subtitle={
-        transferCount === 1 ? t('insights.transfersOne') : t('insights.transfers', {total: formatInteger(transferCount)})
+        transferCount === 1
+          ? t('insights.transfersOne')
+          : t('insights.transfers', {total: formatInteger(transferCount)})
       }
       value={volumeText}
       subvalue={volumeText === null && t('insights.noPrice')}

@@ -1,6 +1,10 @@
 import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
-import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import {DURATIONS_MS} from '@app/theme/metrics';
 
@@ -11,7 +15,13 @@ export function FlowBar({height, color}: {height: number; color: string}) {
     shownHeight.set(withTiming(height, {duration: DURATIONS_MS.slow}));
   }, [height, shownHeight]);
   const heightStyle = useAnimatedStyle(() => ({height: shownHeight.get()}));
-  return <Animated.View style={[styles.bar, {backgroundColor: color}, heightStyle]} />;
+  return (
+    <Animated.View
+      style={[styles.bar, {backgroundColor: color}, heightStyle]}
+    />
+  );
 }
 
-const styles = StyleSheet.create({bar: {width: '30%', maxWidth: 12, borderRadius: 4}});
+const styles = StyleSheet.create({
+  bar: {width: '30%', maxWidth: 12, borderRadius: 4},
+});

@@ -25,28 +25,48 @@ interface FlowChartProps {
 /** A pair of bars for each bucket: in at the left, out at the right. */
 export function FlowChart({buckets, period, formatValue}: FlowChartProps) {
   const {colors} = useTheme();
-  const maxValue = Decimal.max(...buckets.flatMap(({inValue, outValue}) => [inValue, outValue]));
+  const maxValue = Decimal.max(
+    ...buckets.flatMap(({inValue, outValue}) => [inValue, outValue]),
+  );
   const describeBar = (value: Decimal, color: string) =>
     value.isZero()
       ? {height: EMPTY_BAR_HEIGHT, color: colors.track}
-      : {height: Math.max(MIN_BAR_HEIGHT, value.div(maxValue).toNumber() * CHART_HEIGHT), color};
+      : {
+          height: Math.max(
+            MIN_BAR_HEIGHT,
+            value.div(maxValue).toNumber() * CHART_HEIGHT,
+          ),
+          color,
+        };
 
   return (
     <View style={styles.chart}>
       {buckets.map(({startTimeMs, inValue, outValue}) => {
-        const time = period === '7d' ? formatWeekday(startTimeMs) : formatTime(startTimeMs);
+        const time =
+          period === '7d'
+            ? formatWeekday(startTimeMs)
+            : formatTime(startTimeMs);
         return (
           <View
             key={`${period}/${startTimeMs}`}
             accessible
             role="img"
-            aria-label={t('insights.bucket', {time, inValue: formatValue(inValue), outValue: formatValue(outValue)})}
+            aria-label={t('insights.bucket', {
+              time,
+              inValue: formatValue(inValue),
+              outValue: formatValue(outValue),
+            })}
             style={styles.bucket}>
             <View style={styles.bars}>
               <FlowBar {...describeBar(inValue, colors.chartPrimary)} />
               <FlowBar {...describeBar(outValue, colors.textDisabled)} />
             </View>
-            <Text variant="tabLabel" weight="regular" color="textSecondary" align="center" numberOfLines={1}>
+            <Text
+              variant="tabLabel"
+              weight="regular"
+              color="textSecondary"
+              align="center"
+              numberOfLines={1}>
               {period === '7d' ? time.slice(0, WEEKDAY_LABEL_LENGTH) : time}
             </Text>
           </View>
@@ -59,5 +79,11 @@ export function FlowChart({buckets, period, formatValue}: FlowChartProps) {
 const styles = StyleSheet.create({
   chart: {flexDirection: 'row'},
   bucket: {flex: 1, gap: SPACING.xs},
-  bars: {flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: 3, height: CHART_HEIGHT},
+  bars: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: 3,
+    height: CHART_HEIGHT,
+  },
 });

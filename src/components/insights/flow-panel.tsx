@@ -31,7 +31,10 @@ function FlowTotal({direction, text}: {direction: 'in' | 'out'; text: string}) {
       <Text variant="secondary" color="textSecondary" align={align}>
         {t(`insights.${direction}`)}
       </Text>
-      <Text variant="heading" color={direction === 'in' ? 'accent' : 'textPrimary'} align={align}>
+      <Text
+        variant="heading"
+        color={direction === 'in' ? 'accent' : 'textPrimary'}
+        align={align}>
         {text}
       </Text>
     </View>
@@ -39,9 +42,15 @@ function FlowTotal({direction, text}: {direction: 'in' | 'out'; text: string}) {
 }
 
 /** With no priced asset there is no total, rather than a total of zero. */
-export function FlowPanel({insights, period, currency, areBalancesHidden}: FlowPanelProps) {
+export function FlowPanel({
+  insights,
+  period,
+  currency,
+  areBalancesHidden,
+}: FlowPanelProps) {
   const {totals, buckets, assets} = insights;
-  const formatValue = (value: Decimal) => (areBalancesHidden ? t('common.hiddenAmount') : formatFiat(value, currency));
+  const formatValue = (value: Decimal) =>
+    areBalancesHidden ? t('common.hiddenAmount') : formatFiat(value, currency);
   return (
     <Panel style={styles.panel}>
       {assets.some(asset => asset.values !== null) && (
@@ -50,13 +59,22 @@ export function FlowPanel({insights, period, currency, areBalancesHidden}: FlowP
             <FlowTotal direction="in" text={formatValue(totals.inValue)} />
             <FlowTotal direction="out" text={formatValue(totals.outValue)} />
           </View>
-          <FlowChart buckets={buckets} period={period} formatValue={formatValue} />
+          <FlowChart
+            buckets={buckets}
+            period={period}
+            formatValue={formatValue}
+          />
           <Divider />
         </View>
       )}
       <View style={styles.assets}>
         {assets.slice(0, MAX_ASSET_COUNT).map(asset => (
-          <AssetFlowRow key={asset.token.id} asset={asset} currency={currency} areBalancesHidden={areBalancesHidden} />
+          <AssetFlowRow
+            key={asset.token.id}
+            asset={asset}
+            currency={currency}
+            areBalancesHidden={areBalancesHidden}
+          />
         ))}
       </View>
     </Panel>
@@ -65,7 +83,12 @@ export function FlowPanel({insights, period, currency, areBalancesHidden}: FlowP
 
 const styles = StyleSheet.create({
   panel: {gap: SPACING.sm},
-  totals: {flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md, marginBottom: SPACING.md},
+  totals: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    marginBottom: SPACING.md,
+  },
   total: {flexShrink: 1},
   assets: {gap: SPACING.md},
 });

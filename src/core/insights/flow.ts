@@ -19,12 +19,21 @@ export interface Flow {
 /** Pending, failed, suspicious, spam, dust, self and staking entries are not flows. */
 export function convertToFlow(entry: HistoryEntry): Flow | null {
   const {direction, operation, status, suspicion, token} = entry;
-  if (status !== 'confirmed' || suspicion || direction === 'self' || !isTransferOperation(operation)) {
+  if (
+    status !== 'confirmed' ||
+    suspicion ||
+    direction === 'self' ||
+    !isTransferOperation(operation)
+  ) {
     return null;
   }
   const amountBaseUnits = getEntryAmount(entry);
   const counterpartyAddress = getCounterpartyAddress(entry);
-  if (token === null || amountBaseUnits === null || counterpartyAddress === null) {
+  if (
+    token === null ||
+    amountBaseUnits === null ||
+    counterpartyAddress === null
+  ) {
     return null;
   }
   return token.status === 'spam' || isDustAmount(amountBaseUnits, token)

@@ -5,7 +5,11 @@ import type {HistoryEntry} from '@app/core/history/history-entry';
 import type {ClassifiedToken} from '@app/core/token-classification';
 
 import {type Flow, convertToFlow} from './flow';
-import {type InsightsPeriod, getPeriodStartTimeMs, listBucketStartTimesMs} from './period';
+import {
+  type InsightsPeriod,
+  getPeriodStartTimeMs,
+  listBucketStartTimesMs,
+} from './period';
 
 const RANKING_LENGTH = 5;
 
@@ -50,7 +54,10 @@ export interface Insights {
   feesBurnedSun: bigint;
 }
 
-function groupFlows<Key>(flows: readonly Flow[], getKey: (flow: Flow) => Key): Map<Key, Flow[]> {
+function groupFlows<Key>(
+  flows: readonly Flow[],
+  getKey: (flow: Flow) => Key,
+): Map<Key, Flow[]> {
   const groups = new Map<Key, Flow[]>();
   for (const flow of flows) {
     const key = getKey(flow);
@@ -65,26 +72,42 @@ function sumAmounts(flows: readonly Flow[]): bigint {
   return flows.reduce((sum, flow) => sum + flow.amountBaseUnits, 0n);
 }
 
-function selectDirection(flows: readonly Flow[], direction: Flow['direction']): Flow[] {
+function selectDirection(
+  flows: readonly Flow[],
+  direction: Flow['direction'],
+): Flow[] {
   return flows.filter(flow => flow.direction === direction);
 }
 
 /** One value for each priced token. Summing base units first keeps decimal arithmetic out of the loop. */
-function listTokenValues(flows: readonly Flow[], getValue: ValueGetter): Decimal[] {
+function listTokenValues(
+  flows: readonly Flow[],
+  getValue: ValueGetter,
+): Decimal[] {
   return [...groupFlows(flows, flow => flow.token.id)].flatMap(
     ([tokenId, tokenFlows]) => getValue(tokenId, sumAmounts(tokenFlows)) ?? [],
   );
 }
 
-function computeValues(flows: readonly Flow[], getValue: ValueGetter): FlowValues {
+function computeValues(
+  flows: readonly Flow[],
+  getValue: ValueGetter,
+): FlowValues {
   return {
-    inValue: sumFiatValues(listTokenValues(selectDirection(flows, 'in'), getValue)),
-    outValue: sumFiatValues(listTokenValues(selectDirection(flows, 'out'), getValue)),
+    inValue: sumFiatValues(
+      listTokenValues(selectDirection(flows, 'in'), getValue),
+    ),
+    outValue: sumFiatValues(
+      listTokenValues(selectDirection(flows, 'out'), getValue),
+    ),
   };
 }
 
 /** Descending, with `null` last. Equal items keep their order. */
-function sortByValue<Item>(items: readonly Item[], getItemValue: (item: Item) => Decimal | null): Item[] {
+function sortByValue<Item>(
+  items: readonly Item[],
+  getItemValue: (item: Item) => Decimal | null,
+): Item[] {
   return items
     .map(item => ({item, value: getItemValue(item)}))
     .sort((first, second) =>
@@ -95,7 +118,10 @@ function sortByValue<Item>(items: readonly Item[], getItemValue: (item: Item) =>
     .map(({item}) => item);
 }
 
-function listAssets(flows: readonly Flow[], getValue: ValueGetter): AssetFlows[] {
+function listAssets(
+  flows: readonly Flow[],
+  getValue: ValueGetter,
+): AssetFlows[] {
   const tokensById = new Map(flows.map(({token}) => [token.id, token]));
   const flowsByTokenId = groupFlows(flows, flow => flow.token.id);
   const assets = [...tokensById.values()].map(token => {
@@ -107,24 +133,47 @@ function listAssets(flows: readonly Flow[], getValue: ValueGetter): AssetFlows[]
       values: getValue(token.id, 0n) && computeValues(tokenFlows, getValue),
     };
   });
-  return sortByValue(assets, ({values}) => values && values.inValue.plus(values.outValue));
+  return sortByValue(
+    assets,
+    ({values}) => values && values.inValue.plus(values.outValue),
+  );
 }
 
-function listTopCounterparties(flows: readonly Flow[], getValue: ValueGetter): Counterparty[] {
-  const counterparties = [...groupFlows(flows, flow => flow.counterpartyAddress)].map(([address, addressFlows]) => {
+function listTopCounterparties(
+  flows: readonly Flow[],
+  getValue: ValueGetter,
+): Counterparty[] {
+  const counterparties = [
+    ...groupFlows(flows, flow => flow.counterpartyAddress),
+  ].map(([address, addressFlows]) => {
     const values = listTokenValues(addressFlows, getValue);
-    return {address, transferCount: addressFlows.length, volume: values.length > 0 ? sumFiatValues(values) : null};
+    return {
+      address,
+      transferCount: addressFlows.length,
+      volume: values.length > 0 ? sumFiatValues(values) : null,
+    };
   });
-  counterparties.sort((first, second) => second.transferCount - first.transferCount);
-  return sortByValue(counterparties, ({volume}) => volume).slice(0, RANKING_LENGTH);
+  counterparties.sort(
+    (first, second) => second.transferCount - first.transferCount,
+  );
+  return sortByValue(counterparties, ({volume}) => volume).slice(
+    0,
+    RANKING_LENGTH,
+  );
 }
 
-function listLargestEntries(flows: readonly Flow[], getValue: ValueGetter): HistoryEntry[] {
-  const getFlowValue = (flow: Flow) => getValue(flow.token.id, flow.amountBaseUnits);
+function listLargestEntries(
+  flows: readonly Flow[],
+  getValue: ValueGetter,
+): HistoryEntry[] {
+  const getFlowValue = (flow: Flow) =>
+    getValue(flow.token.id, flow.amountBaseUnits);
   const candidates = [...groupFlows(flows, flow => flow.token.id).values()]
     .flatMap(tokenFlows =>
       tokenFlows
-        .sort((first, second) => Number(second.amountBaseUnits - first.amountBaseUnits))
+        .sort((first, second) =>
+          Number(second.amountBaseUnits - first.amountBaseUnits),
+        )
         .slice(0, RANKING_LENGTH),
     )
     .filter(flow => getFlowValue(flow) !== null);
@@ -143,14 +192,21 @@ function sumFees(entries: readonly HistoryEntry[]): bigint {
 /** Summarises the `period` up to `endTimeMs`, at the prices that `getValue` uses. */
 export function computeInsights(
   allEntries: readonly HistoryEntry[],
-  {period, endTimeMs, getValue}: {period: InsightsPeriod; endTimeMs: number; getValue: ValueGetter},
+  {
+    period,
+    endTimeMs,
+    getValue,
+  }: {period: InsightsPeriod; endTimeMs: number; getValue: ValueGetter},
 ): Insights {
   const periodStartTimeMs = getPeriodStartTimeMs(period, endTimeMs);
   const entries = allEntries.filter(({timeMs}) => timeMs >= periodStartTimeMs);
   const flows = entries.map(convertToFlow).filter(flow => flow !== null);
 
   const bucketStartTimesMs = listBucketStartTimesMs(period, endTimeMs);
-  const flowsByBucket = groupFlows(flows, ({entry}) => bucketStartTimesMs.findLast(timeMs => timeMs <= entry.timeMs));
+  const descendingTimesMs = [...bucketStartTimesMs].reverse();
+  const flowsByBucket = groupFlows(flows, ({entry}) =>
+    descendingTimesMs.find(timeMs => timeMs <= entry.timeMs),
+  );
 
   return {
     totals: computeValues(flows, getValue),

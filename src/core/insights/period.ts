@@ -6,19 +6,33 @@ export const INSIGHTS_PERIODS = ['24h', '7d'] as const;
 export type InsightsPeriod = (typeof INSIGHTS_PERIODS)[number];
 
 const DAY_MS = 24 * 60 * 60_000;
-const PERIOD_DURATIONS_MS: Record<InsightsPeriod, number> = {'24h': DAY_MS, '7d': 7 * DAY_MS};
+const PERIOD_DURATIONS_MS: Record<InsightsPeriod, number> = {
+  '24h': DAY_MS,
+  '7d': 7 * DAY_MS,
+};
 const BUCKET_HOUR_COUNT = 4;
 
-export function getPeriodStartTimeMs(period: InsightsPeriod, endTimeMs: number): number {
+export function getPeriodStartTimeMs(
+  period: InsightsPeriod,
+  endTimeMs: number,
+): number {
   return endTimeMs - PERIOD_DURATIONS_MS[period];
 }
 
 /** The start of each local day, or 4-hour span, that the period touches. The first and the last are partial. */
-export function listBucketStartTimesMs(period: InsightsPeriod, endTimeMs: number): number[] {
+export function listBucketStartTimesMs(
+  period: InsightsPeriod,
+  endTimeMs: number,
+): number[] {
   const periodStartTimeMs = getPeriodStartTimeMs(period, endTimeMs);
-  const getNextStart = (start: Date) => (period === '7d' ? addDays(start, 1) : addHours(start, BUCKET_HOUR_COUNT));
+  const getNextStart = (start: Date) =>
+    period === '7d' ? addDays(start, 1) : addHours(start, BUCKET_HOUR_COUNT);
   const startTimesMs: number[] = [];
-  for (let start = startOfDay(periodStartTimeMs); start.getTime() <= endTimeMs; start = getNextStart(start)) {
+  for (
+    let start = startOfDay(periodStartTimeMs);
+    start.getTime() <= endTimeMs;
+    start = getNextStart(start)
+  ) {
     if (getNextStart(start).getTime() > periodStartTimeMs) {
       startTimesMs.push(start.getTime());
     }

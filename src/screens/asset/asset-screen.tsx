@@ -116,7 +116,11 @@ export const AssetScreen = observer(
             />
           </ButtonRow>
         }>
-        <HistoryList filter={{type: 'asset', tokenId}} header={<AssetOverview token={token} portfolio={portfolio} />} onRefresh={portfolio.refetch} />
+        <HistoryList
+          filter={{type: 'asset', tokenId}}
+          header={<AssetOverview token={token} portfolio={portfolio} />}
+          onRefresh={portfolio.refetch}
+        />
         <TokenSheet
           tokenId={isSheetVisible ? tokenId : null}
           onClose={() => setIsSheetVisible(false)}

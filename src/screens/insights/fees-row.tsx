@@ -10,16 +10,24 @@ import type {Fiat} from '@app/hooks/use-fiat';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 
-export const FeesRow = observer(({feesBurnedSun, fiat}: {feesBurnedSun: bigint; fiat: Fiat}) => {
-  const {areBalancesHidden} = useStores().settings.values;
-  return (
-    <Panel padding="rows">
-      <ListRow
-        tile={<IconTile icon={Flame} tone="warning" />}
-        title={t('insights.fees')}
-        value={areBalancesHidden ? t('common.hiddenAmount') : formatTrx(feesBurnedSun)}
-        subvalue={!areBalancesHidden && fiat.formatValue(TRX.id, feesBurnedSun)}
-      />
-    </Panel>
-  );
-});
+export const FeesRow = observer(
+  ({feesBurnedSun, fiat}: {feesBurnedSun: bigint; fiat: Fiat}) => {
+    const {areBalancesHidden} = useStores().settings.values;
+    return (
+      <Panel padding="rows">
+        <ListRow
+          tile={<IconTile icon={Flame} tone="warning" />}
+          title={t('insights.fees')}
+          value={
+            areBalancesHidden
+              ? t('common.hiddenAmount')
+              : formatTrx(feesBurnedSun)
+          }
+          subvalue={
+            !areBalancesHidden && fiat.formatValue(TRX.id, feesBurnedSun)
+          }
+        />
+      </Panel>
+    );
+  },
+);

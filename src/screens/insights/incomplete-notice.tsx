@@ -9,12 +9,27 @@ import {t} from '@app/i18n/i18n';
 import {formatDateTime} from '@app/i18n/time-format';
 
 /** Says how far back the figures go while the period is only partly loaded. */
-export function IncompleteNotice({query, onRetry}: {query: HistoryQuery; onRetry: () => void}) {
+export function IncompleteNotice({
+  query,
+  onRetry,
+}: {
+  query: HistoryQuery;
+  onRetry: () => void;
+}) {
   const {clock} = useServices();
   const isOnline = useIsOnline();
-  const text = t('insights.incomplete.text', {time: formatDateTime(query.coveredTimeMs, clock.getWallTimeMs())});
+  const text = t('insights.incomplete.text', {
+    time: formatDateTime(query.coveredTimeMs, clock.getWallTimeMs()),
+  });
   if (!isOnline) {
-    return <Notice tone="warning" icon={CloudOff} title={t('insights.incomplete.offline')} text={text} />;
+    return (
+      <Notice
+        tone="warning"
+        icon={CloudOff}
+        title={t('insights.incomplete.offline')}
+        text={text}
+      />
+    );
   }
   if (query.olderError) {
     return (
@@ -26,5 +41,11 @@ export function IncompleteNotice({query, onRetry}: {query: HistoryQuery; onRetry
       />
     );
   }
-  return <Notice icon={Hourglass} title={t('insights.incomplete.loading')} text={text} />;
+  return (
+    <Notice
+      icon={Hourglass}
+      title={t('insights.incomplete.loading')}
+      text={text}
+    />
+  );
 }

@@ -26,49 +26,68 @@ interface InsightsReportProps {
   fiat: Fiat;
 }
 
-export const InsightsReport = observer(({insights, period, fiat}: InsightsReportProps) => {
-  const nowMs = useServices().clock.getWallTimeMs();
-  const {areBalancesHidden} = useStores().settings.values;
-  const labeledAddresses = useLabeledAddresses();
-  const {assets, topCounterparties, largestEntries, feesBurnedSun} = insights;
-  const {currency, rateDate} = fiat;
-  const formatValue = (value: Decimal) => (areBalancesHidden ? t('common.hiddenAmount') : formatFiat(value, currency));
-  return (
-    <>
-      <FlowPanel insights={insights} period={period} currency={currency} areBalancesHidden={areBalancesHidden} />
-      {assets.some(asset => asset.values === null) && (
-        <Text variant="caption" color="textSecondary">
-          {t('insights.notes.unpriced')}
-        </Text>
-      )}
-      {rateDate !== null && (
-        <Text variant="caption" color="textSecondary">
-          {t('home.card.rateDate', {date: formatDate(parseISO(rateDate).getTime(), nowMs)})}
-        </Text>
-      )}
-      <View>
-        <SectionHeader title={t('insights.counterparties')} />
-        {topCounterparties.map(counterparty => (
-          <CounterpartyRow
-            key={counterparty.address}
-            counterparty={counterparty}
-            label={labeledAddresses.get(counterparty.address)?.label}
-            volumeText={counterparty.volume && formatValue(counterparty.volume)}
-          />
-        ))}
-      </View>
-      {largestEntries.length > 0 && (
+export const InsightsReport = observer(
+  ({insights, period, fiat}: InsightsReportProps) => {
+    const nowMs = useServices().clock.getWallTimeMs();
+    const {areBalancesHidden} = useStores().settings.values;
+    const labeledAddresses = useLabeledAddresses();
+    const {assets, topCounterparties, largestEntries, feesBurnedSun} = insights;
+    const {currency, rateDate} = fiat;
+    const formatValue = (value: Decimal) =>
+      areBalancesHidden
+        ? t('common.hiddenAmount')
+        : formatFiat(value, currency);
+    return (
+      <>
+        <FlowPanel
+          insights={insights}
+          period={period}
+          currency={currency}
+          areBalancesHidden={areBalancesHidden}
+        />
+        {assets.some(asset => asset.values === null) && (
+          <Text variant="caption" color="textSecondary">
+            {t('insights.notes.unpriced')}
+          </Text>
+        )}
+        {rateDate !== null && (
+          <Text variant="caption" color="textSecondary">
+            {t('home.card.rateDate', {
+              date: formatDate(parseISO(rateDate).getTime(), nowMs),
+            })}
+          </Text>
+        )}
         <View>
-          <SectionHeader title={t('insights.largest')} />
-          {largestEntries.map(entry => (
-            <HistoryRow key={entry.id} entry={entry} timeText={formatDay(entry.timeMs, nowMs)} fiat={fiat} />
+          <SectionHeader title={t('insights.counterparties')} />
+          {topCounterparties.map(counterparty => (
+            <CounterpartyRow
+              key={counterparty.address}
+              counterparty={counterparty}
+              label={labeledAddresses.get(counterparty.address)?.label}
+              volumeText={
+                counterparty.volume && formatValue(counterparty.volume)
+              }
+            />
           ))}
         </View>
-      )}
-      <FeesRow feesBurnedSun={feesBurnedSun} fiat={fiat} />
-      <Text variant="caption" color="textSecondary">
-        {t('insights.notes.currentPrices')}
-      </Text>
-    </>
-  );
-});
+        {largestEntries.length > 0 && (
+          <View>
+            <SectionHeader title={t('insights.largest')} />
+            {largestEntries.map(entry => (
+              <HistoryRow
+                key={entry.id}
+                entry={entry}
+                timeText={formatDay(entry.timeMs, nowMs)}
+                fiat={fiat}
+              />
+            ))}
+          </View>
+        )}
+        <FeesRow feesBurnedSun={feesBurnedSun} fiat={fiat} />
+        <Text variant="caption" color="textSecondary">
+          {t('insights.notes.currentPrices')}
+        </Text>
+      </>
+    );
+  },
+);

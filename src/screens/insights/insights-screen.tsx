@@ -14,7 +14,10 @@ import {useInsights} from '@app/hooks/use-insights';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
-import {HistoryPlaceholder, HistoryStaleBanner} from '@app/screens/history/history-status';
+import {
+  HistoryPlaceholder,
+  HistoryStaleBanner,
+} from '@app/screens/history/history-status';
 
 import {FeesRow} from './fees-row';
 import {IncompleteNotice} from './incomplete-notice';
@@ -24,11 +27,20 @@ export const InsightsScreen = observer(() => {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [period, setPeriod] = useState<InsightsPeriod>('7d');
-  const {insights, isIncomplete, resumeLoading, query, fiat} = useInsights(useSelectedAddress().base58, period);
+  const {insights, isIncomplete, resumeLoading, query, fiat} = useInsights(
+    useSelectedAddress().base58,
+    period,
+  );
 
   function renderBody() {
     if (insights === undefined) {
-      return <HistoryPlaceholder query={query} errorTitle={t('insights.errorTitle')} skeleton={<InsightsSkeleton />} />;
+      return (
+        <HistoryPlaceholder
+          query={query}
+          errorTitle={t('insights.errorTitle')}
+          skeleton={<InsightsSkeleton />}
+        />
+      );
     }
     if (isOnline && fiat.isLoading) {
       return <InsightsSkeleton />;
@@ -47,11 +59,19 @@ export const InsightsScreen = observer(() => {
           text={t(`insights.empty.${period}`)}
           action={
             period === '24h'
-              ? {label: t('insights.empty.showWeek'), onPress: () => setPeriod('7d')}
-              : {label: t('insights.empty.receive'), onPress: () => navigation.navigate('Receive')}
+              ? {
+                  label: t('insights.empty.showWeek'),
+                  onPress: () => setPeriod('7d'),
+                }
+              : {
+                  label: t('insights.empty.receive'),
+                  onPress: () => navigation.navigate('Receive'),
+                }
           }
         />
-        {insights.feesBurnedSun > 0n && <FeesRow feesBurnedSun={insights.feesBurnedSun} fiat={fiat} />}
+        {insights.feesBurnedSun > 0n && (
+          <FeesRow feesBurnedSun={insights.feesBurnedSun} fiat={fiat} />
+        )}
       </>
     );
   }
@@ -60,17 +80,27 @@ export const InsightsScreen = observer(() => {
     <Screen
       isTabScreen
       header={<Header title={t('insights.title')} />}
-      onRefresh={async () => isOnline && Promise.all([query.refetch(), fiat.refetch()])}>
+      onRefresh={async () =>
+        isOnline && Promise.all([query.refetch(), fiat.refetch()])
+      }>
       <SegmentedControl
         label={t('insights.period')}
-        options={INSIGHTS_PERIODS.map(value => ({value, label: t(`insights.periods.${value}`)}))}
+        options={INSIGHTS_PERIODS.map(value => ({
+          value,
+          label: t(`insights.periods.${value}`),
+        }))}
         value={period}
         onChange={setPeriod}
       />
       <HistoryStaleBanner query={query} />
-      {isIncomplete && <IncompleteNotice query={query} onRetry={resumeLoading} />}
+      {isIncomplete && (
+        <IncompleteNotice query={query} onRetry={resumeLoading} />
+      )}
       {insights && isOnline && fiat.error && !query.error && (
-        <Notice text={t('insights.pricesFailed')} action={{label: t('common.retry'), onPress: fiat.refetch}} />
+        <Notice
+          text={t('insights.pricesFailed')}
+          action={{label: t('common.retry'), onPress: fiat.refetch}}
+        />
       )}
       {renderBody()}
     </Screen>

@@ -145,7 +145,7 @@ export function formatCompactFiat(
   return getCurrencySign(currency) + digits + unit.suffix;
 }
 
-export type ChangeDirection = 'up' | 'down' | 'flat';
+type ChangeDirection = 'up' | 'down' | 'flat';
 
 /** The direction that `formatSignedPercent` shows with the same arguments. */
 export function getChangeDirection(

@@ -17,6 +17,24 @@ export interface ClassifiedToken extends Token {
   isHidden: boolean;
 }
 
+type Inspection = Token & Pick<ClassifiedToken, 'spamReason'>;
+
+/** A portfolio classifies thousands of unchanged tokens again with each batch of new ones. */
+const inspections = new WeakMap<Token, Inspection>();
+
+function inspectToken(token: Token): Inspection {
+  let inspection = inspections.get(token);
+  if (inspection === undefined) {
+    const sanitizedToken = sanitizeToken(token);
+    inspection = {
+      ...truncateToken(sanitizedToken),
+      spamReason: findSpamReason(sanitizedToken),
+    };
+    inspections.set(token, inspection);
+  }
+  return inspection;
+}
+
 /** For a verified contract, the bundled metadata replaces that of `token`. */
 export function classifyToken(
   networkId: NetworkId,
@@ -32,12 +50,11 @@ export function classifyToken(
       isHidden: override === 'hide' && token.id !== TRX.id,
     };
   }
-  const sanitizedToken = sanitizeToken(token);
-  const spamReason = findSpamReason(sanitizedToken);
+  const inspection = inspectToken(token);
+  const isSpam = inspection.spamReason !== null;
   return {
-    ...truncateToken(sanitizedToken),
-    status: spamReason ? 'spam' : 'unverified',
-    spamReason,
-    isHidden: override ? override === 'hide' : spamReason !== null,
+    ...inspection,
+    status: isSpam ? 'spam' : 'unverified',
+    isHidden: override ? override === 'hide' : isSpam,
   };
 }

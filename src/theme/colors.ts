@@ -70,3 +70,10 @@ export const TONE_COLORS: Record<
   warning: {foreground: 'warning', background: 'warningBackground'},
   error: {foreground: 'error', background: 'errorBackground'},
 };
+
+/** The text of a price change, by its direction. */
+export const CHANGE_COLORS = {
+  up: 'accent',
+  down: 'error',
+  flat: 'textSecondary',
+} as const;

@@ -12,6 +12,7 @@ import type {TokenPrice} from '@app/core/portfolio';
 import type {FiatCurrency} from '@app/core/price';
 import {t} from '@app/i18n/i18n';
 import {formatDateTime, formatUpdatedTime} from '@app/i18n/time-format';
+import {CHANGE_COLORS} from '@app/theme/colors';
 import {SPACING} from '@app/theme/metrics';
 
 import {Skeleton} from '../ui/skeleton';
@@ -19,12 +20,6 @@ import {Text} from '../ui/text';
 
 /** Several refreshes have failed or left the symbol out. */
 const STALE_PRICE_AGE_MS = 5 * 60_000;
-
-const DIRECTION_COLORS = {
-  up: 'accent',
-  down: 'error',
-  flat: 'textSecondary',
-} as const;
 
 interface PriceHeadlineProps {
   /** `undefined` while it loads, and `null` when there is none. */
@@ -52,7 +47,7 @@ function PriceChange({
       <Text
         variant="secondary"
         weight="semibold"
-        color={DIRECTION_COLORS[getChangeDirection(change24hPercent)]}>
+        color={CHANGE_COLORS[getChangeDirection(change24hPercent)]}>
         {t('asset.change', {
           amount: formatPriceChange(amount, value, currency),
           percent: formatPercent(change24hPercent),

@@ -8,6 +8,8 @@ import {TokenIcon} from '../tokens/token-icon';
 import {Skeleton} from '../ui/skeleton';
 import {Text} from '../ui/text';
 
+const MAX_LARGE_TEXT_LENGTH = 20;
+
 interface UnpricedHeadlineProps {
   token: ClassifiedToken;
   /** `undefined` while it loads. */
@@ -25,7 +27,12 @@ export function UnpricedHeadline({token, balanceText}: UnpricedHeadlineProps) {
       {balanceText === undefined ? (
         <Skeleton width={180} height={36} />
       ) : (
-        <Text variant="title" align="center">
+        <Text
+          variant={
+            balanceText.length > MAX_LARGE_TEXT_LENGTH ? 'heading' : 'title'
+          }
+          align="center"
+          style={styles.balance}>
           {balanceText}
         </Text>
       )}
@@ -39,4 +46,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
   },
+  balance: {alignSelf: 'stretch'},
 });

@@ -1,10 +1,9 @@
+import {TokenBadge} from '@app/components/tokens/token-badge';
 import {TokenIcon} from '@app/components/tokens/token-icon';
-import {Badge} from '@app/components/ui/badge';
 import {ListRow} from '@app/components/ui/list-row';
 import {Text} from '@app/components/ui/text';
 import {formatRoundedAmount} from '@app/core/amount-format';
 import {
-  type ChangeDirection,
   formatFiat,
   formatPrice,
   formatSignedPercent,
@@ -13,13 +12,7 @@ import {
 import type {Asset} from '@app/core/portfolio';
 import type {FiatCurrency} from '@app/core/price';
 import {t} from '@app/i18n/i18n';
-import type {ColorToken} from '@app/theme/colors';
-
-const CHANGE_COLORS: Record<ChangeDirection, ColorToken> = {
-  up: 'accent',
-  down: 'error',
-  flat: 'textSecondary',
-};
+import {CHANGE_COLORS} from '@app/theme/colors';
 
 interface AssetRowProps {
   asset: Asset;
@@ -52,9 +45,7 @@ export function AssetRow({
       tile={<TokenIcon token={token} />}
       title={token.symbol}
       titleBadge={
-        token.status !== 'verified' && (
-          <Badge label={t('home.assets.unverified')} tone="warning" />
-        )
+        token.status !== 'verified' && <TokenBadge status={token.status} />
       }
       subtitle={priceLine ?? token.name}
       value={

@@ -14,7 +14,7 @@ interface AddressFieldProps {
   error: string | null;
   onChangeText: (text: string) => void;
   onPaste: () => void;
-  onScan: () => void;
+  onScan?: () => void;
   onSubmit: () => void;
 }
 
@@ -37,12 +37,14 @@ export function AddressField({
         color="accent"
         onPress={onPaste}
       />
-      <IconButton
-        icon={ScanLine}
-        label={t('send.recipient.scan')}
-        color="accent"
-        onPress={onScan}
-      />
+      {onScan && (
+        <IconButton
+          icon={ScanLine}
+          label={t('send.recipient.scan')}
+          color="accent"
+          onPress={onScan}
+        />
+      )}
     </>
   );
   const clearAction = (

@@ -17,24 +17,31 @@ interface ContractPanelProps {
 export function ContractPanel({contractAddress, onCopy}: ContractPanelProps) {
   return (
     <Panel style={styles.panel}>
-      <View style={styles.labels}>
-        <Text variant="secondary" color="textSecondary">
+      <View style={styles.heading}>
+        <Text variant="secondary" color="textSecondary" style={styles.label}>
           {t('tokens.contract')}
         </Text>
-        <AddressText address={contractAddress} />
+        <IconButton
+          icon={Copy}
+          label={t('tokens.copyContract')}
+          color="accent"
+          size={18}
+          onPress={onCopy}
+        />
       </View>
-      <IconButton
-        icon={Copy}
-        label={t('tokens.copyContract')}
-        color="accent"
-        size={20}
-        onPress={onCopy}
-      />
+      <AddressText address={contractAddress} />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs},
-  labels: {flex: 1, gap: SPACING.xs},
+  panel: {paddingTop: SPACING.xs},
+  // The margins take back the padding of the button's touch target.
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -SPACING.md,
+    marginBottom: -SPACING.xs,
+  },
+  label: {flex: 1},
 });

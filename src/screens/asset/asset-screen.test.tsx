@@ -57,6 +57,14 @@ test('a failed chart loads on Retry', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the history lists only the transfers of the asset', async () => {
+  await openAsset(/^USDT/);
+
+  await screen.findByText(/^\+500\.00/);
+
+  expect(screen.queryByText(/^\+1,000\.00/)).toBeNull();
+});
+
 test('Send is disabled offline', async () => {
   await openAsset(/^TRX/);
 

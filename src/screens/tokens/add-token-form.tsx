@@ -1,16 +1,15 @@
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 
+import {AddressField} from '@app/components/send/address-field';
 import {TokenSummary} from '@app/components/tokens/token-summary';
 import {TokenWarning} from '@app/components/tokens/token-warning';
 import {Button} from '@app/components/ui/button';
 import {DetailRow} from '@app/components/ui/detail-row';
-import {IconButton} from '@app/components/ui/icon-button';
 import {Notice} from '@app/components/ui/notice';
 import {Panel} from '@app/components/ui/panel';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
-import {TextField} from '@app/components/ui/text-field';
+import {Text} from '@app/components/ui/text';
 import {useToast} from '@app/components/ui/use-toast';
 import {extractAddress, resemblesMnemonic} from '@app/core/address-input';
 import {stripInvisibleCharacters} from '@app/core/invisible-characters';
@@ -37,16 +36,12 @@ export const AddTokenForm = observer(({onAdded}: {onAdded: () => void}) => {
   const declaredToken = lookup.data?.ok ? lookup.data.value : null;
   const token = declaredToken && classifyToken(declaredToken);
 
-  function changeText(input: string, isComplete: boolean) {
+  function changeText(rawInput: string, isComplete: boolean) {
+    const input = rawInput.slice(0, MAX_INPUT_LENGTH);
     // A recovery phrase must not stay on a screen that allows capture.
     const isMnemonic = resemblesMnemonic(input);
     setText(isMnemonic ? '' : input);
     setIsInputComplete(isComplete || isMnemonic);
-  }
-
-  async function pasteText() {
-    const input = await readClipboard();
-    changeText(input.slice(0, MAX_INPUT_LENGTH), true);
   }
 
   function getFieldError(): string | null {
@@ -78,27 +73,20 @@ export const AddTokenForm = observer(({onAdded}: {onAdded: () => void}) => {
   const isSpam = token?.status === 'spam';
   return (
     <>
-      <TextField
+      <AddressField
         label={t('tokens.contract')}
         placeholder={t('tokens.add.placeholder')}
-        hint={token ? undefined : t('tokens.add.hint')}
+        text={text}
         error={getFieldError()}
-        value={text}
         onChangeText={input => changeText(input, false)}
-        onBlur={() => setIsInputComplete(text !== '')}
-        maxLength={MAX_INPUT_LENGTH}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="done"
-        trailing={
-          <IconButton
-            icon={ClipboardPaste}
-            label={t('common.paste')}
-            color="accent"
-            onPress={pasteText}
-          />
-        }
+        onPaste={async () => changeText(await readClipboard(), true)}
+        onSubmit={() => setIsInputComplete(true)}
       />
+      {text === '' && (
+        <Text variant="secondary" color="textSecondary">
+          {t('tokens.add.hint')}
+        </Text>
+      )}
       {lookup.isLoading && <SkeletonList rowCount={1} tileShape="circle" />}
       {lookup.error && !token && (
         <Notice

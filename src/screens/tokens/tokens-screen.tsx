@@ -170,26 +170,31 @@ export const TokensScreen = observer(
           title={t('tokens.loadFailed')}
           text={isOnline ? getChainErrorMessage(error) : t('common.offline')}
           onRetry={refetch}
-          isRetrying={isFetching}
+          isRetrying={isOnline && isFetching}
         />
       ) : (
         <SkeletonList tileShape="circle" />
       );
     }
 
+    // The sheets are outside `Screen`, whose children remount when its layout changes.
     return (
-      <Screen
-        layout={data ? 'list' : 'scroll'}
-        header={<Header title={t('tokens.title')} onBack={navigation.goBack} />}
-        footer={
-          <Button
-            label={t('tokens.add.title')}
-            icon={Plus}
-            variant="secondary"
-            onPress={() => setIsAdding(true)}
-          />
-        }>
-        {data ? renderList(data) : renderPlaceholder()}
+      <>
+        <Screen
+          layout={data ? 'list' : 'scroll'}
+          header={
+            <Header title={t('tokens.title')} onBack={navigation.goBack} />
+          }
+          footer={
+            <Button
+              label={t('tokens.add.title')}
+              icon={Plus}
+              variant="secondary"
+              onPress={() => setIsAdding(true)}
+            />
+          }>
+          {data ? renderList(data) : renderPlaceholder()}
+        </Screen>
         <TokenSheet
           tokenId={selectedTokenId}
           onClose={() => setSelectedTokenId(null)}
@@ -205,7 +210,7 @@ export const TokensScreen = observer(
             }}
           />
         </Sheet>
-      </Screen>
+      </>
     );
   },
 );

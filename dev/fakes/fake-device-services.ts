@@ -50,5 +50,8 @@ export function createFakeDeviceServices(device: FakeDevice): DeviceServices {
     lifecycle: device.lifecycle,
     storage: device.storage,
     hideSplashScreen: async () => {},
+    setNativeAppearance(appearance) {
+      device.appearance = appearance;
+    },
   };
 }

@@ -1,3 +1,4 @@
+import type {Appearance} from '@app/core/appearance';
 import type {LifecycleState} from '@app/services/device/app-lifecycle';
 import type {CameraPermission} from '@app/services/device/camera';
 import type {HapticEffect} from '@app/services/device/native-ui';
@@ -16,6 +17,7 @@ export class FakeDevice {
   readonly lifecycle = new FakeObservableValue<LifecycleState>('active');
   readonly storage = new FakeItemStore();
 
+  appearance: Appearance = 'system';
   cameraPermission: CameraPermission = 'granted';
   /** The QR code in front of the camera. The next active scanner reads and clears it. */
   readonly qrPayload = new FakeObservableValue<string | null>(null);

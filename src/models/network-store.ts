@@ -126,11 +126,24 @@ export class NetworkStore {
       customNode: {...node, apiKeyRef},
     }));
     this.publishSettings(this.createCustomNode(config));
-    if (previousApiKeyRef) {
-      // The save has succeeded, and nothing refers to the previous key any more.
-      await this.services.keystore
-        .removeItem(previousApiKeyRef)
-        .catch(() => undefined);
+    await this.removeUnusedApiKey(previousApiKeyRef);
+  }
+
+  /** Selects mainnet if the removed node was selected. */
+  async removeCustomNode(): Promise<void> {
+    const previousApiKeyRef = this.state.value.customNode?.apiKeyRef;
+    await this.state.update(({selection}) => ({
+      selection: selection === 'custom' ? 'mainnet' : selection,
+      customNode: null,
+    }));
+    this.publishSettings(null);
+    await this.removeUnusedApiKey(previousApiKeyRef);
+  }
+
+  /** The change is saved by now and nothing refers to the item, so a failure is not reported. */
+  private async removeUnusedApiKey(apiKeyRef?: string | null): Promise<void> {
+    if (apiKeyRef) {
+      await this.services.keystore.removeItem(apiKeyRef).catch(() => undefined);
     }
   }
 

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import {APPEARANCES} from '@app/core/appearance';
 import {fiatCurrencySchema} from '@app/core/price';
 import type {KeyValueStorage} from '@app/services/device/key-value-storage';
 
@@ -7,7 +8,7 @@ import {StoredState} from './stored-state';
 
 const settingsSchema = v.object({
   currency: fiatCurrencySchema,
-  appearance: v.picklist(['system', 'light', 'dark']),
+  appearance: v.picklist(APPEARANCES),
   autoLockSeconds: v.number(),
   areBalancesHidden: v.boolean(),
 });

@@ -32,6 +32,16 @@ export type RootRoutes = {
 
   Wallets: undefined;
 
+  AddressScan: {walletId: string};
+
+  Network: undefined;
+
+  CustomNode: undefined;
+
+  About: undefined;
+
+  Licenses: undefined;
+
   /** `newAddress` opens the form for a new contact with that address. */
   Contacts: {newAddress?: string} | undefined;
 };

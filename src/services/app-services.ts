@@ -1,3 +1,4 @@
+import type {Appearance} from '@app/core/appearance';
 import type {CryptoProvider} from '@app/core/crypto-provider';
 
 import type {ChainClient} from './chain/chain-client';
@@ -36,4 +37,6 @@ export interface AppServices {
   /** `chainClient` is connected to mainnet, the only network with prices. */
   createPriceSource(chainClient: ChainClient): PriceSource;
   hideSplashScreen(): Promise<void>;
+  /** Makes the keyboard, the system bars and system dialogs follow the app's appearance. */
+  setNativeAppearance(appearance: Appearance): void;
 }

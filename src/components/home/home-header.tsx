@@ -10,8 +10,9 @@ import {Icon} from '@app/components/ui/icon';
 import {IconButton} from '@app/components/ui/icon-button';
 import {Text} from '@app/components/ui/text';
 import {Touchable} from '@app/components/ui/touchable';
-import {MAINNET_ID, NILE_ID, type NetworkId} from '@app/core/network';
+import {MAINNET_ID, type NetworkId} from '@app/core/network';
 import {t} from '@app/i18n/i18n';
+import {getNetworkName} from '@app/i18n/network-name';
 
 interface HomeHeaderProps {
   walletName: string;
@@ -32,9 +33,7 @@ export function HomeHeader({
   onOpenWallets,
   onScan,
 }: HomeHeaderProps) {
-  const networkName = t(
-    networkId === NILE_ID ? 'home.header.nile' : 'home.header.otherNetwork',
-  );
+  const networkName = getNetworkName(networkId);
   const isMainnet = networkId === MAINNET_ID;
   const name = isMainnet ? walletName : `${walletName}, ${networkName}`;
   return (

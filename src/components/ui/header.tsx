@@ -11,6 +11,8 @@ import {Text} from './text';
 
 interface HeaderProps {
   title?: string;
+  /** A `Badge` below the title. */
+  badge?: ReactNode;
   /** Shows a back chevron. */
   onBack?: () => void;
   /** Shows a close cross, for the first screen of a flow that slides up. */
@@ -24,6 +26,7 @@ interface HeaderProps {
 
 export function Header({
   title,
+  badge,
   onBack,
   onClose,
   left,
@@ -48,13 +51,16 @@ export function Header({
       <View style={styles.center}>
         {children}
         {title !== undefined && (
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={1}
-            style={styles.title}>
-            {title}
-          </Text>
+          <View style={styles.titleBlock}>
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={1}
+              style={styles.title}>
+              {title}
+            </Text>
+            {badge}
+          </View>
         )}
       </View>
       <View style={[styles.side, styles.rightSide]}>{right}</View>
@@ -77,5 +83,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     maxWidth: '70%',
   },
-  title: {flexShrink: 1},
+  titleBlock: {flexShrink: 1, alignItems: 'center'},
+  title: {maxWidth: '100%'},
 });

@@ -18,6 +18,7 @@ import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
+import {NetworkBadge} from '@app/screens/settings/network-badge';
 
 export const ReceiveScreen = observer(
   ({navigation}: RootScreenProps<'Receive'>) => {
@@ -38,7 +39,11 @@ export const ReceiveScreen = observer(
         .catch(() => showToast(t('receive.shareFailure'), 'error'));
 
     const header = (
-      <Header title={t('receive.title')} onClose={navigation.goBack} />
+      <Header
+        title={t('receive.title')}
+        badge={<NetworkBadge />}
+        onClose={navigation.goBack}
+      />
     );
     if (status === 'mismatch' || status === 'unreadable') {
       return (

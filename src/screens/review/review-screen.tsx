@@ -25,6 +25,7 @@ import {useStores} from '@app/hooks/use-stores';
 import {useToken} from '@app/hooks/use-token';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
+import {NetworkBadge} from '@app/screens/settings/network-badge';
 
 import {IntentSummary} from './intent-summary';
 import {useReviewNavigation} from './use-review-navigation';
@@ -99,6 +100,7 @@ export const ReviewScreen = observer(
         header={
           <Header
             title={t('review.title')}
+            badge={<NetworkBadge />}
             onBack={isBusy ? undefined : navigation.goBack}
           />
         }

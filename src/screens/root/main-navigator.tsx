@@ -12,7 +12,13 @@ import {RevealPhraseScreen} from '@app/screens/onboarding/reveal-phrase-screen';
 import {ReceiveScreen} from '@app/screens/receive/receive-screen';
 import {ReviewScreen} from '@app/screens/review/review-screen';
 import {SendNavigator} from '@app/screens/send/send-navigator';
+import {AboutScreen} from '@app/screens/settings/about-screen';
+import {CustomNodeScreen} from '@app/screens/settings/custom-node-screen';
+import {LicensesScreen} from '@app/screens/settings/licenses-screen';
+import {NetworkScreen} from '@app/screens/settings/network-screen';
 import {TokensScreen} from '@app/screens/tokens/tokens-screen';
+import {AddressScanScreen} from '@app/screens/wallets/address-scan-screen';
+import {WalletsScreen} from '@app/screens/wallets/wallets-screen';
 
 import {TabsScreen} from './tabs-screen';
 import {ThemedNavigationContainer} from './themed-navigation-container';
@@ -38,6 +44,16 @@ export function MainNavigator() {
           component={AddWalletScreen}
           options={MODAL_OPTIONS}
         />
+        <Stack.Screen
+          name="Wallets"
+          component={WalletsScreen}
+          options={MODAL_OPTIONS}
+        />
+        <Stack.Screen name="AddressScan" component={AddressScanScreen} />
+        <Stack.Screen name="Network" component={NetworkScreen} />
+        <Stack.Screen name="CustomNode" component={CustomNodeScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Screen name="RevealPhrase" component={RevealPhraseScreen} />
         <Stack.Screen name="ChangePasscode" component={ChangePasscodeScreen} />
         <Stack.Screen

@@ -28,6 +28,11 @@ export const StartupScreen = observer(() => {
     state.status === 'loaded'
       ? state.stores.settings.values.appearance
       : 'system';
+  useEffect(
+    () => services.setNativeAppearance(appearance),
+    [services, appearance],
+  );
+
   return (
     <ThemeProvider appearance={appearance}>
       <ThemedRoot>

@@ -5,6 +5,7 @@ import {TabBar} from '@app/components/ui/tab-bar';
 import {useAndroidBack} from '@app/components/ui/use-android-back';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps, TabName} from '@app/navigation/root-routes';
+import {ScanOfferSheet} from '@app/screens/wallets/scan-offer-sheet';
 
 import {TABS} from './tabs';
 
@@ -23,6 +24,7 @@ export function TabsScreen({navigation, route}: RootScreenProps<'Tabs'>) {
         ({name, TabScreen}) => name === selectedTab && <TabScreen key={name} />,
       )}
       <TabBar tabs={tabs} selectedTab={selectedTab} onSelect={selectTab} />
+      <ScanOfferSheet />
     </View>
   );
 }

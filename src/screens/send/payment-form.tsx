@@ -27,6 +27,7 @@ import {usePaymentEstimate} from '@app/hooks/use-payment-estimate';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {getAmountErrorMessage} from '@app/i18n/amount-error-message';
 import {t} from '@app/i18n/i18n';
+import {NetworkBadge} from '@app/screens/settings/network-badge';
 
 import {useSendDraft} from './send-draft-context';
 
@@ -122,6 +123,7 @@ export const PaymentForm = observer((props: PaymentFormProps) => {
         header={
           <Header
             title={t('send.titleWithSymbol', {symbol})}
+            badge={<NetworkBadge />}
             onBack={onBack}
             right={memoButton}
           />

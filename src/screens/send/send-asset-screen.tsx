@@ -3,6 +3,7 @@ import {Screen} from '@app/components/ui/screen';
 import {selectToken} from '@app/core/send-draft';
 import {t} from '@app/i18n/i18n';
 import type {SendScreenProps} from '@app/navigation/send-routes';
+import {NetworkBadge} from '@app/screens/settings/network-badge';
 
 import {AssetPicker} from './asset-picker';
 import {useSendDraft} from './send-draft-context';
@@ -13,7 +14,11 @@ export function SendAssetScreen({navigation}: SendScreenProps<'SendAsset'>) {
     <Screen
       layout="list"
       header={
-        <Header title={t('send.asset.choose')} onClose={navigation.goBack} />
+        <Header
+          title={t('send.asset.choose')}
+          badge={<NetworkBadge />}
+          onClose={navigation.goBack}
+        />
       }>
       <AssetPicker
         onSelect={tokenId => {

@@ -14,6 +14,7 @@ import {
 import {useTokenClassifier} from '@app/hooks/use-token';
 import {t} from '@app/i18n/i18n';
 import type {SendScreenProps} from '@app/navigation/send-routes';
+import {NetworkBadge} from '@app/screens/settings/network-badge';
 
 import {AssetSheet} from './asset-sheet';
 import {RecipientForm} from './recipient-form';
@@ -57,6 +58,7 @@ export const SendRecipientScreen = observer(({navigation, route}: Props) => {
   const header = (
     <Header
       title={symbol ? t('send.titleWithSymbol', {symbol}) : t('send.title')}
+      badge={<NetworkBadge />}
       onBack={isFirstScreen ? undefined : navigation.goBack}
       onClose={isFirstScreen ? navigation.goBack : undefined}
     />

@@ -1,4 +1,4 @@
-import {Platform} from 'react-native';
+import {Appearance, Platform} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import QuickCrypto, {type Buffer} from 'react-native-quick-crypto';
 
@@ -60,5 +60,9 @@ export function createNativeServices(): AppServices {
         fiatRatesUrl: RELEASE_CONFIG.fiatRatesUrl,
       }),
     hideSplashScreen: () => BootSplash.hide({fade: true}),
+    setNativeAppearance: appearance =>
+      Appearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      ),
   };
 }

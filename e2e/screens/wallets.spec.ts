@@ -1,0 +1,65 @@
+import type {Page} from '@playwright/test';
+
+import {captureScreen} from '../support/capture-screen';
+import {test} from '../support/fixtures';
+import {openUnlockedPreview, pressButton} from '../support/open-preview';
+
+async function openWallets(page: Page, ...scenarios: string[]) {
+  await openUnlockedPreview(page, ...scenarios);
+  await pressButton(page, /switch wallet/);
+}
+
+test('the list and its sheets', async ({page}) => {
+  await openWallets(page, 'demo');
+  await page.getByRole('radio', {name: /Savings/}).click();
+  await pressButton(page, /switch wallet/);
+  await captureScreen(page, 'wallets-list');
+  await page.getByRole('button', {name: 'Add a wallet'}).first().click();
+  await captureScreen(page, 'wallets-add');
+  await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
+  await pressButton(page, 'Options for Main wallet');
+  await captureScreen(page, 'wallets-menu');
+  await pressButton(page, 'Delete wallet');
+  await captureScreen(page, 'wallets-delete');
+});
+
+test('renaming', async ({page}) => {
+  await openWallets(page, 'demo');
+  await pressButton(page, 'Rename Savings');
+  await captureScreen(page, 'wallets-rename');
+  await page.getByRole('textbox', {name: 'Name'}).fill('x'.repeat(41));
+  await captureScreen(page, 'wallets-rename-too-long');
+});
+
+test('hard content', async ({page}) => {
+  await openWallets(page, 'hard-content');
+  await captureScreen(page, 'wallets-hard-content');
+});
+
+test('50 wallets', async ({page}) => {
+  await openWallets(page, 'many-wallets');
+  await captureScreen(page, 'wallets-many');
+  await page.getByLabel('Search wallets and addresses').fill('no such name');
+  await captureScreen(page, 'wallets-no-match');
+});
+
+test('the scan', async ({page}) => {
+  await openWallets(page, 'funded', 'empty-wallet');
+  await page.evaluate(() => {
+    window.preview.environment.node.faults.latencyMs = 1000;
+  });
+  await pressButton(page, /Find active/);
+  await page.getByText('Address 3', {exact: true}).last().waitFor();
+  await captureScreen(page, 'wallets-scan-running');
+  await pressButton(page, 'Cancel');
+  await captureScreen(page, 'wallets-scan-cancelled');
+  await page.evaluate(() =>
+    window.preview.applyScenarios('healthy', 'unreachable'),
+  );
+  await pressButton(page, 'Keep searching');
+  await page.getByText('The search didn’t finish').waitFor();
+  await captureScreen(page, 'wallets-scan-failed');
+  await page.evaluate(() => window.preview.applyScenarios('healthy'));
+  await pressButton(page, 'Retry');
+  await captureScreen(page, 'wallets-scan-finished');
+});

@@ -1,0 +1,120 @@
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {View} from 'react-native';
+
+import {Icon} from '@app/components/ui/icon';
+import {IconButton} from '@app/components/ui/icon-button';
+import {Text} from '@app/components/ui/text';
+import {Touchable} from '@app/components/ui/touchable';
+import {WalletThumbnail} from '@app/components/ui/wallet-thumbnail';
+import {shortenAddress} from '@app/core/address';
+import type {WalletAddress} from '@app/core/wallet';
+import {t} from '@app/i18n/i18n';
+import {RADII, SIZES, SPACING} from '@app/theme/metrics';
+import {createThemedStyles} from '@app/theme/themed-styles';
+
+export interface WalletAddressRowProps {
+  address: WalletAddress;
+  colorIndex: number;
+  totalText: string;
+  /** The first row draws the top of the wallet's panel. */
+  isFirst: boolean;
+  isSelected: boolean;
+  onSelect: () => void;
+  onRename: () => void;
+}
+
+export function WalletAddressRow({
+  address: {name, base58},
+  colorIndex,
+  totalText,
+  isFirst,
+  isSelected,
+  onSelect,
+  onRename,
+}: WalletAddressRowProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, isFirst && styles.firstRow]}>
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => onSelect()}
+        style={styles.option}>
+        <View>
+          <WalletThumbnail colorIndex={colorIndex} />
+          {isSelected && (
+            <View style={styles.checkMark}>
+              <Icon icon={Check} color="onAccent" size={13} strokeWidth={3.2} />
+            </View>
+          )}
+        </View>
+        <View style={styles.texts}>
+          <View style={styles.labels}>
+            <Text
+              weight="semibold"
+              color={isSelected ? 'accent' : 'textPrimary'}
+              numberOfLines={1}>
+              {name}
+            </Text>
+            <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+              {shortenAddress(base58)}
+            </Text>
+          </View>
+          <Text weight="medium" isTabular style={styles.total}>
+            {totalText}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton
+        icon={Pencil}
+        label={t('wallets.rename.action', {name})}
+        color="textSecondary"
+        size={16}
+        onPress={onRename}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    backgroundColor: colors.surface,
+  },
+  firstRow: {
+    paddingTop: 6,
+    borderTopLeftRadius: RADII.panel,
+    borderTopRightRadius: RADII.panel,
+  },
+  option: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.row,
+    paddingVertical: SPACING.sm,
+  },
+  checkMark: {
+    position: 'absolute',
+    right: -6,
+    bottom: -6,
+    padding: 2.5,
+    borderWidth: 2,
+    borderRadius: 11,
+    borderColor: colors.surface,
+    backgroundColor: colors.accent,
+  },
+  // A total that leaves the labels less than their basis wraps below them.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  labels: {flexGrow: 1, flexBasis: 96, minWidth: 0, gap: 1},
+  total: {flexShrink: 1},
+}));

@@ -1,0 +1,172 @@
+import {
+  type NavigationAction,
+  usePreventRemove,
+} from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import {observer} from 'mobx-react-lite';
+import {useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
+
+import {Button} from '@app/components/ui/button';
+import {ConfirmationSheet} from '@app/components/ui/confirmation-sheet';
+import {Header} from '@app/components/ui/header';
+import {IconButton} from '@app/components/ui/icon-button';
+import {Notice} from '@app/components/ui/notice';
+import {Screen} from '@app/components/ui/screen';
+import {TextField} from '@app/components/ui/text-field';
+import {useToast} from '@app/components/ui/use-toast';
+import {useStores} from '@app/hooks/use-stores';
+import {t} from '@app/i18n/i18n';
+import type {RootScreenProps} from '@app/navigation/root-routes';
+import type {NetworkConfig} from '@app/services/chain/network-config';
+
+import {ConnectionResultSheet} from './connection-result-sheet';
+import {useCustomNodeForm} from './use-custom-node-form';
+import {useNetworkChange} from './use-network-change';
+
+/** Above the parsers' limits, so that longer text gets their error instead of being cut to a valid value. */
+const MAX_FIELD_LENGTH = 1000;
+
+export const CustomNodeScreen = observer(
+  ({navigation}: RootScreenProps<'CustomNode'>) => {
+    const {network} = useStores();
+    const changeNetwork = useNetworkChange();
+    const {showToast} = useToast();
+    const form = useCustomNodeForm();
+    const {test} = form;
+    const [isRemoving, setIsRemoving] = useState(false);
+    const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(
+      null,
+    );
+    const isSaved = useRef(false);
+
+    usePreventRemove(form.hasChanges, ({data: {action}}) => {
+      Keyboard.dismiss();
+      if (isSaved.current) {
+        navigation.dispatch(action);
+      } else {
+        setLeaveAction(action);
+      }
+    });
+
+    function leaveAfterSave() {
+      isSaved.current = true;
+      navigation.goBack();
+    }
+
+    function testConnection() {
+      Keyboard.dismiss();
+      void form.testConnection();
+    }
+
+    async function saveNode(config: NetworkConfig) {
+      form.clearTest();
+      const reason = t('settings.node.saveReason');
+      if (await changeNetwork(reason, () => network.saveCustomNode(config))) {
+        showToast(t('settings.node.saved'));
+        leaveAfterSave();
+      }
+    }
+
+    async function removeNode() {
+      setIsRemoving(false);
+      const reason = t('settings.node.removeReason');
+      if (await changeNetwork(reason, () => network.removeCustomNode())) {
+        leaveAfterSave();
+      }
+    }
+
+    const getFieldProps = (name: keyof typeof form.texts) =>
+      ({
+        label: t(`settings.node.${name}`),
+        value: form.texts[name],
+        error: form.errors[name],
+        onChangeText: (text: string) => form.setFieldText(name, text),
+        maxLength: MAX_FIELD_LENGTH,
+        autoCapitalize: 'none',
+        autoComplete: 'off',
+        autoCorrect: false,
+      }) as const;
+
+    return (
+      <Screen
+        header={
+          <Header
+            title={t('settings.node.title')}
+            onBack={navigation.goBack}
+            right={
+              network.customNode && (
+                <IconButton
+                  icon={Trash}
+                  label={t('settings.node.remove')}
+                  onPress={() => setIsRemoving(true)}
+                />
+              )
+            }
+          />
+        }
+        footer={
+          <>
+            {test.status === 'failed' && (
+              <Notice
+                tone="error"
+                text={t('settings.node.result.unexpected')}
+              />
+            )}
+            <Button
+              label={t('settings.node.test')}
+              isLoading={test.status === 'running'}
+              onPress={testConnection}
+            />
+          </>
+        }>
+        <TextField
+          {...getFieldProps('nodeUrl')}
+          placeholder={t('settings.node.nodeUrlPlaceholder')}
+          inputMode="url"
+        />
+        <TextField
+          {...getFieldProps('indexUrl')}
+          placeholder={t('settings.node.indexUrlPlaceholder')}
+          hint={t('settings.node.indexUrlHint')}
+          inputMode="url"
+        />
+        <TextField
+          {...getFieldProps('apiKey')}
+          hint={t(
+            form.hasSavedApiKey
+              ? 'settings.node.savedApiKeyHint'
+              : 'settings.node.apiKeyHint',
+          )}
+          secureTextEntry
+          enterKeyHint="go"
+          onSubmitEditing={testConnection}
+        />
+        <ConnectionResultSheet
+          result={test.status === 'finished' ? test.result : null}
+          onSave={saveNode}
+          onClose={form.clearTest}
+        />
+        <ConfirmationSheet
+          isVisible={isRemoving}
+          title={t('settings.node.removeTitle')}
+          text={t('settings.node.removeText')}
+          confirmLabel={t('settings.node.remove')}
+          isDestructive
+          onConfirm={removeNode}
+          onCancel={() => setIsRemoving(false)}
+        />
+        <ConfirmationSheet
+          isVisible={leaveAction !== null}
+          title={t('settings.node.discardTitle')}
+          text={t('settings.node.discardText')}
+          confirmLabel={t('settings.node.discard')}
+          cancelLabel={t('settings.node.keepEditing')}
+          isDestructive
+          onConfirm={() => leaveAction && navigation.dispatch(leaveAction)}
+          onCancel={() => setLeaveAction(null)}
+        />
+      </Screen>
+    );
+  },
+);

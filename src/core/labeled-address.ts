@@ -1,7 +1,9 @@
 /** An address that the user named: one of their own, or a contact. */
-export type LabeledAddress = {address: string; label: string} & (
-  {kind: 'own'; colorIndex: number} | {kind: 'contact'}
-);
+export interface LabeledAddress {
+  kind: 'own' | 'contact';
+  address: string;
+  label: string;
+}
 
 /** Keeps the entries whose label or address contains `query`, ignoring case. */
 export function searchAddresses<Entry extends {address: string; label: string}>(

@@ -30,7 +30,6 @@ export class AddressDirectory {
         address: base58,
         label:
           wallet.id === selectedWallet?.id ? name : `${wallet.name} · ${name}`,
-        colorIndex: wallet.colorIndex,
       })),
     );
   }

@@ -1,7 +1,10 @@
 import UserRound from 'lucide-react-native/icons/user-round';
+import {View} from 'react-native';
 
 import {Avatar} from '@app/components/ui/avatar';
-import {IconTile} from '@app/components/ui/icon-tile';
+import {Icon} from '@app/components/ui/icon';
+import {RADII, SIZES} from '@app/theme/metrics';
+import {createThemedStyles} from '@app/theme/themed-styles';
 
 interface AddressAvatarProps {
   address: string;
@@ -10,10 +13,27 @@ interface AddressAvatarProps {
 }
 
 /** The monogram of a named address, or a neutral figure for any other. */
-export function AddressAvatar({address, label, size}: AddressAvatarProps) {
-  return label === undefined ? (
-    <IconTile icon={UserRound} tone="success" size={size} />
-  ) : (
-    <Avatar name={label} colorSeed={address} size={size} />
+export function AddressAvatar({
+  address,
+  label,
+  size = SIZES.rowTile,
+}: AddressAvatarProps) {
+  const styles = useStyles();
+  if (label !== undefined) {
+    return <Avatar name={label} colorSeed={address} size={size} />;
+  }
+  return (
+    <View style={[styles.tile, {width: size, height: size}]}>
+      <Icon icon={UserRound} size={size / 2} />
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.tile,
+    backgroundColor: colors.track,
+  },
+}));

@@ -7,6 +7,9 @@ import {IconButton} from '@app/components/ui/icon-button';
 import {TextField} from '@app/components/ui/text-field';
 import {t} from '@app/i18n/i18n';
 
+/** A search for a name stays on one line. */
+const MAX_SINGLE_LINE_LENGTH = 14;
+
 interface AddressFieldProps {
   label: string;
   placeholder: string;
@@ -65,6 +68,7 @@ export function AddressField({
       onChangeText={onChangeText}
       onSubmitEditing={() => onSubmit()}
       multiline
+      numberOfLines={text.length <= MAX_SINGLE_LINE_LENGTH ? 1 : undefined}
       submitBehavior="blurAndSubmit"
       enterKeyHint="done"
       autoCapitalize="none"
@@ -77,4 +81,4 @@ export function AddressField({
   );
 }
 
-const styles = StyleSheet.create({input: {maxHeight: 142}});
+const styles = StyleSheet.create({input: {minHeight: 54, maxHeight: 142}});

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {Text} from '@app/components/ui/text';
@@ -22,23 +22,34 @@ interface AmountDisplayProps {
 export function AmountDisplay({text, symbol}: AmountDisplayProps) {
   const width = useSafeAreaFrame().width - 2 * SPACING.gutter;
   const variant = useIsCompactHeight() ? 'balance' : 'amountEntry';
+  const fullSize = TEXT_VARIANTS[variant].style;
   const amount = groupDigits(text || '0');
   const fontSize = Math.min(
-    TEXT_VARIANTS[variant].style.fontSize,
+    fullSize.fontSize,
     Math.max(MIN_FONT_SIZE, width / (amount.length * DIGIT_WIDTH_RATIO)),
   );
+  const scale = fontSize / fullSize.fontSize;
+  const textStyle = {
+    fontSize,
+    lineHeight: fullSize.lineHeight * scale,
+    letterSpacing: fullSize.letterSpacing * scale,
+  };
   return (
-    <Text
-      variant={variant}
-      color={text === '' ? 'textSecondary' : 'textPrimary'}
-      align="center"
-      allowFontScaling={false}
-      role="status"
-      aria-label={t('send.amount.value', {amount, symbol})}
-      style={[styles.amount, {fontSize, letterSpacing: fontSize * -0.02}]}>
-      {amount}
-    </Text>
+    <View style={[styles.frame, {minHeight: fullSize.lineHeight}]}>
+      <Text
+        variant={variant}
+        color={text === '' ? 'textSecondary' : 'textPrimary'}
+        align="center"
+        allowFontScaling={false}
+        role="status"
+        aria-label={t('send.amount.value', {amount, symbol})}
+        style={textStyle}>
+        {amount}
+      </Text>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({amount: {alignSelf: 'stretch'}});
+const styles = StyleSheet.create({
+  frame: {alignSelf: 'stretch', justifyContent: 'center'},
+});

@@ -26,13 +26,14 @@ interface FeeNoticeProps {
 }
 
 function describeExtraFees({activationFeeSun, memoFeeSun}: FeeEstimate) {
-  return [
-    activationFeeSun > 0n &&
-      t('send.fee.activation', {fee: formatTrx(activationFeeSun)}),
-    memoFeeSun > 0n && t('send.fee.memo', {fee: formatTrx(memoFeeSun)}),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const activationFee = formatTrx(activationFeeSun);
+  const memoFee = formatTrx(memoFeeSun);
+  if (activationFeeSun === 0n) {
+    return memoFeeSun === 0n ? undefined : t('send.fee.memo', {memoFee});
+  }
+  return memoFeeSun === 0n
+    ? t('send.fee.activation', {activationFee})
+    : t('send.fee.activationAndMemo', {activationFee, memoFee});
 }
 
 /** The network fee of the amount being entered, or why there is none to show. */

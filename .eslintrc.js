@@ -39,11 +39,18 @@ const BARREL_IMPORTS = ['date-fns', 'lucide-react-native'].map(name => ({
   message: 'Import by subpath: Metro bundles the whole barrel file.',
 }));
 
+const STALE_HOOK_IMPORT = {
+  name: 'react',
+  importNames: ['useEffectEvent'],
+  message:
+    'React 19.2 never updates its callback inside memo, and so inside observer.',
+};
+
 function restrictImports(...patterns) {
   return [
     'error',
     {
-      paths: BARREL_IMPORTS,
+      paths: [...BARREL_IMPORTS, STALE_HOOK_IMPORT],
       patterns: ['tronweb', '@dev/*', '@test/*', ...patterns],
     },
   ];

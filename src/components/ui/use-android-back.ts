@@ -1,18 +1,23 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useRef} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of reaching the navigator. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
-  const handleBack = useEffectEvent(() => {
-    onBack();
-    return true;
+  // Subscribing again for each `onBack` would put this handler above a newer one, such as the lock's.
+  const onBackRef = useRef(onBack);
+  useEffect(() => {
+    onBackRef.current = onBack;
   });
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') {
       return;
     }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBack(),
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onBackRef.current();
+        return true;
+      },
     );
     return () => subscription.remove();
   }, [isEnabled]);

@@ -1,11 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {
-  type ReactNode,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
+import {type ReactNode, useEffect, useRef, useState} from 'react';
 
 import {PasscodePad} from '@app/components/lock/passcode-pad';
 import {LOCKOUT_ATTEMPT_COUNT} from '@app/core/lockout';
@@ -99,16 +93,11 @@ export const AuthenticationPad = observer(
       biometricPrompt.isAutomatic &&
       session.isAppActive &&
       !isLockedOut;
-    const promptOnce = useEffectEvent(() => {
-      if (!hasPrompted.current) {
+    useEffect(() => {
+      if (isPromptDue && !hasPrompted.current) {
         promptForBiometrics();
       }
     });
-    useEffect(() => {
-      if (isPromptDue) {
-        promptOnce();
-      }
-    }, [isPromptDue]);
 
     const messageText = isLockedOut ? t('lock.lockedOut') : errorText;
     return (

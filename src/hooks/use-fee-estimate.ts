@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import {useEffect, useEffectEvent} from 'react';
 
 import {deductPendingTransactions} from '@app/core/transaction/available-balance';
 import {
@@ -80,6 +81,15 @@ export function useFeeEstimate(
     : [parameters];
   const missingQuery = cachedQueries.find(query => query.data === undefined);
   const error = sender.error ?? missingQuery?.error ?? null;
+
+  // The sender query retries by itself. When it succeeds, the node is back for the others too.
+  const refetchFailedQueries = useEffectEvent(() =>
+    cachedQueries
+      .filter(query => query.error !== null)
+      .forEach(query => query.refetch()),
+  );
+  useEffect(() => refetchFailedQueries(), [sender.dataUpdatedAt]);
+
   const facts =
     !error && !missingQuery && sender.data && parameters.data
       ? deductPendingTransactions(

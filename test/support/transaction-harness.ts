@@ -120,6 +120,7 @@ export async function launchTransactionModels(
   return {
     chain,
     device,
+    network,
     node,
     store,
     tracker,

@@ -24,7 +24,10 @@ export function PaymentDetails({
   return (
     <Panel padding="rows">
       <DetailRow label={t('review.from')} value={senderLabel} />
-      <DetailRow label={t('review.to')} value={recipientLabel}>
+      <DetailRow
+        label={t('review.to')}
+        value={recipientLabel ?? t('review.unnamedRecipient')}
+        valueColor={recipientLabel ? 'textPrimary' : 'textSecondary'}>
         <AddressText address={recipientAddress} />
       </DetailRow>
       {contractAddress !== null && (

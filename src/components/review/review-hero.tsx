@@ -6,10 +6,12 @@ import {SPACING} from '@app/theme/metrics';
 import {Text} from '../ui/text';
 import {useIsCompactHeight} from '../ui/use-is-compact-height';
 
+const MAX_LARGE_TITLE_LENGTH = 22;
+
 interface ReviewHeroProps {
   renderIcon: (size: number) => ReactNode;
   /** It wraps and is never cut off, because it holds the exact amount. */
-  title: ReactNode;
+  title: string;
   subtitle?: string | null;
   /** A `Badge`, for example. */
   children?: ReactNode;
@@ -26,7 +28,11 @@ export function ReviewHero({
   return (
     <View style={styles.hero}>
       <View style={styles.icon}>{renderIcon(iconSize)}</View>
-      <Text variant="title" align="center" style={styles.title}>
+      <Text
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title'}
+        weight="bold"
+        align="center"
+        style={styles.title}>
         {title}
       </Text>
       {subtitle ? (

@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
   block: {gap: 6, paddingVertical: SPACING.sm},
   row: {flexDirection: 'row', gap: SPACING.sm},
   label: {maxWidth: '55%'},
-  value: {flex: 1},
+  value: {flex: 1, minWidth: 0},
   trailing: {alignSelf: 'center'},
 });

@@ -1,0 +1,116 @@
+import type {Page} from '@playwright/test';
+
+import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
+import type {ScenarioName} from '@dev/scenarios/scenarios';
+import {TEST_PASSCODE} from '@dev/test-credentials';
+
+import {captureScreen} from '../support/capture-screen';
+import {test} from '../support/fixtures';
+import {
+  openUnlockedPreview,
+  pressButton,
+  pressKeys,
+} from '../support/open-preview';
+
+const {landlord, stranger} = DEMO_ADDRESSES;
+
+function applyScenario(page: Page, name: ScenarioName) {
+  return page.evaluate(value => window.preview.applyScenarios(value), name);
+}
+
+async function startPayment(page: Page, symbol: string, recipient: string) {
+  await pressButton(page, 'Send');
+  await pressButton(page, new RegExp(`^${symbol}`));
+  await page.getByRole('textbox', {name: 'Recipient'}).fill(recipient);
+  await pressButton(page, 'Continue');
+}
+
+async function reviewUsdtPayment(
+  page: Page,
+  recipient: string,
+  amount: string,
+) {
+  await startPayment(page, 'USDT', recipient);
+  await pressKeys(page, amount);
+  await pressButton(page, 'Review');
+}
+
+async function confirmWithPasscode(page: Page) {
+  await pressButton(page, 'Confirm');
+  await pressKeys(page, TEST_PASSCODE);
+}
+
+test('covered, offline and duplicate', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await reviewUsdtPayment(page, landlord, '250');
+  await captureScreen(page, 'review');
+  await applyScenario(page, 'offline');
+  await captureScreen(page, 'review-offline');
+  await applyScenario(page, 'online');
+  await confirmWithPasscode(page);
+  await page.getByText('Pending').first().waitFor();
+  await pressButton(page, 'Close');
+  await reviewUsdtPayment(page, landlord, '250');
+  await pressButton(page, 'Confirm');
+  await captureScreen(page, 'review-duplicate');
+});
+
+test('missing TRX', async ({page}) => {
+  await openUnlockedPreview(page, 'no-trx');
+  await reviewUsdtPayment(page, stranger, '10');
+  await captureScreen(page, 'review-no-trx');
+});
+
+test('activation and memo', async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet');
+  await startPayment(page, 'TRX', stranger);
+  await pressKeys(page, '125');
+  await pressButton(page, 'Add memo');
+  await page.getByRole('textbox', {name: 'Memo'}).fill('Rent for January');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'review-activation');
+});
+
+test('fee rise, refusal and sending', async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet');
+  await reviewUsdtPayment(page, stranger, '40');
+  await page.getByText('130,285').waitFor();
+  await page.evaluate(() =>
+    window.preview.environment.node.setParameters({getEnergyFee: 210n}),
+  );
+  await confirmWithPasscode(page);
+  await page.getByText('The network fee went up').waitFor();
+  await captureScreen(page, 'review-fee-rose');
+  await applyScenario(page, 'refusing');
+  await confirmWithPasscode(page);
+  await page.getByText('Server busy').waitFor();
+  await captureScreen(page, 'review-refused');
+  await applyScenario(page, 'stalled');
+  await confirmWithPasscode(page);
+  await captureScreen(page, 'review-sending');
+});
+
+test('loading and error', async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet');
+  await startPayment(page, 'USDT', stranger);
+  await applyScenario(page, 'stalled');
+  await pressKeys(page, '40');
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'review-loading');
+  await applyScenario(page, 'healthy');
+  await applyScenario(page, 'unreachable');
+  await page.getByRole('button', {name: 'Retry'}).waitFor({timeout: 25_000});
+  await captureScreen(page, 'review-error');
+});
+
+test('hard content', async ({page}) => {
+  await openUnlockedPreview(page, 'hard-content');
+  await pressButton(page, 'Send');
+  await pressButton(page, /^JST/);
+  await pressButton(page, /^WWW/);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Max');
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'review-hard');
+});

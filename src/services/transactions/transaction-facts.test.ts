@@ -1,0 +1,48 @@
+import {USDT} from '@dev/node/default-tokens';
+import {
+  createTrxTransfer,
+  createUsdtTransfer,
+  installFakeTimers,
+  launchTransactionModels,
+} from '@test/support/transaction-harness';
+
+import {fetchSenderFacts, getSenderFactsKey} from './transaction-facts';
+
+beforeEach(() => installFakeTimers());
+
+test.each([
+  {intent: createTrxTransfer(), expectedCount: 2},
+  {intent: createUsdtTransfer(), expectedCount: 4},
+])(
+  '$intent.type takes $expectedCount requests in one round trip',
+  async ({intent, expectedCount}) => {
+    const {node, network} = await launchTransactionModels();
+    node.faults.latencyMs = 100;
+    const startTimeMs = Date.now();
+
+    void fetchSenderFacts(network.chainClient, intent, {});
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(node.requestLog.map(request => request.timeMs)).toEqual(
+      Array(expectedCount).fill(startTimeMs),
+    );
+  },
+);
+
+test('a new TRX amount needs no new facts', () => {
+  expect(getSenderFactsKey(createTrxTransfer({amountSun: 1n}))).toEqual(
+    getSenderFactsKey(createTrxTransfer({amountSun: 2n})),
+  );
+});
+
+test('an empty balanceOf result is not a balance of 0', async () => {
+  const {node, fetchFacts} = await launchTransactionModels();
+  node.registerContract(USDT.id, () => ({
+    status: 'succeeded',
+    returnDataHex: '',
+  }));
+
+  const facts = await fetchFacts(createUsdtTransfer());
+
+  expect(facts.tokenBalanceBaseUnits).toBeNull();
+});

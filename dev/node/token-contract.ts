@@ -105,10 +105,13 @@ export class TokenContract {
     }
     const {id, returnsFalse, transferEnergy} = this.options;
     const {holder, nonHolder} = transferEnergy ?? DEFAULT_TRANSFER_ENERGY;
+    // Only a write that changes a balance from 0 costs more.
+    const isNewHolder =
+      amountBaseUnits > 0n && this.getBalance(recipientAddress) === 0n;
     return {
       status: 'succeeded',
       returnDataHex: encodeUintWord(returnsFalse ? 0 : 1),
-      energyUsed: this.getBalance(recipientAddress) > 0n ? holder : nonHolder,
+      energyUsed: isNewHolder ? nonHolder : holder,
       logs: [
         {
           type: 'Transfer',

@@ -1,4 +1,5 @@
 import {type Account, type Unstake, getTotalStakedSun} from './account';
+import {BLOCK_INTERVAL_MS} from './block';
 import type {Delegation} from './delegation';
 import {SUN_PER_TRX} from './token';
 
@@ -7,7 +8,7 @@ export const MIN_STAKE_SUN = SUN_PER_TRX;
 export const MAX_PENDING_UNSTAKE_COUNT = 32;
 export const MAX_VOTED_REPRESENTATIVE_COUNT = 30;
 /** The lock that the node applies when the period is 0: 3 days. */
-export const DEFAULT_LOCK_PERIOD_BLOCKS = 86_400;
+const DEFAULT_LOCK_PERIOD_BLOCKS = 86_400;
 
 const CLAIM_INTERVAL_MS = 24 * 60 * 60_000;
 
@@ -25,6 +26,10 @@ export function isUnstakeMatured(
   headTimeMs: number,
 ): boolean {
   return unstake.unlockTimeMs <= headTimeMs;
+}
+
+export function getLockDurationMs(lockPeriodBlocks: number): number {
+  return (lockPeriodBlocks || DEFAULT_LOCK_PERIOD_BLOCKS) * BLOCK_INTERVAL_MS;
 }
 
 /** Unlike an unstake, a delegation is still locked at its exact expiry time. */

@@ -9,7 +9,6 @@ import {
 import type {FeeEstimate} from '@app/core/transaction/fee';
 import type {TransactionIntent} from '@app/core/transaction/intent';
 import type {IntentIssue} from '@app/core/transaction/issue';
-import {computeMaxAmountSun} from '@app/core/transaction/max-amount';
 import {validateIntent} from '@app/core/transaction/validation';
 import {
   fetchSenderFacts,
@@ -31,18 +30,7 @@ export interface FeeEstimateQuery {
   /** The intent can be signed when `estimate` is set and this is `null`. */
   issue: IntentIssue | null;
   error: Error | null;
-  /** Computes Max for a transfer or a stake, in sun, or for a token, in base units. */
-  getMaxAmount: () => bigint | null;
   refetch: () => Promise<unknown>;
-}
-
-function getMaxAmount(
-  intent: TransactionIntent,
-  facts: TransactionFacts,
-): bigint | null {
-  return intent.type === 'transfer' || intent.type === 'stake'
-    ? computeMaxAmountSun(intent, facts)
-    : (facts.tokenBalanceBaseUnits ?? null);
 }
 
 /**
@@ -107,7 +95,6 @@ export function useFeeEstimate(
     facts,
     ...(facts ? validateIntent(intent, facts) : {estimate: null, issue: null}),
     error,
-    getMaxAmount: () => facts && getMaxAmount(intent, facts),
     refetch: () =>
       Promise.all([sender, ...cachedQueries].map(query => query.refetch())),
   };

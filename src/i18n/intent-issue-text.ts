@@ -4,23 +4,18 @@ import {
   formatTokenAmount,
   formatTrx,
 } from '@app/core/amount-format';
+import {DAY_MS} from '@app/core/block';
 import type {Token} from '@app/core/token';
 import type {IntentIssue} from '@app/core/transaction/issue';
 
 import {t} from './i18n';
-import {formatDate, formatTime} from './time-format';
+import {formatDeadline} from './time-format';
 
-const DAY_MS = 24 * 60 * 60_000;
 const MAX_REASON_LENGTH = 120;
 
 export interface IssueText {
   title: string;
   message: string;
-}
-
-/** These times are at most a month away, so the year is left out. */
-function formatDeadline(timeMs: number): string {
-  return `${formatDate(timeMs, timeMs)}, ${formatTime(timeMs)}`;
 }
 
 function getMessage(

@@ -64,6 +64,11 @@ export function formatDateTime(timeMs: number, nowMs: number): string {
   return `${formatDay(timeMs, nowMs)}, ${formatTime(timeMs)}`;
 }
 
+/** "24 January, 09:41". For a time at most a month away, so the year is left out. */
+export function formatDeadline(timeMs: number): string {
+  return `${formatDate(timeMs, timeMs)}, ${formatTime(timeMs)}`;
+}
+
 /** "Updated 09:12". An earlier day is named, so old data cannot pass for today's. */
 export function formatUpdatedTime(timeMs: number, nowMs: number): string {
   const time =

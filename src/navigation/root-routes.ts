@@ -1,4 +1,7 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {StakingRoutes} from './staking-routes';
 
 export type TabName = 'home' | 'history' | 'staking' | 'insights' | 'settings';
 
@@ -26,6 +29,8 @@ export type RootRoutes = {
   /** `entryId` selects one of several transfers in the transaction. */
   TransactionDetail: {txId: string; entryId?: string};
 
+  Staking: NavigatorScreenParams<StakingRoutes>;
+  StakingHistory: undefined;
   Asset: {tokenId: string};
 
   Tokens: undefined;

@@ -1,10 +1,9 @@
 import type {Resource} from '@app/core/account';
 import {BLOCK_INTERVAL_MS, DAY_MS} from '@app/core/block';
 import type {Delegation} from '@app/core/delegation';
-import {
-  DEFAULT_LOCK_PERIOD_BLOCKS,
-  isDelegationLocked,
-} from '@app/core/staking-limits';
+import {getLockDurationMs, isDelegationLocked} from '@app/core/staking-limits';
+import {type TransactionFacts, getFact} from '@app/core/transaction/facts';
+import type {IntentOf} from '@app/core/transaction/intent';
 
 const LOCK_OPTION_DAYS = [1, 3, 7, 14, 30];
 
@@ -16,16 +15,6 @@ export function convertDaysToBlocks(days: number): number {
 export function listLockOptionDays(maxLockPeriodBlocks: number): number[] {
   return LOCK_OPTION_DAYS.filter(
     days => convertDaysToBlocks(days) <= maxLockPeriodBlocks,
-  );
-}
-
-export function computeLockExpiryTimeMs(
-  lockPeriodBlocks: number,
-  headTimeMs: number,
-): number {
-  return (
-    headTimeMs +
-    (lockPeriodBlocks || DEFAULT_LOCK_PERIOD_BLOCKS) * BLOCK_INTERVAL_MS
   );
 }
 
@@ -45,4 +34,23 @@ export function sumDelegations(
     }
   }
   return totals;
+}
+
+/** Returns `null` without a lock. `extendedSun` is already locked, and takes the new expiry time too. */
+export function computeLockEffect(
+  {lockPeriodBlocks, resource}: IntentOf<'delegate'>,
+  facts: TransactionFacts,
+): {expiryTimeMs: number; extendedSun: bigint} | null {
+  if (lockPeriodBlocks === null) {
+    return null;
+  }
+  const headTimeMs = getFact(facts, 'headTimeMs');
+  return {
+    expiryTimeMs: headTimeMs + getLockDurationMs(lockPeriodBlocks),
+    extendedSun: sumDelegations(
+      getFact(facts, 'delegations'),
+      resource,
+      headTimeMs,
+    ).lockedSun,
+  };
 }

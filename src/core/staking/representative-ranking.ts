@@ -1,5 +1,6 @@
 import type {Vote} from '@app/core/account';
 import type {ChainParameters} from '@app/core/chain-parameters';
+import {searchAddresses} from '@app/core/labeled-address';
 import type {Representative} from '@app/core/representative';
 
 import {getRepresentativeName} from './representative-name';
@@ -116,4 +117,17 @@ export function sortByReward(
         first.representative.rank - second.representative.rank,
     )
     .map(({representative}) => representative);
+}
+
+/** Keeps the representatives whose name or address contains `query`. */
+export function searchRepresentatives(
+  representatives: readonly RankedRepresentative[],
+  query: string,
+): RankedRepresentative[] {
+  const entries = representatives.map(representative => ({
+    address: representative.address,
+    label: representative.name,
+    representative,
+  }));
+  return searchAddresses(entries, query).map(entry => entry.representative);
 }

@@ -33,6 +33,15 @@ export interface UnstakeEffect extends StakeEffect {
   withdrawnSun: bigint;
 }
 
+export interface CancelEffect {
+  /** The pending unstakes, which are staked again. */
+  restakedSun: bigint;
+  units: Record<Resource, bigint>;
+  votePower: bigint;
+  /** Matured unstakes, which the same transaction withdraws. */
+  withdrawnSun: bigint;
+}
+
 /** `pending` is ordered by unlock time, earliest first. */
 export function partitionUnstakes(
   unstakes: readonly Unstake[],
@@ -55,14 +64,22 @@ export function getWithdrawableSun(
   );
 }
 
+/** Vote power counts whole TRX, so the gain depends on the fraction already staked. */
+function computeVotePowerGain(
+  account: Account | null,
+  addedSun: bigint,
+): bigint {
+  const stakedSun = account ? getTotalStakedSun(account) : 0n;
+  return (stakedSun + addedSun) / SUN_PER_TRX - stakedSun / SUN_PER_TRX;
+}
+
 export function computeStakeEffect(
   {resource, amountSun}: StakeChange,
   {account, resources}: TransactionFacts,
 ): StakeEffect {
-  const stakedSun = account ? getTotalStakedSun(account) : 0n;
   return {
     units: convertStakeToUnits(amountSun, resource, resources.networkSupply),
-    votePower: (stakedSun + amountSun) / SUN_PER_TRX - stakedSun / SUN_PER_TRX,
+    votePower: computeVotePowerGain(account, amountSun),
   };
 }
 
@@ -85,18 +102,26 @@ export function computeUnstakeEffect(
   };
 }
 
-/** What cancelling stakes again: the pending unstakes of each resource that has any. */
-export function listRestakes(
-  account: Account | null,
-  headTimeMs: number,
-): StakeChange[] {
-  const {pending} = partitionUnstakes(account?.unstakes ?? [], headTimeMs);
-  return (['energy', 'bandwidth'] as const)
-    .map(resource => ({
+export function computeCancelEffect(facts: TransactionFacts): CancelEffect {
+  const {account, resources} = facts;
+  const {matured, pending} = partitionUnstakes(
+    account?.unstakes ?? [],
+    getFact(facts, 'headTimeMs'),
+  );
+  const restakedSun = sumUnstakes(pending);
+  const computeUnits = (resource: Resource) =>
+    convertStakeToUnits(
+      sumUnstakes(pending.filter(unstake => unstake.resource === resource)),
       resource,
-      amountSun: sumUnstakes(
-        pending.filter(unstake => unstake.resource === resource),
-      ),
-    }))
-    .filter(restake => restake.amountSun > 0n);
+      resources.networkSupply,
+    );
+  return {
+    restakedSun,
+    units: {
+      bandwidth: computeUnits('bandwidth'),
+      energy: computeUnits('energy'),
+    },
+    votePower: computeVotePowerGain(account, restakedSun),
+    withdrawnSun: sumUnstakes(matured),
+  };
 }

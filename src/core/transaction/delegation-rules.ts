@@ -2,8 +2,8 @@ import {isValidAddress} from '@app/core/address';
 import {BLOCK_INTERVAL_MS} from '@app/core/block';
 import type {Delegation} from '@app/core/delegation';
 import {
-  DEFAULT_LOCK_PERIOD_BLOCKS,
   MIN_STAKE_SUN,
+  getLockDurationMs,
   isDelegationLocked,
 } from '@app/core/staking-limits';
 
@@ -48,8 +48,7 @@ function findLockIssue(
   if (intent.lockPeriodBlocks === null) {
     return null;
   }
-  const periodBlocks = intent.lockPeriodBlocks || DEFAULT_LOCK_PERIOD_BLOCKS;
-  const durationMs = periodBlocks * BLOCK_INTERVAL_MS;
+  const durationMs = getLockDurationMs(intent.lockPeriodBlocks);
   const maxDurationMs =
     facts.parameters.maxLockPeriodBlocks * BLOCK_INTERVAL_MS;
   if (durationMs > maxDurationMs) {

@@ -14,7 +14,7 @@ export interface OperationFacts {
   dryRun: ContractCallResult;
   /** tokenTransfer. `null` if the contract did not answer `balanceOf`. */
   tokenBalanceBaseUnits: bigint | null;
-  /** unstake, withdraw, delegate, undelegate, claim */
+  /** unstake, cancelUnstakes, withdraw, delegate, undelegate, claim */
   headTimeMs: number;
   /** delegate */
   delegatableSun: bigint;

@@ -3,8 +3,10 @@ import {useMutation} from '@tanstack/react-query';
 
 import {useToast} from '@app/components/ui/use-toast';
 import type {HistoryEntry} from '@app/core/history/history-entry';
+import {getUnusedVoteCount} from '@app/core/staking/votes';
 import {serializeIntent} from '@app/core/transaction/intent';
 import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
+import {useAccount} from '@app/hooks/use-account';
 import {useExpiryCheck} from '@app/hooks/use-expiry-check';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useStores} from '@app/hooks/use-stores';
@@ -29,6 +31,10 @@ export function useFollowUpAction(
   const {showToast} = useToast();
   const expiryCheck = useExpiryCheck();
   const {transactionTracker} = useStores();
+  const {data: account} = useAccount(entry.operation.ownerAddress, {
+    isCacheOnly: tracked?.intent.type !== 'stake',
+  });
+  const hasUnusedVotes = account ? getUnusedVoteCount(account) > 0n : false;
   const statusCheck = useMutation({
     mutationFn: () => transactionTracker.checkPendingTransactions(),
   });
@@ -59,6 +65,13 @@ export function useFollowUpAction(
       label: t('history.detail.checkAgain'),
       onPress: statusCheck.mutate,
       isLoading: statusCheck.isPending,
+      isDisabled: !isOnline,
+    };
+  }
+  if (tracked?.intent.type === 'stake' && hasUnusedVotes) {
+    return {
+      label: t('staking.voteForRewards'),
+      onPress: () => navigation.navigate('Staking', {screen: 'Vote'}),
       isDisabled: !isOnline,
     };
   }

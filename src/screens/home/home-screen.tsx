@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {useQueryClient} from '@tanstack/react-query';
 import {observer} from 'mobx-react-lite';
 import {StyleSheet} from 'react-native';
 
@@ -10,6 +9,7 @@ import {HomeHeader} from '@app/components/home/home-header';
 import {Screen} from '@app/components/ui/screen';
 import {useRefreshControl} from '@app/components/ui/use-refresh-control';
 import {useToast} from '@app/components/ui/use-toast';
+import {useAddressRefresh} from '@app/hooks/use-address-refresh';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
 import {usePortfolio} from '@app/hooks/use-portfolio';
@@ -25,7 +25,6 @@ const REFRESH_INTERVAL_MS = 60_000;
 
 export const HomeScreen = observer(() => {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const {network, settings, wallets} = useStores();
   const {showToast} = useToast();
   const isOnline = useIsOnline();
@@ -35,18 +34,9 @@ export const HomeScreen = observer(() => {
     refetchIntervalMs: REFRESH_INTERVAL_MS,
   });
 
-  // Refetching by key includes the queries of every section. Offline, a request would wait for the connection.
-  const refreshData = async () => {
-    if (isOnline) {
-      await Promise.all([
-        queryClient.refetchQueries({
-          queryKey: [network.networkId, address],
-          type: 'active',
-        }),
-        portfolio.fiat.refetch(),
-      ]);
-    }
-  };
+  const refreshAddress = useAddressRefresh(address);
+  const refreshData = () =>
+    Promise.all([refreshAddress(), isOnline && portfolio.fiat.refetch()]);
   const refreshControl = useRefreshControl(refreshData);
 
   const {areBalancesHidden} = settings.values;

@@ -3,10 +3,12 @@ import {StyleSheet, View} from 'react-native';
 
 import {Notice} from '@app/components/ui/notice';
 import {useAccount} from '@app/hooks/use-account';
+import {useIsOnline} from '@app/hooks/use-is-online';
 import type {PortfolioQuery} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
+import {AccountMeters} from '@app/screens/staking/account-meters';
 import {SPACING} from '@app/theme/metrics';
 
 import {AddressPager} from './address-pager';
@@ -25,6 +27,10 @@ export const HomeSummary = observer(
     const address = useSelectedAddress().base58;
     const account = useAccount(address, {isCacheOnly: true}).data;
     const hasTokensOnly = account === null && portfolio.data?.isEmpty === false;
+    // Resources recover by the minute, so stale values would mislead.
+    const isCurrent = useIsOnline() && portfolio.error === null;
+    const hasMeters =
+      isCurrent && Boolean(account) && portfolio.data?.isEmpty === false;
     return (
       <View>
         <View style={styles.sections}>
@@ -36,6 +42,7 @@ export const HomeSummary = observer(
           </View>
         </View>
         <View style={styles.sections}>
+          {hasMeters && <AccountMeters address={address} />}
           <PendingTransactions address={address} />
           {hasTokensOnly && (
             <Notice

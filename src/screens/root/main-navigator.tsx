@@ -16,6 +16,8 @@ import {AboutScreen} from '@app/screens/settings/about-screen';
 import {CustomNodeScreen} from '@app/screens/settings/custom-node-screen';
 import {LicensesScreen} from '@app/screens/settings/licenses-screen';
 import {NetworkScreen} from '@app/screens/settings/network-screen';
+import {StakingHistoryScreen} from '@app/screens/staking/staking-history-screen';
+import {StakingNavigator} from '@app/screens/staking/staking-navigator';
 import {TokensScreen} from '@app/screens/tokens/tokens-screen';
 import {AddressScanScreen} from '@app/screens/wallets/address-scan-screen';
 import {WalletsScreen} from '@app/screens/wallets/wallets-screen';
@@ -62,6 +64,12 @@ export function MainNavigator() {
           options={MODAL_OPTIONS}
         />
         <Stack.Screen name="Contacts" component={ContactsNavigator} />
+        <Stack.Screen
+          name="Staking"
+          component={StakingNavigator}
+          options={MODAL_OPTIONS}
+        />
+        <Stack.Screen name="StakingHistory" component={StakingHistoryScreen} />
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen
           name="TransactionDetail"

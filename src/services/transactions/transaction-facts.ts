@@ -55,11 +55,11 @@ async function fetchOperationFacts(
   switch (intent.type) {
     case 'transfer':
     case 'stake':
-    case 'cancelUnstakes':
       return {};
     case 'tokenTransfer':
       return fetchTokenFacts(chainClient, intent, options);
     case 'unstake':
+    case 'cancelUnstakes':
     case 'withdraw':
       return {headTimeMs: await fetchHeadTimeMs()};
     case 'delegate':

@@ -1,0 +1,180 @@
+import type {Page} from '@playwright/test';
+
+import {DAY_MS} from '@dev/node/time-units';
+import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
+
+import {captureScreen} from '../support/capture-screen';
+import {test} from '../support/fixtures';
+import {
+  applyScenario,
+  openUnlockedPreview,
+  pressButton,
+  pressKeys,
+  selectTab,
+} from '../support/open-preview';
+
+async function openStaking(page: Page, ...scenarios: string[]) {
+  await openUnlockedPreview(page, ...scenarios);
+  await selectTab(page, 'Staking');
+}
+
+/** Captures the screen once `text` is on it. */
+async function captureState(page: Page, text: string | RegExp, name: string) {
+  await page.getByText(text).filter({visible: true}).first().waitFor();
+  await captureScreen(page, `staking-${name}`);
+}
+
+test('overview, history and offline', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await captureState(page, '2 free USDT transfers', 'home-meters');
+  await selectTab(page, 'Staking');
+  await captureState(page, /% a year/, 'loaded');
+  await pressButton(page, 'Staking history');
+  await captureState(page, 'Unstaked', 'history');
+  await pressButton(page, 'Back');
+  await applyScenario(page, 'offline');
+  await captureState(page, /offline/, 'offline');
+});
+
+test('hidden balances', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await pressButton(page, 'Hide balances');
+  await selectTab(page, 'Staking');
+  await captureState(page, /% a year/, 'hidden');
+});
+
+test('notices and a matured unstake', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await page.evaluate(
+    ({address, unlockTimeMs}) => {
+      const {node} = window.preview.environment;
+      const nonPaying = node.state.representatives[5]!;
+      node.setVotes(address, [{address: nonPaying.address, count: 15_000n}]);
+      node.setUsage(address, 'energy', 120_000n);
+      node.state.activateAccount(address).unstakes.push({
+        resource: 'bandwidth',
+        amountSun: 250_000_000n,
+        unlockTimeMs,
+      });
+      window.preview.restartApp();
+    },
+    {address: TEST_ADDRESS, unlockTimeMs: Date.now() - DAY_MS},
+  );
+  await pressKeys(page, TEST_PASSCODE);
+  await selectTab(page, 'Staking');
+  await captureState(page, /pays nothing/, 'notices');
+  await pressButton(page, 'Withdraw');
+  await captureState(page, 'TRX burned', 'review-withdraw');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Cancel unstakes');
+  await captureState(page, 'TRX burned', 'review-cancel');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Claim');
+  await captureState(page, 'TRX burned', 'review-claim');
+});
+
+const STATES = [
+  {name: 'introduction', scenarios: ['funded-wallet'], text: /worth/},
+  {name: 'introduction-empty', scenarios: ['empty-wallet'], text: /worth/},
+  {name: 'skeleton', scenarios: ['demo', 'stalled'], text: 'Staking'},
+  {name: 'error', scenarios: ['demo', 'unreachable'], text: /load your stake/},
+];
+
+for (const {name, scenarios, text} of STATES) {
+  test(name, async ({page}) => {
+    await openStaking(page, ...scenarios);
+    await captureState(page, text, name);
+  });
+}
+
+test('large stake', async ({page}) => {
+  await openStaking(page, 'funded-wallet', 'large-stake');
+  await page.getByText('Show all 32').scrollIntoViewIfNeeded();
+  await captureState(page, 'Show all 32', 'large');
+  await pressButton(page, 'Unstake');
+  await captureState(page, /Too many unstakes/, 'unstake-limit');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Delegations/);
+  await captureState(page, '501 TRX', 'delegations-large');
+});
+
+test('planner and stake', async ({page}) => {
+  await openStaking(page, 'demo');
+  await pressButton(page, /^Stake planner/);
+  await captureState(page, /covered/, 'planner-covered');
+  await page.getByLabel('USDT transfers a day').fill('');
+  await captureState(page, /whole number/, 'planner-invalid');
+  await page.getByLabel('USDT transfers a day').fill('8');
+  await captureState(page, 'You would save', 'planner');
+  await pressButton(page, /for Energy$/);
+  await captureState(page, 'Not enough TRX', 'stake-above-balance');
+  await pressButton(page, 'Max');
+  await captureState(page, /Max leaves/, 'stake');
+  await pressButton(page, 'Review');
+  await captureState(page, 'TRX burned', 'review-stake');
+  await pressButton(page, 'Confirm');
+  await page.getByText('Confirm this transaction').waitFor();
+  await pressKeys(page, TEST_PASSCODE);
+  await captureState(page, 'Vote to earn rewards', 'stake-result');
+});
+
+test('unstake', async ({page}) => {
+  await openStaking(page, 'demo');
+  await pressButton(page, 'Unstake');
+  await captureState(page, /Ready to withdraw/, 'unstake-empty');
+  await pressKeys(page, '1500');
+  await captureState(page, /a day/, 'unstake');
+  await pressButton(page, 'Review');
+  await captureState(page, 'TRX burned', 'review-unstake');
+});
+
+test('delegations', async ({page}) => {
+  await openStaking(page, 'demo');
+  await pressButton(page, /^Delegations/);
+  await captureState(page, /Locked until/, 'delegations');
+  await pressButton(page, 'Undelegate Energy from Shop');
+  await pressButton(page, 'Max');
+  await captureState(page, /a day/, 'undelegate');
+  await pressButton(page, 'Review');
+  await captureState(page, 'TRX burned', 'review-undelegate');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await page.getByRole('radio', {name: /Incoming/}).click();
+  await captureState(page, 'Savings', 'delegations-incoming');
+});
+
+test('delegate', async ({page}) => {
+  await openStaking(page, 'demo');
+  await pressButton(page, 'Delegate');
+  await pressButton(page, /Maria/);
+  await pressButton(page, 'Continue');
+  await pressButton(page, /Switch unit/);
+  await pressKeys(page, '65000');
+  await captureState(page, /of your stake/, 'delegate');
+  await pressButton(page, /^Lock/);
+  await captureState(page, 'Lock the delegation', 'delegate-lock');
+  await page.getByRole('radio', {name: '7 days'}).click();
+  await pressButton(page, 'Review');
+  await captureState(page, 'TRX burned', 'review-delegate');
+});
+
+test('vote', async ({page}) => {
+  await openStaking(page, 'demo');
+  await pressButton(page, 'Vote');
+  await captureState(page, 'Pays nothing', 'vote');
+  await pressButton(page, /^2 harbor/);
+  await page.getByRole('textbox', {name: 'Your votes'}).fill('2500');
+  await captureState(page, 'Commission', 'vote-sheet');
+  await pressButton(page, 'Save');
+  await captureState(page, /too many/, 'vote-excess');
+  await pressButton(page, 'Split evenly');
+  await page.getByRole('radio', {name: 'Highest APR'}).click();
+  await captureState(page, 'All votes given', 'vote-apr');
+  await page.getByRole('searchbox').fill('zzz');
+  await captureState(page, 'No representative found', 'vote-no-match');
+  await pressButton(page, 'Review votes');
+  await captureState(page, 'TRX burned', 'review-vote');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Close');
+  await captureState(page, 'Discard your changes?', 'vote-discard');
+});

@@ -1,0 +1,33 @@
+import type {Resource} from '@app/core/account';
+import {formatInteger} from '@app/core/amount-format';
+import {t} from '@app/i18n/i18n';
+
+import {DetailRow} from '../ui/detail-row';
+
+interface ResourceChangeRowProps {
+  subject: Resource | 'votes';
+  /** Negative for a loss. */
+  change: bigint;
+}
+
+/** The daily resource units or the vote power that a transaction gains or gives up. */
+export function ResourceChangeRow({subject, change}: ResourceChangeRowProps) {
+  const isLoss = change < 0n;
+  return (
+    <DetailRow
+      label={
+        subject === 'votes'
+          ? t('staking.review.votePower')
+          : t('staking.review.perDay', {
+              resource: t(`staking.resources.${subject}`),
+            })
+      }
+      value={
+        isLoss
+          ? `−${formatInteger(-change)}`
+          : `${change > 0n ? '+' : ''}${formatInteger(change)}`
+      }
+      valueColor={change > 0n ? 'accent' : 'textPrimary'}
+    />
+  );
+}

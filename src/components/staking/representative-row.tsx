@@ -1,0 +1,155 @@
+import {View} from 'react-native';
+
+import {formatCompactInteger, formatInteger} from '@app/core/amount-format';
+import type {RankedRepresentative} from '@app/core/staking/representative-ranking';
+import {t} from '@app/i18n/i18n';
+import {formatApr, formatVoteCount, maskAmount} from '@app/i18n/staking-text';
+import {RADII, SIZES, SPACING} from '@app/theme/metrics';
+import {createThemedStyles} from '@app/theme/themed-styles';
+
+import {Button} from '../ui/button';
+import {Skeleton} from '../ui/skeleton';
+import {Text} from '../ui/text';
+import {Touchable} from '../ui/touchable';
+
+export interface RepresentativeRowProps {
+  representative: RankedRepresentative;
+  /** Net of commission. `null` while the commission is unknown. */
+  rewardPerVoteSun: bigint | null;
+  isCommissionLoading: boolean;
+  /** `undefined` if the user has not added this representative. */
+  givenCount: bigint | undefined;
+  areBalancesHidden: boolean;
+  onAdd: () => void;
+  onOpen: () => void;
+}
+
+function AprText({rewardPerVoteSun}: {rewardPerVoteSun: bigint | null}) {
+  if (rewardPerVoteSun === null) {
+    return (
+      <Text variant="secondary" color="textSecondary">
+        {t('staking.vote.aprUnknown')}
+      </Text>
+    );
+  }
+  return rewardPerVoteSun === 0n ? (
+    <Text variant="secondary" color="warning">
+      {t('staking.vote.paysNothing')}
+    </Text>
+  ) : (
+    <Text variant="secondary" color="accent">
+      {t('staking.vote.apr', {apr: formatApr(rewardPerVoteSun)})}
+    </Text>
+  );
+}
+
+export function RepresentativeRow({
+  representative: {name, rank, voteCount},
+  rewardPerVoteSun,
+  isCommissionLoading,
+  givenCount,
+  areBalancesHidden,
+  onAdd,
+  onOpen,
+}: RepresentativeRowProps) {
+  const styles = useStyles();
+  const totalVotes = t('staking.voteCount', {
+    count: Number(voteCount),
+    number: formatCompactInteger(voteCount),
+  });
+
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={() => onOpen()} style={styles.details}>
+        <View style={styles.rank}>
+          <Text
+            variant="secondary"
+            weight="semibold"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.3}>
+            {rank}
+          </Text>
+        </View>
+        <View style={styles.labels}>
+          <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle">
+            {name}
+          </Text>
+          <View style={styles.figures}>
+            <Text
+              variant="secondary"
+              color="textSecondary">{`${totalVotes} ·`}</Text>
+            {isCommissionLoading ? (
+              <Skeleton width={62} height={12} />
+            ) : (
+              <AprText rewardPerVoteSun={rewardPerVoteSun} />
+            )}
+          </View>
+        </View>
+      </Touchable>
+      {givenCount === undefined ? (
+        <Button
+          label={t('staking.vote.add')}
+          aria-label={t('staking.vote.addLabel', {name})}
+          variant="secondary"
+          size="small"
+          onPress={onAdd}
+        />
+      ) : (
+        <Touchable
+          aria-label={t('staking.vote.editLabel', {
+            name,
+            votes: maskAmount(formatVoteCount(givenCount), areBalancesHidden),
+          })}
+          onPress={() => onOpen()}>
+          <View style={styles.count}>
+            <Text
+              variant="secondary"
+              weight="semibold"
+              color="accent"
+              align="center"
+              maxFontSizeMultiplier={1.5}>
+              {maskAmount(formatInteger(givenCount), areBalancesHidden)}
+            </Text>
+          </View>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.row,
+    paddingVertical: SPACING.sm,
+  },
+  rank: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SIZES.rowTile,
+    height: SIZES.rowTile,
+    borderRadius: RADII.tile,
+    backgroundColor: colors.surface,
+  },
+  labels: {flex: 1, gap: 1},
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+  },
+  count: {
+    justifyContent: 'center',
+    minWidth: 55,
+    minHeight: 34,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.chip,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentBackground,
+  },
+}));

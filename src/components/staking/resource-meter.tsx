@@ -1,0 +1,75 @@
+import {StyleSheet, View} from 'react-native';
+
+import type {Resource} from '@app/core/account';
+import {formatCompactInteger} from '@app/core/amount-format';
+import {type ResourcePool, getAvailableUnits} from '@app/core/resources';
+import {t} from '@app/i18n/i18n';
+import {maskAmount} from '@app/i18n/staking-text';
+import {SPACING} from '@app/theme/metrics';
+
+import {RESOURCE_APPEARANCE} from './resource-appearance';
+import {Icon} from '../ui/icon';
+import {Meter} from '../ui/meter';
+import {Panel} from '../ui/panel';
+import {Text} from '../ui/text';
+
+interface ResourceMeterProps {
+  resource: Resource;
+  pools: readonly ResourcePool[];
+  caption: string;
+  areBalancesHidden: boolean;
+}
+
+export function ResourceMeter({
+  resource,
+  pools,
+  caption,
+  areBalancesHidden,
+}: ResourceMeterProps) {
+  const {icon, color} = RESOURCE_APPEARANCE[resource];
+  const name = t(`staking.resources.${resource}`);
+  const available = pools.reduce(
+    (total, pool) => total + getAvailableUnits(pool),
+    0n,
+  );
+  const limit = pools.reduce((total, pool) => total + pool.limit, 0n);
+
+  return (
+    <Panel style={styles.panel}>
+      <View style={styles.heading}>
+        <View style={styles.name}>
+          <Icon icon={icon} color="textSecondary" size={15} />
+          <Text variant="secondary" color="textSecondary">
+            {name}
+          </Text>
+        </View>
+        <Text variant="secondary" weight="semibold" isTabular>
+          {maskAmount(formatCompactInteger(available), areBalancesHidden)}
+        </Text>
+      </View>
+      <Meter
+        label={t('staking.meters.label', {resource: name})}
+        fraction={limit === 0n ? 0 : Number(available) / Number(limit)}
+        color={color}
+      />
+      <Text variant="caption" color="textSecondary">
+        {caption}
+      </Text>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 1,
+    gap: 7,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.md,
+  },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  name: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+});

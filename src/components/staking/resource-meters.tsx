@@ -1,0 +1,72 @@
+import type {AccountResources} from '@app/core/resources';
+import {
+  type ResourceCost,
+  computeRecoveryDurationMs,
+  countFreeTransactions,
+} from '@app/core/staking/resource-recovery';
+import {computeTrxTransferCost} from '@app/core/staking/transfer-cost';
+import {t} from '@app/i18n/i18n';
+import {createCountOptions} from '@app/i18n/staking-text';
+
+import {ResourceMeter} from './resource-meter';
+import {ButtonRow} from '../ui/button-row';
+
+const MINUTE_MS = 60_000;
+
+interface ResourceMetersProps {
+  resources: AccountResources;
+  /** `null` while it is unknown, and on a network with no USDT. */
+  usdtTransferCost: ResourceCost | null;
+  areBalancesHidden: boolean;
+}
+
+/** Rounds up, because the text promises "within". */
+function formatRecoveryDuration(durationMs: number): string {
+  const minutes = Math.ceil(durationMs / MINUTE_MS);
+  return minutes < 60
+    ? t('staking.meters.minutes', {count: minutes})
+    : t('staking.meters.hours', {count: Math.ceil(minutes / 60)});
+}
+
+export function ResourceMeters({
+  resources,
+  usdtTransferCost,
+  areBalancesHidden,
+}: ResourceMetersProps) {
+  function describeFreeTransfers(asset: 'Usdt' | 'Trx', cost: ResourceCost) {
+    const freeCount = countFreeTransactions(cost, resources);
+    if (freeCount > 0n) {
+      return t(`staking.meters.free${asset}`, {
+        ...createCountOptions(freeCount),
+        ...(areBalancesHidden && {number: t('common.hiddenAmount')}),
+      });
+    }
+    const durationMs = computeRecoveryDurationMs(cost, resources);
+    return durationMs === null
+      ? t(`staking.meters.no${asset}`)
+      : t(`staking.meters.next${asset}`, {
+          duration: formatRecoveryDuration(durationMs),
+        });
+  }
+
+  return (
+    <ButtonRow>
+      <ResourceMeter
+        resource="energy"
+        pools={[resources.energy]}
+        caption={
+          usdtTransferCost
+            ? describeFreeTransfers('Usdt', usdtTransferCost)
+            : t('staking.meters.energyPurpose')
+        }
+        areBalancesHidden={areBalancesHidden}
+      />
+      <ResourceMeter
+        resource="bandwidth"
+        pools={[resources.stakedBandwidth, resources.freeBandwidth]}
+        caption={describeFreeTransfers('Trx', computeTrxTransferCost())}
+        areBalancesHidden={areBalancesHidden}
+      />
+    </ButtonRow>
+  );
+}

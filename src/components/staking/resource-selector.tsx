@@ -1,0 +1,25 @@
+import type {Resource} from '@app/core/account';
+import {t} from '@app/i18n/i18n';
+
+import {SegmentedControl} from '../ui/segmented-control';
+
+const RESOURCES = ['energy', 'bandwidth'] as const;
+
+interface ResourceSelectorProps {
+  resource: Resource;
+  onChange: (resource: Resource) => void;
+}
+
+export function ResourceSelector({resource, onChange}: ResourceSelectorProps) {
+  return (
+    <SegmentedControl<Resource>
+      label={t('staking.resources.label')}
+      options={RESOURCES.map(value => ({
+        value,
+        label: t(`staking.resources.${value}`),
+      }))}
+      value={resource}
+      onChange={onChange}
+    />
+  );
+}

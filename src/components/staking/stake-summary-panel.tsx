@@ -1,0 +1,137 @@
+import {StyleSheet, View} from 'react-native';
+
+import {
+  type Account,
+  getStakedSun,
+  getTotalStakedSun,
+  sumUnstakes,
+} from '@app/core/account';
+import {t} from '@app/i18n/i18n';
+import {
+  formatShortAmount,
+  formatShortTrx,
+  maskAmount,
+} from '@app/i18n/staking-text';
+import type {ColorToken} from '@app/theme/colors';
+import {SPACING} from '@app/theme/metrics';
+import {useTheme} from '@app/theme/theme';
+
+import {RESOURCE_APPEARANCE} from './resource-appearance';
+import {Panel} from '../ui/panel';
+import {Text} from '../ui/text';
+
+interface Segment {
+  label: string;
+  color: ColorToken;
+  amountSun: bigint;
+}
+
+function listSegments(account: Account): Segment[] {
+  return [
+    ...(['energy', 'bandwidth'] as const).map(resource => ({
+      label: t(`staking.resources.${resource}`),
+      color: RESOURCE_APPEARANCE[resource].color,
+      amountSun: getStakedSun(account, resource),
+    })),
+    {
+      label: t('staking.summary.unfreezing'),
+      color: 'chartTertiary',
+      amountSun: sumUnstakes(account.unstakes),
+    },
+    {
+      label: t('staking.summary.available'),
+      color: 'textDisabled',
+      amountSun: account.balanceSun,
+    },
+  ];
+}
+
+interface StakeSummaryPanelProps {
+  account: Account;
+  areBalancesHidden: boolean;
+}
+
+/** The total stake, and a bar of where all of the account's TRX is. */
+export function StakeSummaryPanel({
+  account,
+  areBalancesHidden,
+}: StakeSummaryPanelProps) {
+  const {colors} = useTheme();
+  const segments = listSegments(account);
+  const legacySun =
+    account.stake.energy.legacySun + account.stake.bandwidth.legacySun;
+
+  return (
+    <Panel style={styles.panel}>
+      <View>
+        <Text variant="secondary" color="textSecondary">
+          {t('staking.summary.staked')}
+        </Text>
+        <Text variant="title">
+          {maskAmount(
+            formatShortTrx(getTotalStakedSun(account)),
+            areBalancesHidden,
+          )}
+        </Text>
+      </View>
+      <View aria-hidden style={styles.bar}>
+        {segments
+          .filter(({amountSun}) => amountSun > 0n)
+          .map(({label, color, amountSun}) => (
+            <View
+              key={label}
+              style={[
+                styles.segment,
+                {flexGrow: Number(amountSun), backgroundColor: colors[color]},
+              ]}
+            />
+          ))}
+      </View>
+      <View style={styles.legend}>
+        {segments.map(({label, color, amountSun}) => (
+          <View key={label} style={styles.legendEntry}>
+            <View style={[styles.dot, {backgroundColor: colors[color]}]} />
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              style={styles.legendLabel}>
+              {label}
+            </Text>
+            <Text variant="secondary" weight="semibold">
+              {maskAmount(formatShortAmount(amountSun), areBalancesHidden)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {legacySun > 0n && (
+        <Text variant="caption" color="textSecondary">
+          {t('staking.summary.legacy', {
+            amount: maskAmount(formatShortTrx(legacySun), areBalancesHidden),
+          })}
+        </Text>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {gap: 10},
+  bar: {flexDirection: 'row', gap: 2},
+  segment: {minWidth: 6, height: 10, borderRadius: 4},
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.lg,
+    rowGap: 6,
+  },
+  // Two entries share a line unless the phone is narrow or an amount is long.
+  legendEntry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: 6,
+    minWidth: 148,
+  },
+  legendLabel: {flexGrow: 1},
+  dot: {width: 8, height: 8, borderRadius: 4},
+});

@@ -1,0 +1,17 @@
+import * as v from 'valibot';
+
+import type {AccountQueryOptions} from './use-account';
+import {useCachedQuery} from './use-cached-query';
+
+const STALE_TIME_MS = 60_000;
+
+/** The voting reward that `address` has not claimed, in sun. */
+export function useReward(address: string, options?: AccountQueryOptions) {
+  return useCachedQuery({
+    key: [address, 'reward'],
+    schema: v.bigint(),
+    fetchData: chainClient => chainClient.getRewardSun(address),
+    staleTimeMs: STALE_TIME_MS,
+    ...options,
+  });
+}

@@ -1,0 +1,46 @@
+import Decimal from 'decimal.js';
+
+import type {Resource} from '@app/core/account';
+import {formatInteger, formatRoundedAmount} from '@app/core/amount-format';
+import {formatPercent} from '@app/core/fiat';
+import {SUN_PER_TRX, TRX} from '@app/core/token';
+
+import {t} from './i18n';
+
+/** For overviews: `18,000`, `3,340.52`. Reviews show the exact amount. */
+export function formatShortAmount(amountSun: bigint): string {
+  return formatRoundedAmount(amountSun, TRX.decimals).replace(/\.00$/, '');
+}
+
+/** `18,000 TRX` */
+export function formatShortTrx(amountSun: bigint): string {
+  return `${formatShortAmount(amountSun)} ${TRX.symbol}`;
+}
+
+export function maskAmount(amountText: string, isHidden: boolean): string {
+  return isHidden ? t('common.hiddenAmount') : amountText;
+}
+
+/** The options of a plural string that shows its count as `{{number}}`. */
+export function createCountOptions(count: bigint | number) {
+  return {count: Number(count), number: formatInteger(count)};
+}
+
+/** `1,000 votes` */
+export function formatVoteCount(count: bigint): string {
+  return t('staking.voteCount', createCountOptions(count));
+}
+
+/** `9,473 Energy` */
+export function formatResourceUnits(units: bigint, resource: Resource): string {
+  return `${formatInteger(units)} ${t(`staking.resources.${resource}`)}`;
+}
+
+/** `3.1%`. One vote is one staked TRX. */
+export function formatApr(yearlyRewardSun: bigint, voteCount = 1n): string {
+  return formatPercent(
+    new Decimal(yearlyRewardSun.toString())
+      .times(100)
+      .dividedBy((voteCount * SUN_PER_TRX).toString()),
+  );
+}

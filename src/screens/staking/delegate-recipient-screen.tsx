@@ -1,0 +1,25 @@
+import {useState} from 'react';
+
+import {EMPTY_RECIPIENT_INPUT} from '@app/core/recipient-input';
+import {t} from '@app/i18n/i18n';
+import type {StakingScreenProps} from '@app/navigation/staking-routes';
+import {RecipientForm} from '@app/screens/send/recipient-form';
+
+import {FlowHeader} from './flow-header';
+
+export function DelegateRecipientScreen({
+  navigation,
+}: StakingScreenProps<'DelegateRecipient'>) {
+  const [input, setInput] = useState(EMPTY_RECIPIENT_INPUT);
+
+  return (
+    <RecipientForm
+      header={<FlowHeader title={t('staking.actions.delegate')} />}
+      input={input}
+      onChangeInput={setInput}
+      onContinue={({address}) =>
+        navigation.navigate('DelegateAmount', {recipientAddress: address})
+      }
+    />
+  );
+}

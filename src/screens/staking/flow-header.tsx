@@ -1,0 +1,24 @@
+import {
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
+
+import {Header} from '@app/components/ui/header';
+
+/** Any staking screen can be the first of the flow. That one closes it, and the others go back. */
+export function FlowHeader({title}: {title: string}) {
+  const navigation = useNavigation();
+  const {key} = useRoute();
+  const isFirstScreen = useNavigationState(
+    state => state.routes[0]?.key === key,
+  );
+
+  return (
+    <Header
+      title={title}
+      onBack={isFirstScreen ? undefined : navigation.goBack}
+      onClose={isFirstScreen ? navigation.goBack : undefined}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import {observer} from 'mobx-react-lite';
+
+import {RewardsPanel} from '@app/components/staking/rewards-panel';
+import {UnstakesPanel} from '@app/components/staking/unstakes-panel';
+import type {Account} from '@app/core/account';
+import {useBlockTime} from '@app/hooks/use-block-time';
+import type {CachedQuery} from '@app/hooks/use-cached-query';
+import {useStores} from '@app/hooks/use-stores';
+
+import {useOpenReview} from './use-open-review';
+
+interface PayoutPanelsProps {
+  account: Account;
+  rewardQuery: CachedQuery<bigint>;
+  canTransact: boolean;
+}
+
+/** Rewards and unstakes. Only this part of the tab renders again at each tick of the block time. */
+export const PayoutPanels = observer(
+  ({account, rewardQuery, canTransact}: PayoutPanelsProps) => {
+    const ownerAddress = account.address;
+    const openReview = useOpenReview();
+    const {areBalancesHidden} = useStores().settings.values;
+    const headTimeMs = useBlockTime(ownerAddress);
+    const sharedProps = {headTimeMs, areBalancesHidden, canTransact};
+
+    return (
+      <>
+        <RewardsPanel
+          {...sharedProps}
+          account={account}
+          rewardSun={rewardQuery.data}
+          hasLoadFailed={rewardQuery.error !== null || !canTransact}
+          onClaim={() => openReview({type: 'claim', ownerAddress})}
+        />
+        {account.unstakes.length > 0 && (
+          <UnstakesPanel
+            {...sharedProps}
+            unstakes={account.unstakes}
+            onWithdraw={() => openReview({type: 'withdraw', ownerAddress})}
+            onCancel={() => openReview({type: 'cancelUnstakes', ownerAddress})}
+          />
+        )}
+      </>
+    );
+  },
+);

@@ -1,0 +1,172 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+
+import {PlanResult} from '@app/components/staking/plan-result';
+import {Button} from '@app/components/ui/button';
+import {EmptyState} from '@app/components/ui/empty-state';
+import {ErrorState} from '@app/components/ui/error-state';
+import {IconButton} from '@app/components/ui/icon-button';
+import {Screen} from '@app/components/ui/screen';
+import {Skeleton} from '@app/components/ui/skeleton';
+import {Text} from '@app/components/ui/text';
+import {TextField} from '@app/components/ui/text-field';
+import {formatInteger, formatPlainAmount} from '@app/core/amount-format';
+import {parseCount} from '@app/core/staking/count-input';
+import {planStake} from '@app/core/staking/planner';
+import {TRX} from '@app/core/token';
+import {useAvailableBalance} from '@app/hooks/use-available-balance';
+import {useChainParameters} from '@app/hooks/use-chain-parameters';
+import {useFiat} from '@app/hooks/use-fiat';
+import {useIsOnline} from '@app/hooks/use-is-online';
+import {usePlanningResources} from '@app/hooks/use-planning-resources';
+import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {useStores} from '@app/hooks/use-stores';
+import {useUsdtTransferCost} from '@app/hooks/use-usdt-transfer-cost';
+import {t} from '@app/i18n/i18n';
+import {formatResourceUnits, formatShortTrx} from '@app/i18n/staking-text';
+import type {StakingScreenProps} from '@app/navigation/staking-routes';
+
+import {FlowHeader} from './flow-header';
+import {describeLoadFailure} from './load-failure';
+import {StaleDataNotice} from './stale-data-notice';
+
+const MAX_TRANSFER_COUNT = 9999n;
+
+export const StakePlannerScreen = observer(
+  ({navigation}: StakingScreenProps<'StakePlanner'>) => {
+    const address = useSelectedAddress().base58;
+    const {areBalancesHidden} = useStores().settings.values;
+    const fiat = useFiat({isCacheOnly: true});
+    const availableSun = useAvailableBalance(address, TRX.id);
+    const resourcesQuery = usePlanningResources(address);
+    const parametersQuery = useChainParameters();
+    const costQuery = useUsdtTransferCost(address);
+    const [countText, setCountText] = useState('1');
+
+    const queries = [resourcesQuery, parametersQuery, costQuery];
+    const missingQuery = queries.find(({data}) => data === undefined);
+    const failure = describeLoadFailure(
+      resourcesQuery.error ?? missingQuery?.error ?? null,
+      useIsOnline(),
+    );
+    const retryLoad = () => Promise.all(queries.map(query => query.refetch()));
+    const resources = resourcesQuery.data;
+    const parameters = parametersQuery.data;
+    const transferCost = costQuery.data;
+    const header = <FlowHeader title={t('staking.planner.title')} />;
+
+    function renderPlaceholder() {
+      if (transferCost === null) {
+        return (
+          <EmptyState
+            title={t('staking.planner.noUsdtTitle')}
+            text={t('staking.planner.noUsdtText')}
+          />
+        );
+      }
+      return failure === null ? (
+        [80, 104, 140].map(height => <Skeleton key={height} height={height} />)
+      ) : (
+        <ErrorState
+          title={t('staking.planner.loadError')}
+          text={failure}
+          onRetry={retryLoad}
+        />
+      );
+    }
+
+    if (!resources || !parameters || !transferCost) {
+      return <Screen header={header}>{renderPlaceholder()}</Screen>;
+    }
+
+    const count = parseCount(countText) ?? 0n;
+    const plan =
+      count > 0n
+        ? planStake({
+            dailyTransferCount: count,
+            transferCost,
+            resources,
+            parameters,
+          })
+        : null;
+    const stakeButtons =
+      plan &&
+      (['energy', 'bandwidth'] as const)
+        .filter(resource => plan.stakeSun[resource] > 0n)
+        .map((resource, index) => (
+          <Button
+            key={resource}
+            label={t('staking.planner.stakeAction', {
+              amount: formatShortTrx(plan.stakeSun[resource]),
+              resource: t(`staking.resources.${resource}`),
+            })}
+            variant={index === 0 ? 'primary' : 'secondary'}
+            size={index === 0 ? 'large' : 'medium'}
+            isDisabled={failure !== null}
+            onPress={() =>
+              navigation.navigate('Stake', {
+                resource,
+                amountText: formatPlainAmount(
+                  plan.stakeSun[resource],
+                  TRX.decimals,
+                ),
+              })
+            }
+          />
+        ));
+
+    return (
+      <Screen header={header} footer={stakeButtons}>
+        <StaleDataNotice query={resourcesQuery} onRetry={retryLoad} />
+        <TextField
+          label={t('staking.planner.question')}
+          value={countText}
+          onChangeText={setCountText}
+          inputMode="numeric"
+          maxLength={MAX_TRANSFER_COUNT.toString().length}
+          selectTextOnFocus
+          error={
+            plan
+              ? null
+              : t('staking.planner.invalid', {
+                  limit: formatInteger(MAX_TRANSFER_COUNT),
+                })
+          }
+          trailing={
+            <>
+              <IconButton
+                icon={Minus}
+                label={t('staking.planner.fewer')}
+                color="accent"
+                isDisabled={count <= 1n}
+                onPress={() => setCountText((count - 1n).toString())}
+              />
+              <IconButton
+                icon={Plus}
+                label={t('staking.planner.more')}
+                color="accent"
+                isDisabled={count >= MAX_TRANSFER_COUNT}
+                onPress={() => setCountText((count + 1n).toString())}
+              />
+            </>
+          }
+        />
+        {plan && (
+          <PlanResult
+            plan={plan}
+            savingFiatText={fiat.formatValue(TRX.id, plan.monthlySavingSun)}
+            availableSun={availableSun}
+            areBalancesHidden={areBalancesHidden}
+          />
+        )}
+        <Text variant="caption" color="textSecondary">
+          {t('staking.planner.basis', {
+            energy: formatResourceUnits(transferCost.energyUnits, 'energy'),
+          })}
+        </Text>
+      </Screen>
+    );
+  },
+);

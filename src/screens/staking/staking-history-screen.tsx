@@ -1,0 +1,19 @@
+import {Header} from '@app/components/ui/header';
+import {Screen} from '@app/components/ui/screen';
+import {t} from '@app/i18n/i18n';
+import type {RootScreenProps} from '@app/navigation/root-routes';
+import {HistoryList} from '@app/screens/history/history-list';
+
+export function StakingHistoryScreen({
+  navigation,
+}: RootScreenProps<'StakingHistory'>) {
+  return (
+    <Screen
+      layout="list"
+      header={
+        <Header title={t('staking.historyTitle')} onBack={navigation.goBack} />
+      }>
+      <HistoryList filter={{type: 'staking'}} />
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import {useNavigation} from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
+import {observer} from 'mobx-react-lite';
+
+import {StakingSkeleton} from '@app/components/staking/staking-skeleton';
+import {ErrorState} from '@app/components/ui/error-state';
+import {Header} from '@app/components/ui/header';
+import {IconButton} from '@app/components/ui/icon-button';
+import {Screen} from '@app/components/ui/screen';
+import {hasStakingActivity} from '@app/core/staking/staking-activity';
+import {useAccount} from '@app/hooks/use-account';
+import {useAddressRefresh} from '@app/hooks/use-address-refresh';
+import {useIsOnline} from '@app/hooks/use-is-online';
+import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
+import {useReward} from '@app/hooks/use-reward';
+import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {t} from '@app/i18n/i18n';
+
+import {describeLoadFailure} from './load-failure';
+import {StakingIntroduction} from './staking-introduction';
+import {StakingOverview} from './staking-overview';
+import {StaleDataNotice} from './stale-data-notice';
+
+const REFRESH_INTERVAL_MS = 60_000;
+
+/** The Staking tab. */
+export const StakingScreen = observer(() => {
+  const navigation = useNavigation();
+  const address = useSelectedAddress().base58;
+  const isOnline = useIsOnline();
+  const refreshAddress = useAddressRefresh(address);
+  const queryOptions = {
+    isCacheOnly: !useIsScreenActive(),
+    refetchIntervalMs: REFRESH_INTERVAL_MS,
+  };
+  const accountQuery = useAccount(address, queryOptions);
+  const rewardQuery = useReward(address, queryOptions);
+  const {data: account, error, isFetching} = accountQuery;
+  const failure = describeLoadFailure(error, isOnline);
+
+  function renderContent() {
+    if (account === undefined) {
+      return failure === null ? (
+        <StakingSkeleton />
+      ) : (
+        <ErrorState
+          title={t('staking.loadError')}
+          text={failure}
+          isRetrying={isFetching}
+          onRetry={refreshAddress}
+        />
+      );
+    }
+    const canTransact = failure === null;
+    return account && hasStakingActivity(account, rewardQuery.data) ? (
+      <StakingOverview
+        account={account}
+        rewardQuery={rewardQuery}
+        canTransact={canTransact}
+      />
+    ) : (
+      <StakingIntroduction
+        address={address}
+        balanceSun={account?.balanceSun ?? 0n}
+        canTransact={canTransact}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isTabScreen
+      header={
+        <Header
+          title={t('staking.title')}
+          right={
+            <IconButton
+              icon={History}
+              label={t('staking.historyTitle')}
+              onPress={() => navigation.navigate('StakingHistory')}
+            />
+          }
+        />
+      }
+      onRefresh={refreshAddress}>
+      <StaleDataNotice query={accountQuery} onRetry={refreshAddress} />
+      {renderContent()}
+    </Screen>
+  );
+});

@@ -2,7 +2,12 @@ import {SECOND_TEST_PASSCODE, TEST_PASSCODE} from '@dev/test-credentials';
 
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
-import {openPreview, pressButton, pressKeys} from '../support/open-preview';
+import {
+  openPreview,
+  openUnlockedPreview,
+  pressButton,
+  pressKeys,
+} from '../support/open-preview';
 
 test('wrong passcodes', async ({page}) => {
   await openPreview(page, 'empty-wallet');
@@ -33,4 +38,33 @@ test('recovered wallets and the privacy cover', async ({page}) => {
     window.preview.environment.device.lifecycle.setValue('inactive'),
   );
   await captureScreen(page, 'lock-privacy-cover');
+});
+
+test('reveal a phrase', async ({page}) => {
+  await openUnlockedPreview(page, 'empty-wallet');
+  await pressButton(page, /switch wallet/);
+  await pressButton(page, 'Options for Main wallet');
+  await pressButton(page, 'Show recovery phrase');
+  await captureScreen(page, 'reveal-warning');
+  await pressButton(page, 'Show recovery phrase');
+  await captureScreen(page, 'lock-prompt');
+  await pressKeys(page, TEST_PASSCODE);
+  await page.evaluate(() =>
+    window.preview.environment.device.screenshotCount.setValue(1),
+  );
+  await captureScreen(page, 'reveal-captured');
+});
+
+test('change the passcode and lock with biometrics on', async ({page}) => {
+  await openUnlockedPreview(page, 'empty-wallet');
+  await page.getByRole('tab', {name: 'Settings'}).click();
+  await pressButton(page, 'Change passcode');
+  await captureScreen(page, 'lock-change');
+  await pressButton(page, 'Back');
+  await page.getByRole('switch', {name: /Face ID/}).click();
+  await pressKeys(page, TEST_PASSCODE);
+  await page.getByRole('switch', {name: /Face ID/, checked: true}).waitFor();
+  await pressButton(page, 'Lock now');
+  await page.getByRole('button', {name: 'Use Face ID'}).waitFor();
+  await captureScreen(page, 'lock-biometrics');
 });

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 
 import {getDefaultAddressName} from '@app/i18n/default-address-name';
 import {
@@ -17,17 +17,24 @@ export function useAddressScan(walletId: string) {
   const {network, session, wallets} = useStores();
   const [state, setState] = useState<ScanState>({status: 'running'});
   const [progress, setProgress] = useState(INITIAL_SCAN_PROGRESS);
+  // A resumed scan reads the progress from here, so that progress does not restart the effect.
+  const latestProgress = useRef(progress);
 
-  const runScan = useEffectEvent(async (signal: AbortSignal) =>
-    scanAddresses({
-      chainClient: network.chainClient,
-      deriveAddress: await wallets.loadAddressDeriver(walletId),
-      initialProgress: progress,
-      signal,
-      saveActiveAddress: index =>
-        wallets.addAddresses(walletId, [index], getDefaultAddressName),
-      onProgress: setProgress,
-    }),
+  const runScan = useCallback(
+    async (signal: AbortSignal) =>
+      scanAddresses({
+        chainClient: network.chainClient,
+        deriveAddress: await wallets.loadAddressDeriver(walletId),
+        initialProgress: latestProgress.current,
+        signal,
+        saveActiveAddress: index =>
+          wallets.addAddresses(walletId, [index], getDefaultAddressName),
+        onProgress: nextProgress => {
+          latestProgress.current = nextProgress;
+          setProgress(nextProgress);
+        },
+      }),
+    [network, walletId, wallets],
   );
 
   const shouldRun =
@@ -48,7 +55,7 @@ export function useAddressScan(walletId: string) {
       },
     );
     return () => controller.abort();
-  }, [shouldRun]);
+  }, [runScan, shouldRun]);
 
   return {
     state,

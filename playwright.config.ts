@@ -2,6 +2,8 @@ import {defineConfig} from '@playwright/test';
 
 import {findChromium} from './e2e/support/find-chromium';
 
+const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel error';
+
 const port = Number(process.env.PREVIEW_PORT ?? 5183);
 
 export default defineConfig({
@@ -25,7 +27,14 @@ export default defineConfig({
     {name: 'screens', testDir: 'e2e/screens'},
   ],
   webServer: {
-    command: `npm run dev -- --host 127.0.0.1 --port ${port} --strictPort`,
+    // One development bundle loads several times faster than Vite's separate
+    // modules, and keeps React's warnings.
+    command: [
+      `vite build ${VITE_OPTIONS} --mode development --minify false`,
+      `vite preview ${VITE_OPTIONS} --host 127.0.0.1 --port ${port} --strictPort`,
+    ].join(' && '),
+    env: {NODE_ENV: 'development'},
+    timeout: 180_000,
     port,
     reuseExistingServer: !process.env.CI,
   },

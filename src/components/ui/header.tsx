@@ -11,6 +11,8 @@ import {Text} from './text';
 
 interface HeaderProps {
   title?: string;
+  /** One grey line below the title. */
+  subtitle?: string;
   /** A `Badge` below the title. */
   badge?: ReactNode;
   /** Shows a back chevron. */
@@ -26,6 +28,7 @@ interface HeaderProps {
 
 export function Header({
   title,
+  subtitle,
   badge,
   onBack,
   onClose,
@@ -59,6 +62,15 @@ export function Header({
               style={styles.title}>
               {title}
             </Text>
+            {subtitle !== undefined && (
+              <Text
+                variant="secondary"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.title}>
+                {subtitle}
+              </Text>
+            )}
             {badge}
           </View>
         )}

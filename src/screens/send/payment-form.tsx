@@ -11,7 +11,9 @@ import {TokenChip} from '@app/components/send/token-chip';
 import {Button} from '@app/components/ui/button';
 import {Header} from '@app/components/ui/header';
 import {IconButton} from '@app/components/ui/icon-button';
+import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
 import {useToast} from '@app/components/ui/use-toast';
+import {shortenAddress} from '@app/core/address';
 import {parseAmount} from '@app/core/amount';
 import {formatPlainAmount, formatTokenAmount} from '@app/core/amount-format';
 import {createPaymentIntent, getAmountText} from '@app/core/send-draft';
@@ -65,6 +67,7 @@ export const PaymentForm = observer((props: PaymentFormProps) => {
   const readClipboard = useClipboardReader();
   const recipientLabel = useAddressLabel(recipientAddress);
   const memoFeeSun = useChainParameters().data?.memoFeeSun;
+  const isCompact = useIsCompactHeight();
   const {showToast} = useToast();
   const [isEditingMemo, setIsEditingMemo] = useState(false);
 
@@ -108,6 +111,10 @@ export const PaymentForm = observer((props: PaymentFormProps) => {
     }
   };
 
+  // A short phone has no room for the recipient's panel, so the header names the recipient.
+  const subtitle = t('send.recipient.subtitle', {
+    name: recipientLabel ?? shortenAddress(recipientAddress),
+  });
   const memoButton = (
     <IconButton
       icon={memo === '' ? MessageSquarePlus : MessageSquareText}
@@ -123,18 +130,21 @@ export const PaymentForm = observer((props: PaymentFormProps) => {
         header={
           <Header
             title={t('send.titleWithSymbol', {symbol})}
+            subtitle={isCompact ? subtitle : undefined}
             badge={<NetworkBadge />}
             onBack={onBack}
             right={memoButton}
           />
         }
         summary={
-          <RecipientSummary
-            address={recipientAddress}
-            label={recipientLabel}
-            memo={memo}
-            onChange={onBack}
-          />
+          !isCompact && (
+            <RecipientSummary
+              address={recipientAddress}
+              label={recipientLabel}
+              memo={memo}
+              onChange={onBack}
+            />
+          )
         }
         chip={<TokenChip token={token} onPress={onChangeAsset} />}
         token={token}

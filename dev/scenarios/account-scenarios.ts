@@ -1,3 +1,5 @@
+import {MAINNET_ID} from '@app/core/network';
+import {TransactionStore} from '@app/models/transaction-store';
 import {USDT} from '@dev/node/default-tokens';
 import {DAY_MS} from '@dev/node/time-units';
 
@@ -50,4 +52,28 @@ export async function changePermissions(environment: ScenarioEnvironment) {
 export async function blacklistAddress(environment: ScenarioEnvironment) {
   const address = await ensureWallet(environment);
   environment.node.getToken(USDT.id).blacklist.add(address);
+}
+
+/** The node never saw this transfer, so it stays pending until its expiration a day later. */
+export async function addPendingTransfer(environment: ScenarioEnvironment) {
+  const ownerAddress = await ensureWallet(environment);
+  const createdTimeMs = environment.node.blocks.getHeadTimeMs();
+  const transactions = new TransactionStore(environment.services.storage);
+  await transactions.state.load();
+  await transactions.addTransaction({
+    txId: '7e'.repeat(32),
+    networkId: MAINNET_ID,
+    intent: {
+      type: 'transfer',
+      ownerAddress,
+      recipientAddress: DEMO_ADDRESSES.landlord,
+      amountSun: convertToBaseUnits('25'),
+    },
+    signedHex: '',
+    createdTimeMs,
+    expirationTimeMs: createdTimeMs + DAY_MS,
+    estimatedFeeSun: 0n,
+    remainingBalances: {},
+    outcome: {status: 'pending', receipt: null},
+  });
 }

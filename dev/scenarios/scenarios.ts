@@ -2,6 +2,7 @@ import type {NodeFaults} from '@dev/node/node-faults';
 import {HOUR_MS} from '@dev/node/time-units';
 
 import {
+  addPendingTransfer,
   addTokensOnly,
   addTokensWithoutTrx,
   blacklistAddress,
@@ -51,6 +52,7 @@ const SCENARIOS = {
   'no-trx': addTokensWithoutTrx,
   unactivated: addTokensOnly,
   'permission-changed': changePermissions,
+  'pending-transfer': addPendingTransfer,
   blacklisted: blacklistAddress,
   'hard-content': loadHardContent,
 

@@ -46,7 +46,37 @@ test('offline and stale', async ({page}) => {
   await captureScreen(page, 'home-stale');
 });
 
+/** Replaces a stored record, as the Settings screens do, and restarts the app. */
+async function restartWithRecord(page: Page, key: string, data: object) {
+  await page.evaluate(
+    item =>
+      window.preview.environment.device.storage.setItem(item.key, item.text),
+    {key, text: JSON.stringify({schemaVersion: 1, data})},
+  );
+  await restartApp(page);
+}
+
+test('converted total and testnet', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await restartWithRecord(page, 'user/settings', {
+    currency: 'JPY',
+    appearance: 'system',
+    autoLockSeconds: 60,
+    areBalancesHidden: false,
+  });
+  await page.getByText('3 hidden').waitFor();
+  await captureScreen(page, 'home-converted');
+
+  await restartWithRecord(page, 'user/network', {
+    selection: 'nile',
+    customNode: null,
+  });
+  await page.getByText('No prices available').first().waitFor();
+  await captureScreen(page, 'home-testnet');
+});
+
 const STATES = [
+  {name: 'pending', scenarios: ['demo', 'pending-transfer'], text: '3 hidden'},
   {name: 'empty', scenarios: ['empty-wallet'], text: 'Your wallet is ready'},
   {name: 'skeleton', scenarios: ['demo', 'stalled'], text: 'Assets'},
   {

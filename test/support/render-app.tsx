@@ -5,6 +5,7 @@ import {
   type FakeEnvironment,
   createFakeEnvironment,
 } from '@dev/fakes/fake-services';
+import {type ScenarioName, applyScenarios} from '@dev/scenarios/scenarios';
 import {TEST_PASSCODE} from '@dev/test-credentials';
 
 /** Runs the timers and promises of the next `durationMs`. */
@@ -45,4 +46,11 @@ export async function renderUnlockedApp(environment: FakeEnvironment) {
   await pressKeys(TEST_PASSCODE);
   await screen.findByRole('tab', {name: 'Home'});
   return environment;
+}
+
+/** Launches and unlocks the app on a new environment. The scenarios must add a wallet. */
+export async function renderScenarios(...names: ScenarioName[]) {
+  const environment = createFakeEnvironment();
+  await applyScenarios(environment, ...names);
+  return renderUnlockedApp(environment);
 }

@@ -20,7 +20,7 @@ interface AddressCardProps {
   address: WalletAddress;
   colorIndex: number;
   /** Every action applies to the selected address, so other cards disable theirs. */
-  isSelected: boolean;
+  isEnabled: boolean;
   /** False disables Send and Stake. */
   canTransact: boolean;
   onCopy: () => void;
@@ -34,7 +34,7 @@ interface AddressCardProps {
 export function AddressCard({
   address,
   colorIndex,
-  isSelected,
+  isEnabled,
   canTransact,
   onCopy,
   onSend,
@@ -43,7 +43,7 @@ export function AddressCard({
   children,
 }: AddressCardProps) {
   const shortAddress = shortenAddress(address.base58);
-  const isTransactingDisabled = !isSelected || !canTransact;
+  const isTransactingDisabled = !isEnabled || !canTransact;
   return (
     <WalletCard colorIndex={colorIndex} style={styles.card}>
       <View style={styles.topLine}>
@@ -58,7 +58,7 @@ export function AddressCard({
         </Text>
         <Touchable
           aria-label={t('home.card.copyAddress', {address: shortAddress})}
-          isDisabled={!isSelected}
+          isDisabled={!isEnabled}
           onPress={() => onCopy()}
           style={styles.copyButton}>
           <Text variant="secondary" color="onCard" maxFontSizeMultiplier={1.4}>
@@ -80,7 +80,7 @@ export function AddressCard({
           icon={ArrowDownLeft}
           label={t('home.card.receive')}
           isOnCard
-          isDisabled={!isSelected}
+          isDisabled={!isEnabled}
           onPress={onReceive}
         />
         <ActionTile

@@ -14,6 +14,8 @@ import type {FiatCurrency} from '@app/core/price';
 import {t} from '@app/i18n/i18n';
 import {CHANGE_COLORS} from '@app/theme/colors';
 
+const EN_SPACE = '\u2002';
+
 interface AssetRowProps {
   asset: Asset;
   currency: FiatCurrency;
@@ -30,7 +32,8 @@ export function AssetRow({
   const {token, amountBaseUnits, price, value} = asset;
   const priceLine = price && (
     <>
-      {formatPrice(price.value, currency)}{' '}
+      {formatPrice(price.value, currency)}
+      {EN_SPACE}
       {price.change24hPercent && (
         <Text
           variant="secondary"

@@ -1,28 +1,43 @@
-import {type ReactNode, useEffect, useMemo, useRef} from 'react';
-import type {FlatList} from 'react-native';
-import Animated, {
-  useAnimatedScrollHandler,
-  useReducedMotion,
+import {type ReactNode, useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {
+  Easing,
+  clamp,
   useSharedValue,
+  withTiming,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
+import {DURATIONS_MS} from '@app/theme/metrics';
+
 import {PagerPage} from './pager-page';
 
-/** Scroll offsets are rounded to device pixels. */
-const SETTLE_TOLERANCE = 1;
+const ACTIVATION_DISTANCE = 12;
+/** How far the first and last pages follow a drag past the end, in pages. */
+const MAX_OVERSCROLL = 0.08;
+/** A swipe turns the page when it would cover `MIN_PAGE_TRAVEL` of a page within `PROJECTION_SECONDS`. */
+const MIN_PAGE_TRAVEL = 0.3;
+const PROJECTION_SECONDS = 0.2;
+const TIMING = {
+  duration: DURATIONS_MS.standard,
+  easing: Easing.out(Easing.cubic),
+};
 
 interface CardPagerProps {
   pageCount: number;
   pageIndex: number;
-  /** Must be constant. Give the pager a `key` that changes with it. */
   pageWidth: number;
-  /** Called when a swipe comes to rest on a page other than `pageIndex`. */
+  /** Called when a swipe ends on a neighbouring page. */
   onChange: (pageIndex: number) => void;
-  renderPage: (pageIndex: number) => ReactNode;
+  /** `isInteractive` is true for the current page at rest. */
+  renderPage: (pageIndex: number, isInteractive: boolean) => ReactNode;
 }
 
-/** A horizontal pager that mounts only the pages near `pageIndex`. */
+/**
+ * Mounts only `pageIndex` and its neighbours. It is not a scroll view, whose
+ * offset also changes with layout: only the user's swipe may select an address.
+ */
 export function CardPager({
   pageCount,
   pageIndex,
@@ -30,72 +45,76 @@ export function CardPager({
   onChange,
   renderPage,
 }: CardPagerProps) {
-  const listRef = useRef<FlatList<number>>(null);
-  const initialIndex = useRef(pageIndex).current;
-  const scrollOffset = useSharedValue(initialIndex * pageWidth);
-  const settledIndex = useSharedValue(initialIndex);
-  const isMotionReduced = useReducedMotion();
-  const indices = useMemo(
-    () => Array.from({length: pageCount}, (_, index) => index),
-    [pageCount],
-  );
+  const position = useSharedValue(pageIndex);
+  const [isSwiping, setIsSwiping] = useState(false);
+  const firstIndex = Math.max(0, pageIndex - 1);
+  const lastIndex = Math.min(pageCount - 1, pageIndex + 1);
 
+  // This also returns the cards to `pageIndex` when the owner did not accept a swipe.
   useEffect(() => {
-    const distance = Math.abs(pageIndex - settledIndex.get());
-    if (distance > 0) {
-      settledIndex.set(pageIndex);
-      // A longer animation would pass, and so select, the pages in between.
-      const animated = distance === 1 && !isMotionReduced;
-      listRef.current?.scrollToOffset({
-        offset: pageIndex * pageWidth,
-        animated,
-      });
+    if (!isSwiping) {
+      const isAdjacent = Math.abs(pageIndex - position.get()) <= 1;
+      position.set(isAdjacent ? withTiming(pageIndex, TIMING) : pageIndex);
     }
-  }, [isMotionReduced, pageIndex, pageWidth, settledIndex]);
+  }, [isSwiping, pageIndex, position]);
 
-  const handleScroll = useAnimatedScrollHandler(({contentOffset}) => {
-    const index = Math.round(contentOffset.x / pageWidth);
-    const distance = Math.abs(contentOffset.x - index * pageWidth);
-    const isApproaching =
-      distance < Math.abs(scrollOffset.get() - index * pageWidth);
-    scrollOffset.set(contentOffset.x);
-    if (
-      isApproaching &&
-      distance < SETTLE_TOLERANCE &&
-      index !== settledIndex.get()
-    ) {
-      settledIndex.set(index);
-      scheduleOnRN(onChange, index);
-    }
+  const swipeGesture = usePanGesture({
+    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => {
+      scheduleOnRN(setIsSwiping, true);
+    },
+    onUpdate: ({translationX}) => {
+      position.set(
+        clamp(
+          pageIndex - translationX / pageWidth,
+          firstIndex - MAX_OVERSCROLL,
+          lastIndex + MAX_OVERSCROLL,
+        ),
+      );
+    },
+    onDeactivate: ({translationX, velocityX, canceled}) => {
+      const travel = canceled
+        ? 0
+        : translationX + velocityX * PROJECTION_SECONDS;
+      const step =
+        Math.abs(travel) > pageWidth * MIN_PAGE_TRAVEL ? -Math.sign(travel) : 0;
+      const targetIndex = clamp(pageIndex + step, firstIndex, lastIndex);
+      if (targetIndex !== pageIndex) {
+        scheduleOnRN(onChange, targetIndex);
+      }
+      position.set(
+        withTiming(targetIndex, TIMING, isFinished => {
+          if (isFinished) {
+            scheduleOnRN(setIsSwiping, false);
+          }
+        }),
+      );
+    },
   });
 
+  const indices = Array.from(
+    {length: lastIndex - firstIndex + 1},
+    (_, offset) => firstIndex + offset,
+  );
   return (
-    <Animated.FlatList
-      ref={listRef}
-      data={indices}
-      keyExtractor={String}
-      renderItem={({index}) => (
-        <PagerPage
-          index={index}
-          width={pageWidth}
-          scrollOffset={scrollOffset}
-          isCurrent={index === pageIndex}>
-          {renderPage(index)}
-        </PagerPage>
-      )}
-      getItemLayout={(_, index) => ({
-        index,
-        length: pageWidth,
-        offset: index * pageWidth,
-      })}
-      initialScrollIndex={initialIndex}
-      initialNumToRender={2}
-      windowSize={3}
-      removeClippedSubviews={false}
-      horizontal
-      pagingEnabled
-      showsHorizontalScrollIndicator={false}
-      onScroll={handleScroll}
-    />
+    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.pages}>
+        {indices.map(index => (
+          <PagerPage
+            key={index}
+            index={index}
+            width={pageWidth}
+            position={position}
+            isCurrent={index === pageIndex}>
+            {renderPage(index, index === pageIndex && !isSwiping)}
+          </PagerPage>
+        ))}
+      </View>
+    </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  pages: {flexDirection: 'row', overflow: 'hidden'},
+});

@@ -1,8 +1,6 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 import Animated, {
   type SharedValue,
-  clamp,
   useAnimatedStyle,
   useReducedMotion,
 } from 'react-native-reanimated';
@@ -10,13 +8,14 @@ import Animated, {
 import {SPACING} from '@app/theme/metrics';
 
 const NEIGHBOR_SCALE = 0.9;
-/** The width of a neighbouring card that shows in the gutter. */
-const NEIGHBOR_VISIBLE_WIDTH = 10;
+/** Half the gutter, so that the edge of a neighbouring card shows in the other half. */
+const CARD_GAP = SPACING.gutter / 2;
 
 interface PagerPageProps {
   index: number;
   width: number;
-  scrollOffset: SharedValue<number>;
+  /** The fractional index of the page at the centre. */
+  position: SharedValue<number>;
   isCurrent: boolean;
   children: ReactNode;
 }
@@ -25,35 +24,31 @@ interface PagerPageProps {
 export function PagerPage({
   index,
   width,
-  scrollOffset,
+  position,
   isCurrent,
   children,
 }: PagerPageProps) {
   const neighborScale = useReducedMotion() ? 1 : NEIGHBOR_SCALE;
   const cardWidth = width - 2 * SPACING.gutter;
-  const neighborShift =
-    (cardWidth * (1 - neighborScale)) / 2 +
-    SPACING.gutter +
-    NEIGHBOR_VISIBLE_WIDTH;
+  const stride = (cardWidth * (1 + neighborScale)) / 2 + CARD_GAP;
   const motionStyle = useAnimatedStyle(() => {
-    const distance = clamp(index - scrollOffset.get() / width, -1, 1);
+    const distance = index - position.get();
     return {
       transform: [
-        {translateX: -distance * neighborShift},
-        {scale: 1 - Math.abs(distance) * (1 - neighborScale)},
+        {translateX: distance * stride},
+        {scale: 1 - Math.min(1, Math.abs(distance)) * (1 - neighborScale)},
       ],
     };
   });
+  // The margins cancel the width, so the pages of a row overlap and all take the tallest one's height.
+  const frame = {
+    width: cardWidth,
+    marginLeft: SPACING.gutter,
+    marginRight: -cardWidth - SPACING.gutter,
+  };
   return (
-    <View aria-hidden={!isCurrent} style={[styles.page, {width}]}>
-      <Animated.View style={[styles.card, motionStyle]}>
-        {children}
-      </Animated.View>
-    </View>
+    <Animated.View aria-hidden={!isCurrent} style={[frame, motionStyle]}>
+      {children}
+    </Animated.View>
   );
 }
-
-const styles = StyleSheet.create({
-  page: {flexGrow: 1, paddingHorizontal: SPACING.gutter},
-  card: {flexGrow: 1},
-});

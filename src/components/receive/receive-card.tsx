@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {Skeleton} from '@app/components/ui/skeleton';
 import {Text} from '@app/components/ui/text';
@@ -13,6 +14,9 @@ import {createThemedStyles} from '@app/theme/themed-styles';
 /** An address at error correction level H is 33 modules wide. */
 const MODULE_COUNT = 33;
 const QUIET_ZONE_MODULE_COUNT = 4;
+/** The width of a typical address, in multiples of the font size. */
+const ADDRESS_WIDTH_RATIO = 22.5;
+const MAX_ADDRESS_FONT_SIZE = 14;
 
 interface ReceiveCardProps {
   colorIndex: number;
@@ -29,6 +33,12 @@ export function ReceiveCard({colorIndex, name, address}: ReceiveCardProps) {
   const quietZone = QUIET_ZONE_MODULE_COUNT * moduleSize;
   const codeSize = MODULE_COUNT * moduleSize;
   const tileSize = codeSize + 2 * quietZone;
+  const textWidth =
+    useSafeAreaFrame().width - 2 * (SPACING.gutter + SPACING.md);
+  const fontSize = Math.min(
+    MAX_ADDRESS_FONT_SIZE,
+    textWidth / ADDRESS_WIDTH_RATIO,
+  );
   return (
     <WalletCard colorIndex={colorIndex} style={styles.card}>
       {address === null ? (
@@ -65,7 +75,7 @@ export function ReceiveCard({colorIndex, name, address}: ReceiveCardProps) {
             color="onCard"
             align="center"
             selectable
-            style={styles.address}>
+            style={[styles.address, {fontSize}]}>
             {address}
           </Text>
         )}

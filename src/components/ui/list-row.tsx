@@ -7,6 +7,9 @@ import {SIZES, SPACING} from '@app/theme/metrics';
 import {Text} from './text';
 import {Touchable} from './touchable';
 
+/** A longer value is set smaller, so that a 12-digit amount stays on one line. */
+const MAX_FULL_SIZE_VALUE_LENGTH = 16;
+
 interface ListRowProps {
   /** 42 points: an `IconTile`, an `Avatar` or a token's logo. */
   tile?: ReactNode;
@@ -38,6 +41,8 @@ export function ListRow({
   onPress,
   'aria-label': ariaLabel,
 }: ListRowProps) {
+  const isValueLong =
+    typeof value === 'string' && value.length > MAX_FULL_SIZE_VALUE_LENGTH;
   const content = (
     <>
       {tile}
@@ -57,7 +62,12 @@ export function ListRow({
       {value || subvalue ? (
         <View style={styles.values}>
           {value ? (
-            <Text weight="semibold" color={valueColor} align="right" isTabular>
+            <Text
+              variant={isValueLong ? 'secondary' : 'body'}
+              weight="semibold"
+              color={valueColor}
+              align="right"
+              isTabular>
               {value}
             </Text>
           ) : null}

@@ -16,14 +16,15 @@ import {getBalanceText} from './balance-text';
 interface AddressPageProps {
   address: WalletAddress;
   colorIndex: number;
+  isInteractive: boolean;
 }
 
 /** Reads only the cache. `HomeScreen` requests the selected address's data. */
 export const AddressPage = observer(
-  ({address, colorIndex}: AddressPageProps) => {
+  ({address, colorIndex, isInteractive}: AddressPageProps) => {
     const navigation = useNavigation();
     const {clipboard, clock} = useServices();
-    const {settings, wallets} = useStores();
+    const {network, settings, wallets} = useStores();
     const {showToast} = useToast();
     const portfolio = usePortfolio(address.base58, {isCacheOnly: true});
     const isStale = !useIsOnline() || portfolio.error !== null;
@@ -40,6 +41,7 @@ export const AddressPage = observer(
 
     const balanceText = getBalanceText(portfolio, {
       areBalancesHidden: settings.values.areBalancesHidden,
+      isMainnet: network.isMainnet,
       isStale,
       nowMs: clock.getWallTimeMs(),
     });
@@ -47,7 +49,7 @@ export const AddressPage = observer(
       <AddressCard
         address={address}
         colorIndex={colorIndex}
-        isSelected={address.id === wallets.selectedAddress?.id}
+        isEnabled={isInteractive && address.id === wallets.selectedAddress?.id}
         canTransact={!isStale}
         onCopy={copyAddress}
         onSend={() => navigation.navigate('Send')}

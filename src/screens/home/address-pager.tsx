@@ -65,14 +65,18 @@ export const AddressPager = observer(({wallet}: {wallet: Wallet}) => {
     }
   };
 
-  const renderPage = (index: number) => {
+  const renderPage = (index: number, isInteractive: boolean) => {
     const address = addresses[index];
     return address ? (
-      <AddressPage address={address} colorIndex={wallet.colorIndex} />
+      <AddressPage
+        isInteractive={isInteractive}
+        address={address}
+        colorIndex={wallet.colorIndex}
+      />
     ) : (
       <AddAddressCard
         isAdding={isAdding}
-        isDisabled={index !== pageIndex}
+        isDisabled={!isInteractive}
         onAdd={addAddress}
       />
     );
@@ -81,7 +85,6 @@ export const AddressPager = observer(({wallet}: {wallet: Wallet}) => {
   return (
     <>
       <CardPager
-        key={pageWidth}
         pageCount={addresses.length + 1}
         pageIndex={pageIndex}
         pageWidth={pageWidth}

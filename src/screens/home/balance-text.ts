@@ -12,6 +12,8 @@ const CHANGE_DECIMALS = 2;
 
 interface BalanceContext {
   areBalancesHidden: boolean;
+  /** Assets on any other network have no fiat value. */
+  isMainnet: boolean;
   /** The device is offline, or the last balance request failed. */
   isStale: boolean;
   nowMs: number;
@@ -20,7 +22,7 @@ interface BalanceContext {
 /** Returns the lines of an address card, or `null` while they load. */
 export function getBalanceText(
   {data, fiat}: Pick<PortfolioQuery, 'data' | 'fiat'>,
-  {areBalancesHidden, isStale, nowMs}: BalanceContext,
+  {areBalancesHidden, isMainnet, isStale, nowMs}: BalanceContext,
 ): BalanceText | null {
   if (areBalancesHidden) {
     return {
@@ -36,7 +38,7 @@ export function getBalanceText(
     data.assets.find(({token}) => token.id === TRX.id)?.amountBaseUnits ?? 0n;
   const trxAmount = `${formatRoundedAmount(ownedSun, TRX.decimals)} ${TRX.symbol}`;
   const {total, change24h} = data;
-  if (total === null) {
+  if (total === null || !isMainnet) {
     const detail = t(isStale ? 'home.card.lastKnown' : 'home.card.noPrices');
     return fiat.isLoading && !isStale ? null : {amount: trxAmount, detail};
   }

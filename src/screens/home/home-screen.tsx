@@ -103,5 +103,9 @@ export const HomeScreen = observer(() => {
 });
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md},
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.md,
+  },
 });

@@ -14,10 +14,11 @@ type Props = Omit<WalletAddressRowProps, 'totalText' | 'isSelected'>;
 /** Shows the last known total, and makes no request. */
 export const CachedAddressRow = observer((props: Props) => {
   const {clock} = useServices();
-  const {settings, wallets} = useStores();
+  const {network, settings, wallets} = useStores();
   const portfolio = usePortfolio(props.address.base58, {isCacheOnly: true});
   const balanceText = getBalanceText(portfolio, {
     areBalancesHidden: settings.values.areBalancesHidden,
+    isMainnet: network.isMainnet,
     isStale: true,
     nowMs: clock.getWallTimeMs(),
   });

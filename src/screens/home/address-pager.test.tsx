@@ -1,0 +1,57 @@
+import {screen} from '@testing-library/react-native';
+
+import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
+import {
+  advanceTime,
+  pressButton,
+  renderScenarios,
+} from '@test/support/render-app';
+
+test('the next page selects its address and lists its assets', async () => {
+  await renderScenarios('demo');
+
+  await pressButton('Next address');
+
+  expect(await screen.findByText('11,000.00')).toBeOnTheScreen();
+  expect(screen.queryByText('4,250.00')).toBeNull();
+});
+
+test('a neighbouring card makes no request', async () => {
+  const {node} = await renderScenarios('demo');
+
+  await advanceTime(90_000);
+
+  expect(JSON.stringify(node.requestLog)).toContain(DEMO_ADDRESSES.everyday);
+  expect(JSON.stringify(node.requestLog)).not.toContain(DEMO_ADDRESSES.savings);
+});
+
+test('the last page adds and selects the next address', async () => {
+  const {device} = await renderScenarios('empty-wallet');
+  await pressButton('Next address');
+
+  await pressButton('Add address');
+  await pressButton(/^Copy address/);
+
+  expect(device.clipboardText).toBe(DEMO_ADDRESSES.savings);
+});
+
+test('a selection that cannot be saved returns to the selected card and says so', async () => {
+  const {device} = await renderScenarios('demo');
+  device.storage.beforeWrite = () => {
+    throw new Error('storage is full');
+  };
+
+  await pressButton('Next address');
+
+  expect(await screen.findByText(/Couldn.t save the change/)).toBeOnTheScreen();
+  expect(screen.getByText('Everyday')).toBeOnTheScreen();
+});
+
+test('the card copies no address that the keystore cannot confirm', async () => {
+  const {device} = await renderScenarios('empty-wallet');
+  device.keystore.isReadFailing = true;
+
+  await pressButton(/^Copy address/);
+
+  expect(device.clipboardText).toBe('');
+});

@@ -48,7 +48,7 @@ test('covered, offline and duplicate', async ({page}) => {
   await captureScreen(page, 'review-offline');
   await applyScenario(page, 'online');
   await confirmWithPasscode(page);
-  await page.getByText('Pending').first().waitFor();
+  await page.getByText('Pending', {exact: true}).waitFor();
   await pressButton(page, 'Close');
   await reviewUsdtPayment(page, landlord, '250');
   await pressButton(page, 'Confirm');

@@ -2,6 +2,7 @@ import {reaction} from 'mobx';
 
 import {FakeDevice} from '@dev/fakes/fake-device';
 import {createFakeDeviceServices} from '@dev/fakes/fake-device-services';
+import {loadSecurityStores} from '@test/support/security-stores';
 import {createStubChainClient} from '@test/support/stub-chain-client';
 
 import {NetworkStore} from './network-store';
@@ -135,4 +136,26 @@ describe('getChainClient', () => {
       (await loadStore()).getChainClient(CUSTOM_CONFIG.networkId),
     ).toBeNull();
   });
+});
+
+test('removing the selected custom node selects mainnet', async () => {
+  const {device, store} = await loadStoreWithCustomNode();
+  await store.removeCustomNode();
+  expect(await loadStore(device)).toMatchObject({
+    selection: 'mainnet',
+    customNode: null,
+  });
+});
+
+test('removing the custom node removes its API key', async () => {
+  const {device, store} = await loadStoreWithCustomNode();
+  await store.removeCustomNode();
+  expect(device.keystore.items.size).toBe(0);
+});
+
+test('erasing all data removes the API key', async () => {
+  const {device} = await loadStoreWithCustomNode();
+  const {session} = await loadSecurityStores(device);
+  await session.eraseAllData();
+  expect(device.keystore.items.size).toBe(0);
 });

@@ -19,8 +19,10 @@ import {WalletStore} from './wallet-store';
 /** Four entries for each of 1,000 addresses. */
 const MAX_QUERY_CACHE_ENTRY_COUNT = 4000;
 
+type StoreServices = Omit<AppServices, 'createPriceSource' | 'nativeUi'>;
+
 /** Constructs every store and reads its data from the device. It makes no network request. */
-export async function loadStores(services: AppServices) {
+export async function loadStores(services: StoreServices) {
   const queryCache = new CacheStorage(
     services.storage,
     'query',

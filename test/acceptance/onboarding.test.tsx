@@ -7,6 +7,7 @@ import {
 } from '@dev/test-credentials';
 import {
   answerQuiz,
+  declineScanOffer,
   enterNewPasscode,
   submitPhrase,
   writeDownPhrase,
@@ -35,6 +36,7 @@ test('acceptance check 2: a restored 12-word phrase gives the reference address 
   await pressButton('Continue');
   await enterNewPasscode();
   await pressButton('Not now');
+  await declineScanOffer();
   await pressButton('Receive');
 
   expect(

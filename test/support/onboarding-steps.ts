@@ -68,3 +68,8 @@ export async function enterNewPasscode(passcode = TEST_PASSCODE) {
   await pressKeys(passcode);
   await pressKeys(passcode);
 }
+
+export async function declineScanOffer() {
+  await screen.findByText('Look for more addresses?');
+  await pressButton('Not now');
+}

@@ -32,6 +32,11 @@ export async function selectTab(name: string) {
   await advanceTime();
 }
 
+export async function selectOption(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('radio', {name}));
+  await advanceTime();
+}
+
 /** Presses the keypad's keys, for a passcode or an amount. */
 export async function pressKeys(keys: string) {
   for (const key of keys) {

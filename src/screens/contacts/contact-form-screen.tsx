@@ -1,10 +1,5 @@
-import {
-  type NavigationAction,
-  usePreventRemove,
-} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useRef, useState} from 'react';
-import {Keyboard} from 'react-native';
+import {useState} from 'react';
 
 import {AddressField} from '@app/components/send/address-field';
 import {Button} from '@app/components/ui/button';
@@ -20,6 +15,7 @@ import type {PaymentRequest} from '@app/core/payment-request';
 import {parseRecipientInput} from '@app/core/recipient-input';
 import {useLabeledAddresses} from '@app/hooks/use-address-label';
 import {useClipboardReader} from '@app/hooks/use-clipboard-reader';
+import {useDiscardGuard} from '@app/hooks/use-discard-guard';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import {getLabelErrorMessage} from '@app/i18n/label-error-message';
@@ -48,19 +44,10 @@ export const ContactFormScreen = observer(({navigation, route}: Props) => {
     'idle',
   );
   const [duplicateLabel, setDuplicateLabel] = useState<string | null>(null);
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
-  const isSaved = useRef(false);
 
   const hasChanges =
     labelText !== initialLabel || addressInput.text !== initialAddress;
-  usePreventRemove(hasChanges, ({data: {action}}) => {
-    Keyboard.dismiss();
-    if (isSaved.current) {
-      navigation.dispatch(action);
-    } else {
-      setLeaveAction(action);
-    }
-  });
+  const {leaveAfterSave, sheetProps} = useDiscardGuard(hasChanges);
 
   const getDuplicateError = ({address}: PaymentRequest) => {
     const entry = labeledAddresses.get(address);
@@ -101,9 +88,8 @@ export const ContactFormScreen = observer(({navigation, route}: Props) => {
       setSaveStatus('failed');
       return;
     }
-    isSaved.current = true;
     showToast(t('contacts.saved'));
-    navigation.goBack();
+    leaveAfterSave();
   };
 
   return (
@@ -165,14 +151,11 @@ export const ContactFormScreen = observer(({navigation, route}: Props) => {
         />
       )}
       <ConfirmationSheet
-        isVisible={leaveAction !== null}
+        {...sheetProps}
         title={t('contacts.discardTitle')}
         text={t('contacts.discardText')}
         confirmLabel={t('contacts.discard')}
         cancelLabel={t('contacts.keepEditing')}
-        isDestructive
-        onConfirm={() => leaveAction && navigation.dispatch(leaveAction)}
-        onCancel={() => setLeaveAction(null)}
       />
     </Screen>
   );

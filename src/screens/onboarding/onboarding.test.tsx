@@ -11,6 +11,7 @@ import {
 import {
   answerQuiz,
   createSeededEnvironment,
+  declineScanOffer,
   enterNewPasscode,
   getRootNavigation,
   readDisplayedWords,
@@ -177,6 +178,7 @@ describe('first passcode', () => {
     await openSetPasscode(environment);
 
     await enterNewPasscode();
+    await declineScanOffer();
 
     expect(await screen.findByText('Main wallet')).toBeOnTheScreen();
   });
@@ -190,6 +192,7 @@ describe('first passcode', () => {
     expect(screen.getByText(/couldn.t be saved/)).toBeOnTheScreen();
     device.storage.beforeWrite = () => {};
     await pressButton('Not now');
+    await declineScanOffer();
 
     expect(await screen.findByText('Main wallet')).toBeOnTheScreen();
   });

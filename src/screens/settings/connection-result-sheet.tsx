@@ -1,8 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 
 import {Button} from '@app/components/ui/button';
-import {IconTile} from '@app/components/ui/icon-tile';
+import {Icon} from '@app/components/ui/icon';
 import {Notice} from '@app/components/ui/notice';
 import {Panel} from '@app/components/ui/panel';
 import {SettingsRow} from '@app/components/ui/settings-row';
@@ -63,11 +63,9 @@ export function ConnectionResultSheet({
                   : t('settings.node.result.partPassed')
               }
               trailing={
-                <IconTile
-                  icon={errorCode ? X : Check}
-                  tone={errorCode ? 'error' : 'success'}
-                  shape="circle"
-                  size={32}
+                <Icon
+                  icon={errorCode ? CircleX : CircleCheck}
+                  color={errorCode ? 'error' : 'accent'}
                 />
               }
             />

@@ -1,10 +1,6 @@
-import {
-  type NavigationAction,
-  usePreventRemove,
-} from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import {observer} from 'mobx-react-lite';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {Keyboard} from 'react-native';
 
 import {Button} from '@app/components/ui/button';
@@ -15,6 +11,7 @@ import {Notice} from '@app/components/ui/notice';
 import {Screen} from '@app/components/ui/screen';
 import {TextField} from '@app/components/ui/text-field';
 import {useToast} from '@app/components/ui/use-toast';
+import {useDiscardGuard} from '@app/hooks/use-discard-guard';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
@@ -35,24 +32,8 @@ export const CustomNodeScreen = observer(
     const form = useCustomNodeForm();
     const {test} = form;
     const [isRemoving, setIsRemoving] = useState(false);
-    const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(
-      null,
-    );
-    const isSaved = useRef(false);
 
-    usePreventRemove(form.hasChanges, ({data: {action}}) => {
-      Keyboard.dismiss();
-      if (isSaved.current) {
-        navigation.dispatch(action);
-      } else {
-        setLeaveAction(action);
-      }
-    });
-
-    function leaveAfterSave() {
-      isSaved.current = true;
-      navigation.goBack();
-    }
+    const {leaveAfterSave, sheetProps} = useDiscardGuard(form.hasChanges);
 
     function testConnection() {
       Keyboard.dismiss();
@@ -157,14 +138,11 @@ export const CustomNodeScreen = observer(
           onCancel={() => setIsRemoving(false)}
         />
         <ConfirmationSheet
-          isVisible={leaveAction !== null}
+          {...sheetProps}
           title={t('settings.node.discardTitle')}
           text={t('settings.node.discardText')}
           confirmLabel={t('settings.node.discard')}
           cancelLabel={t('settings.node.keepEditing')}
-          isDestructive
-          onConfirm={() => leaveAction && navigation.dispatch(leaveAction)}
-          onCancel={() => setLeaveAction(null)}
         />
       </Screen>
     );

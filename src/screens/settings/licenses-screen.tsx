@@ -21,7 +21,7 @@ export function LicensesScreen({navigation}: RootScreenProps<'Licenses'>) {
     <SettingsRow
       key={notice.name}
       title={notice.name}
-      value={notice.license}
+      description={notice.license}
       onPress={() => setOpenNotice(notice)}
     />
   );

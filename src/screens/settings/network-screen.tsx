@@ -6,7 +6,7 @@ import Server from 'lucide-react-native/icons/server';
 import {observer} from 'mobx-react-lite';
 
 import {Header} from '@app/components/ui/header';
-import {IconTile} from '@app/components/ui/icon-tile';
+import {Icon} from '@app/components/ui/icon';
 import {Notice} from '@app/components/ui/notice';
 import {OptionRow} from '@app/components/ui/option-row';
 import {Panel} from '@app/components/ui/panel';
@@ -42,9 +42,10 @@ export const NetworkScreen = observer(
       return (
         <OptionRow
           tile={
-            <IconTile
+            <Icon
               icon={NETWORK_ICONS[selection]}
-              tone={isSelected ? 'success' : 'neutral'}
+              color={isSelected ? 'accent' : 'textPrimary'}
+              size={22}
             />
           }
           title={name}

@@ -11,8 +11,8 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import {observer} from 'mobx-react-lite';
 
 import {ChoiceRow} from '@app/components/settings/choice-row';
-import {Button} from '@app/components/ui/button';
 import {Header} from '@app/components/ui/header';
+import {IconButton} from '@app/components/ui/icon-button';
 import {Panel} from '@app/components/ui/panel';
 import {Screen} from '@app/components/ui/screen';
 import {SettingsRow} from '@app/components/ui/settings-row';
@@ -44,7 +44,20 @@ export const SettingsScreen = observer(() => {
   ).getTime();
 
   return (
-    <Screen isTabScreen header={<Header title={t('settings.title')} />}>
+    <Screen
+      isTabScreen
+      header={
+        <Header
+          title={t('settings.title')}
+          right={
+            <IconButton
+              icon={Lock}
+              label={t('settings.lockNow')}
+              onPress={() => session.lock()}
+            />
+          }
+        />
+      }>
       <Panel padding="rows">
         <SettingsRow
           icon={Wallet}
@@ -102,12 +115,6 @@ export const SettingsScreen = observer(() => {
           onPress={() => navigation.navigate('About')}
         />
       </Panel>
-      <Button
-        label={t('settings.lockNow')}
-        icon={Lock}
-        variant="secondary"
-        onPress={() => session.lock()}
-      />
     </Screen>
   );
 });

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 
 import {Header} from '@app/components/ui/header';
+import {NetworkBadge} from '@app/screens/settings/network-badge';
 
 /** Any staking screen can be the first of the flow. That one closes it, and the others go back. */
 export function FlowHeader({title}: {title: string}) {
@@ -17,6 +18,7 @@ export function FlowHeader({title}: {title: string}) {
   return (
     <Header
       title={title}
+      badge={<NetworkBadge />}
       onBack={isFirstScreen ? undefined : navigation.goBack}
       onClose={isFirstScreen ? navigation.goBack : undefined}
     />

@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useRef} from 'react';
 
 import {deductPendingTransactions} from '@app/core/transaction/available-balance';
 import {
@@ -71,12 +71,13 @@ export function useFeeEstimate(
   const error = sender.error ?? missingQuery?.error ?? null;
 
   // The sender query retries by itself. When it succeeds, the node is back for the others too.
-  const refetchFailedQueries = useEffectEvent(() =>
-    cachedQueries
-      .filter(query => query.error !== null)
-      .forEach(query => query.refetch()),
-  );
-  useEffect(() => refetchFailedQueries(), [sender.dataUpdatedAt]);
+  const failedQueries = useRef<typeof cachedQueries>([]);
+  useEffect(() => {
+    failedQueries.current = cachedQueries.filter(query => query.error !== null);
+  });
+  useEffect(() => {
+    failedQueries.current.forEach(query => query.refetch());
+  }, [sender.dataUpdatedAt]);
 
   const facts =
     !error && !missingQuery && sender.data && parameters.data

@@ -178,3 +178,32 @@ test('vote', async ({page}) => {
   await pressButton(page, 'Close');
   await captureState(page, 'Discard your changes?', 'vote-discard');
 });
+
+test('empty lists', async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet');
+  await page.evaluate(address => {
+    const {node} = window.preview.environment;
+    node.updateAccount(address, {allowanceSun: 1_000_000n});
+  }, TEST_ADDRESS);
+  await selectTab(page, 'Staking');
+  await pressButton(page, /^Delegations/);
+  await captureState(page, 'Nothing delegated', 'delegations-empty');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Your votes/);
+  await captureState(page, 'No votes to give', 'vote-no-power');
+});
+
+test('flows that cannot load', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await page.getByText('2 free USDT transfers').waitFor();
+  await applyScenario(page, 'unreachable');
+  await selectTab(page, 'Staking');
+  await pressButton(page, /^Your votes/);
+  await captureState(page, /load the representatives/, 'vote-error');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Delegations/);
+  await captureState(page, /load your delegations/, 'delegations-error');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Stake planner/);
+  await captureState(page, /work out a plan/, 'planner-error');
+});

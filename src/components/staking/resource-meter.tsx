@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import type {Resource} from '@app/core/account';
 import {formatCompactInteger} from '@app/core/amount-format';
@@ -12,6 +13,9 @@ import {Icon} from '../ui/icon';
 import {Meter} from '../ui/meter';
 import {Panel} from '../ui/panel';
 import {Text} from '../ui/text';
+
+/** Below this width, "Bandwidth" and its value do not share a line, so both meters stack them. */
+const MIN_INLINE_WIDTH = 360;
 
 interface ResourceMeterProps {
   resource: Resource;
@@ -27,6 +31,7 @@ export function ResourceMeter({
   areBalancesHidden,
 }: ResourceMeterProps) {
   const {icon, color} = RESOURCE_APPEARANCE[resource];
+  const isInline = useSafeAreaFrame().width >= MIN_INLINE_WIDTH;
   const name = t(`staking.resources.${resource}`);
   const available = pools.reduce(
     (total, pool) => total + getAvailableUnits(pool),
@@ -36,7 +41,7 @@ export function ResourceMeter({
 
   return (
     <Panel style={styles.panel}>
-      <View style={styles.heading}>
+      <View style={isInline && styles.heading}>
         <View style={styles.name}>
           <Icon icon={icon} color="textSecondary" size={15} />
           <Text variant="secondary" color="textSecondary">

@@ -35,7 +35,7 @@ export function VotePowerPanel({
   return (
     <Panel style={styles.panel}>
       <View style={styles.line}>
-        <Text color="textSecondary" style={styles.total}>
+        <Text color="textSecondary" style={[styles.total, styles.heading]}>
           <Text weight="semibold">{formatCount(givenCount)}</Text>{' '}
           {t('staking.vote.ofTotal', {
             votes: maskAmount(formatVoteCount(votePower), areBalancesHidden),
@@ -86,6 +86,7 @@ export function VotePowerPanel({
 const styles = StyleSheet.create({
   panel: {paddingTop: 2, paddingBottom: SPACING.md},
   line: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  heading: {paddingVertical: SPACING.sm},
   total: {flex: 1},
   footer: {paddingTop: SPACING.sm},
 });

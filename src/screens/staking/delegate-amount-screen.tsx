@@ -91,7 +91,7 @@ export const DelegateAmountScreen = observer(
     }
 
     const summary = (
-      <>
+      <View style={styles.summary}>
         <RecipientSummary
           address={recipientAddress}
           label={recipientLabel}
@@ -112,7 +112,7 @@ export const DelegateAmountScreen = observer(
             onPress={() => setIsChoosingLock(true)}
           />
         </View>
-      </>
+      </View>
     );
 
     return (
@@ -151,6 +151,7 @@ export const DelegateAmountScreen = observer(
 );
 
 const styles = StyleSheet.create({
+  summary: {gap: SPACING.xs},
   options: {flexDirection: 'row', gap: SPACING.sm},
   selector: {flex: 1},
 });

@@ -38,53 +38,53 @@ export const RepresentativeSheet = observer(
       representative ? [representative] : [],
     );
 
-    function renderContent(shown: RankedRepresentative) {
+    function renderDetails(shown: RankedRepresentative) {
       const {address} = shown;
       const commissionPercent = commissions.get(address);
       const rewardPerVoteSun = computeRewardPerVoteSun(shown, commissions);
 
       return (
-        <>
-          <Panel padding="rows">
+        <Panel padding="rows">
+          <DetailRow label={t('staking.vote.sheet.rank')} value={shown.rank} />
+          {commissionPercent !== undefined && (
             <DetailRow
-              label={t('staking.vote.sheet.rank')}
-              value={shown.rank}
+              label={t('staking.vote.sheet.commission')}
+              value={`${commissionPercent}%`}
             />
-            {commissionPercent !== undefined && (
-              <DetailRow
-                label={t('staking.vote.sheet.commission')}
-                value={`${commissionPercent}%`}
-              />
-            )}
-            <DetailRow
-              label={t('staking.vote.sheet.apr')}
-              value={
-                rewardPerVoteSun === null
-                  ? t('staking.vote.sheet.unknown')
-                  : formatApr(rewardPerVoteSun)
-              }
-            />
-            <DetailRow label={t('staking.vote.sheet.address')}>
-              <AddressText address={address} />
-              <Text variant="caption" color="textSecondary">
-                {t('staking.vote.sheet.nameNote')}
-              </Text>
-            </DetailRow>
-          </Panel>
-          <VoteCountForm
-            key={address}
-            givenCount={votes.find(vote => vote.address === address)?.count}
-            maxCount={getMaxCount(address)}
-            onSave={count => {
-              onSave({address, count});
-              onClose();
-            }}
-            onRemove={() => {
-              onRemove(address);
-              onClose();
-            }}
+          )}
+          <DetailRow
+            label={t('staking.vote.sheet.apr')}
+            value={
+              rewardPerVoteSun === null
+                ? t('staking.vote.sheet.unknown')
+                : formatApr(rewardPerVoteSun)
+            }
           />
-        </>
+          <DetailRow label={t('staking.vote.sheet.address')}>
+            <AddressText address={address} />
+            <Text variant="caption" color="textSecondary">
+              {t('staking.vote.sheet.nameNote')}
+            </Text>
+          </DetailRow>
+        </Panel>
+      );
+    }
+
+    function renderForm({address}: RankedRepresentative) {
+      return (
+        <VoteCountForm
+          key={address}
+          givenCount={votes.find(vote => vote.address === address)?.count}
+          maxCount={getMaxCount(address)}
+          onSave={count => {
+            onSave({address, count});
+            onClose();
+          }}
+          onRemove={() => {
+            onRemove(address);
+            onClose();
+          }}
+        />
       );
     }
 
@@ -92,8 +92,9 @@ export const RepresentativeSheet = observer(
       <Sheet
         isVisible={representative !== null}
         title={representative?.name ?? ''}
-        onClose={onClose}>
-        {representative && renderContent(representative)}
+        onClose={onClose}
+        footer={representative && renderForm(representative)}>
+        {representative && renderDetails(representative)}
       </Sheet>
     );
   },

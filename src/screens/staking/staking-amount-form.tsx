@@ -3,8 +3,10 @@ import type {ReactNode} from 'react';
 
 import {AmountForm} from '@app/components/send/amount-form';
 import {FeeNotice} from '@app/components/send/fee-notice';
+import {TrxLabel} from '@app/components/staking/trx-label';
 import {Button} from '@app/components/ui/button';
 import {Notice} from '@app/components/ui/notice';
+import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
 import {useToast} from '@app/components/ui/use-toast';
 import {formatTrx} from '@app/core/amount-format';
 import {TRX, type Token} from '@app/core/token';
@@ -26,6 +28,7 @@ interface StakingAmountFormProps {
   intent: IntentOf<'stake' | 'unstake' | 'delegate' | 'undelegate'>;
   fee: FeeEstimateQuery;
   summary: ReactNode;
+  /** The default names TRX. On a short phone, the default gives its line to `caption`. */
   chip?: ReactNode;
   /** The unit of `text`. The default is TRX. */
   unit?: Pick<Token, 'decimals' | 'symbol'>;
@@ -51,6 +54,7 @@ export const StakingAmountForm = observer(
   ({
     intent,
     fee,
+    chip,
     unit = TRX,
     caption,
     hint,
@@ -62,6 +66,7 @@ export const StakingAmountForm = observer(
     const {areBalancesHidden} = useStores().settings.values;
     const {showToast} = useToast();
     const fiat = useFiat({isCacheOnly: true});
+    const isCompact = useIsCompactHeight();
     const isOnline = useIsOnline();
     const openReview = useOpenReview();
     const readClipboard = useClipboardReader();
@@ -114,7 +119,8 @@ export const StakingAmountForm = observer(
         {...formProps}
         header={<FlowHeader title={t(`staking.actions.${intent.type}`)} />}
         token={unit}
-        caption={hasAmount ? caption : unit.symbol}
+        chip={chip ?? (!(isCompact && hasAmount) && <TrxLabel />)}
+        caption={hasAmount ? caption : null}
         error={blockingText?.title ?? null}
         availableText={getAvailableText()}
         isMaxDisabled={maxSun === null || !isOnline}

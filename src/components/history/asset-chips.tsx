@@ -48,5 +48,9 @@ export function AssetChips({
 
 const styles = StyleSheet.create({
   frame: {flexGrow: 0, flexShrink: 0},
-  content: {gap: SPACING.sm, paddingHorizontal: SPACING.gutter},
+  content: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.xs,
+  },
 });

@@ -1,7 +1,7 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {ListRow} from '@app/components/ui/list-row';
 import {Text} from '@app/components/ui/text';
+import {Touchable} from '@app/components/ui/touchable';
 import {shortenAddress} from '@app/core/address';
 import {formatRoundedAmount, formatTrx} from '@app/core/amount-format';
 import {
@@ -15,11 +15,12 @@ import {
   getEntryTitle,
 } from '@app/i18n/history-entry-text';
 import {t} from '@app/i18n/i18n';
+import {SIZES, SPACING} from '@app/theme/metrics';
 
 import {EntryTile} from './entry-tile';
 import {STATUS_COLORS} from './status-colors';
 
-export interface EntryRowProps {
+interface EntryRowProps {
   entry: HistoryEntry;
   timeText: string;
   counterpartyLabel: string | undefined;
@@ -87,36 +88,66 @@ export function EntryRow(props: EntryRowProps) {
   const isVoid = isUnsuccessful(entry);
   const isIncome = isConfirmed && getAmountSign(entry) === '+';
   const settledColor = isIncome ? 'accent' : 'textPrimary';
+  // Unlike in a `ListRow`, each line shares its own width, so a long amount leaves room for the name below it.
   return (
-    <ListRow
-      tile={<EntryTile entry={entry} />}
-      title={getEntryTitle(entry)}
-      subtitle={
-        <>
-          {isConfirmed ? (
-            timeText
-          ) : (
-            <Text variant="secondary" color={STATUS_COLORS[entry.status]}>
-              {t(`history.statuses.${entry.status}`)}
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      <EntryTile entry={entry} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text weight="semibold" numberOfLines={1} style={styles.label}>
+            {getEntryTitle(entry)}
+          </Text>
+          {amountText !== null && (
+            <Text
+              weight="semibold"
+              color={isVoid || entry.suspicion ? 'textSecondary' : settledColor}
+              align="right"
+              isTabular
+              style={[styles.value, isVoid && styles.void]}>
+              {areBalancesHidden ? t('common.hiddenAmount') : amountText}
             </Text>
           )}
-          {description !== null && ` · ${description}`}
-        </>
-      }
-      value={
-        amountText !== null && (
+        </View>
+        <View style={styles.line}>
           <Text
-            weight="semibold"
-            color={isVoid || entry.suspicion ? 'textSecondary' : settledColor}
-            style={isVoid && styles.void}>
-            {areBalancesHidden ? t('common.hiddenAmount') : amountText}
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.label}>
+            {isConfirmed ? (
+              timeText
+            ) : (
+              <Text variant="secondary" color={STATUS_COLORS[entry.status]}>
+                {t(`history.statuses.${entry.status}`)}
+              </Text>
+            )}
+            {description !== null && ` · ${description}`}
           </Text>
-        )
-      }
-      subvalue={getSubvalue(props)}
-      onPress={onPress}
-    />
+          <Text
+            variant="secondary"
+            color="textSecondary"
+            align="right"
+            isTabular
+            style={styles.value}>
+            {getSubvalue(props)}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({void: {textDecorationLine: 'line-through'}});
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.row,
+    paddingVertical: SPACING.sm,
+  },
+  lines: {flex: 1, gap: 1},
+  line: {flexDirection: 'row', gap: SPACING.sm},
+  label: {flex: 1},
+  value: {maxWidth: '66%'},
+  void: {textDecorationLine: 'line-through'},
+});

@@ -50,7 +50,7 @@ function formatResources({energyUsed, bandwidthUsed}: TransactionCost): string {
       t('history.detail.bandwidth', {amount: formatInteger(bandwidthUsed)}),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }
 
 function CostRows({

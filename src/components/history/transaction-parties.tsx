@@ -54,7 +54,11 @@ export function TransactionParties({
   return (
     <>
       <AddressRow
-        label={t('history.detail.from')}
+        label={t(
+          targetAddress === null
+            ? 'history.detail.address'
+            : 'history.detail.from',
+        )}
         {...describeAddress(operation.ownerAddress)}
       />
       {targetAddress !== null && (
@@ -74,7 +78,7 @@ export function TransactionParties({
         operation.votes.map(({address, count}, index) => (
           <AddressRow
             key={index}
-            label={t('history.detail.to')}
+            label={t('history.detail.representative')}
             value={formatVoteCount(count)}
             address={address}
           />

@@ -123,12 +123,16 @@ export function isUnsuccessful({status}: HistoryEntry): boolean {
   return status === 'failed' || status === 'expired';
 }
 
-/** True when tokens left the address in a transaction of another signer, which takes an allowance. */
+/**
+ * True when tokens left the address in a transaction of another signer, which
+ * takes an allowance. While it is pending, its signed row may be yet to arrive.
+ */
 export function isSpenderTransfer(entry: HistoryEntry): boolean {
   return (
     entry.operation.type === 'tokenTransfer' &&
     entry.origin === 'foreign' &&
     entry.direction === 'out' &&
+    entry.status === 'confirmed' &&
     entry.suspicion === null
   );
 }

@@ -13,7 +13,7 @@ import {useStores} from '@app/hooks/use-stores';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 
-export interface FollowUpAction {
+interface FollowUpAction {
   label: string;
   onPress: () => void;
   isLoading?: boolean;

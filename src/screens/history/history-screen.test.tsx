@@ -99,7 +99,7 @@ test('fault 22: an unlimited approval opens a warning', async () => {
   });
   await openHistory();
 
-  await pressButton(/^Approved.*Unlimited USDT/);
+  await pressButton('Unlimited USDT');
 
   expect(
     screen.getByText('This is an approval, not a transfer'),

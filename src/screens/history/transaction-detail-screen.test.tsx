@@ -111,7 +111,7 @@ test('an incoming transfer is confirmed once its block is solid', async () => {
   addTransactionAtAge(environment.node, 0, {
     operation: createTrxTransfer(INCOMING),
   });
-  await openTransaction(/^Received.*Pending/);
+  await openTransaction(/^Pending/);
 
   await advanceTime(80_000);
 

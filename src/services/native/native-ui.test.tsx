@@ -1,5 +1,6 @@
 import {render, screen} from '@testing-library/react-native';
 import {trigger} from 'react-native-haptic-feedback';
+import LinearGradient from 'react-native-linear-gradient';
 import {Camera, useCameraDevice} from 'react-native-vision-camera';
 
 import {createNativeUi} from './native-ui';
@@ -11,7 +12,7 @@ jest.mock('react-native-vision-camera', () => ({
   useCameraDevice: jest.fn(() => 'back camera'),
 }));
 
-const {QrScannerView, playHaptic} = createNativeUi();
+const {GradientView, QrScannerView, playHaptic} = createNativeUi();
 const onScan = jest.fn();
 const onError = jest.fn();
 
@@ -68,6 +69,15 @@ test('reports a missing camera', () => {
   render(createScanner(true));
 
   expect(onError).toHaveBeenCalledTimes(1);
+});
+
+test('keeps the padding off the native gradient view', () => {
+  const cardStyle = {padding: 20};
+  render(<GradientView colors={['#000', '#FFF']} style={cardStyle} />);
+
+  expect(
+    screen.UNSAFE_getByType(LinearGradient).props.style,
+  ).not.toHaveProperty('padding');
 });
 
 test('plays the system haptic for an error', () => {

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import LinearGradient from 'react-native-linear-gradient';
 import {
@@ -20,15 +21,21 @@ const HAPTIC_TYPES = {
 const TOP_LEFT = {x: 0, y: 0};
 const BOTTOM_RIGHT = {x: 1, y: 1};
 
+/**
+ * The gradient is a background and not the container: on iOS, the interop layer
+ * insets a legacy view by its padding and then offsets its children again.
+ */
 function NativeGradientView({colors, style, children}: GradientViewProps) {
   return (
-    <LinearGradient
-      colors={[...colors]}
-      start={TOP_LEFT}
-      end={BOTTOM_RIGHT}
-      style={style}>
+    <View style={style}>
+      <LinearGradient
+        colors={[...colors]}
+        start={TOP_LEFT}
+        end={BOTTOM_RIGHT}
+        style={StyleSheet.absoluteFill}
+      />
       {children}
-    </LinearGradient>
+    </View>
   );
 }
 

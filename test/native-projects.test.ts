@@ -27,6 +27,17 @@ test('Android backup and device transfer are off', () => {
   expect(manifest).toContain('android:dataExtractionRules');
 });
 
+test('MainActivity emits the event that starts auto-lock', () => {
+  const activity = readText(
+    'android/app/src/main/java/app/trellis/wallet/MainActivity.kt',
+  );
+  const eventName = activity.match(/emitDeviceEvent\("(\w+)"\)/)?.[1];
+
+  expect(readText('src/services/native/native-lifecycle.ts')).toContain(
+    `ACTIVITY_STOP_EVENT = '${eventName}'`,
+  );
+});
+
 test('only the debug build type uses the debug key', () => {
   expect(
     gradleScript.match(/\w+(?= \{\s+signingConfig signingConfigs\.debug)/g),

@@ -1,4 +1,4 @@
-import {AppState, Platform} from 'react-native';
+import {AppState, DeviceEventEmitter, Platform} from 'react-native';
 
 import type {
   AppLifecycle,
@@ -7,31 +7,60 @@ import type {
 
 import {createWritableValue} from './writable-value';
 
-function getLifecycleState(hasWindowFocus: boolean): LifecycleState {
-  if (AppState.currentState === 'background') {
-    return 'background';
-  }
-  return AppState.currentState === 'active' && hasWindowFocus
-    ? 'active'
-    : 'inactive';
+/** Emitted by `MainActivity.onStop`. */
+const ACTIVITY_STOP_EVENT = 'activityDidStop';
+
+function getIosState(): LifecycleState {
+  const state = AppState.currentState;
+  return state === 'active' || state === 'background' ? state : 'inactive';
 }
 
-export function createNativeLifecycle(): AppLifecycle {
+function createIosLifecycle(): AppLifecycle {
+  const state = createWritableValue(getIosState());
+  AppState.addEventListener('change', () => state.setValue(getIosState()));
+  return state;
+}
+
+/**
+ * Android's `AppState` has no `inactive`. A biometric prompt only takes the
+ * window's focus. A permission prompt or the share sheet pauses the activity,
+ * which `AppState` reports as `background` although the app is still visible.
+ */
+function createAndroidLifecycle(): AppLifecycle {
   let hasWindowFocus = true;
-  const state = createWritableValue(getLifecycleState(hasWindowFocus));
+  let isStopped = AppState.currentState === 'background';
+
+  function getAndroidState(): LifecycleState {
+    if (AppState.currentState === 'active') {
+      return hasWindowFocus ? 'active' : 'inactive';
+    }
+    return isStopped ? 'background' : 'inactive';
+  }
+
+  const state = createWritableValue(getAndroidState());
 
   function setWindowFocus(hasFocus: boolean) {
     hasWindowFocus = hasFocus;
-    state.setValue(getLifecycleState(hasWindowFocus));
+    state.setValue(getAndroidState());
   }
 
-  AppState.addEventListener('change', () =>
-    state.setValue(getLifecycleState(hasWindowFocus)),
-  );
-  // Android has no `inactive` state: a biometric prompt or the app switcher only takes the window's focus.
-  if (Platform.OS === 'android') {
-    AppState.addEventListener('blur', () => setWindowFocus(false));
-    AppState.addEventListener('focus', () => setWindowFocus(true));
-  }
+  AppState.addEventListener('blur', () => setWindowFocus(false));
+  AppState.addEventListener('focus', () => setWindowFocus(true));
+  AppState.addEventListener('change', appState => {
+    if (appState === 'active') {
+      isStopped = false;
+    }
+    state.setValue(getAndroidState());
+  });
+  DeviceEventEmitter.addListener(ACTIVITY_STOP_EVENT, () => {
+    isStopped = true;
+    state.setValue(getAndroidState());
+  });
   return state;
+}
+
+export function createNativeLifecycle(): AppLifecycle {
+  return Platform.OS === 'ios'
+    ? createIosLifecycle()
+    : createAndroidLifecycle();
 }

@@ -1,7 +1,11 @@
 import type {NativeStackNavigationOptions} from '@react-navigation/native-stack';
 
-/** Screens draw their own header. */
-export const STACK_OPTIONS: NativeStackNavigationOptions = {headerShown: false};
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  // Screens draw their own header.
+  headerShown: false,
+  // From iOS 26, a swipe anywhere goes back by default, which competes with a drag along the price chart.
+  fullScreenGestureEnabled: false,
+};
 
 /**
  * A flow that slides up. It is not a native modal, because iOS presents those

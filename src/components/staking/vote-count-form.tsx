@@ -43,6 +43,7 @@ export function VoteCountForm({
         onChangeText={setText}
         onSubmitEditing={saveCount}
         inputMode="numeric"
+        enterKeyHint="done"
         maxLength={MAX_INPUT_LENGTH}
         placeholder="0"
         selectTextOnFocus

@@ -19,6 +19,7 @@ import {IconButton} from './icon-button';
 import {KeyboardAvoider} from './keyboard-avoider';
 import {Text} from './text';
 import {useAnnouncement} from './use-announcement';
+import {useKeyboardDismissal} from './use-keyboard-dismissal';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
@@ -54,14 +55,19 @@ export function SheetView({
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  const isKeyboardDismissed = useKeyboardDismissal();
+  const isOpen = isVisible && isKeyboardDismissed;
   useAnnouncement(title);
 
   useEffect(() => {
-    progress.set(withTiming(isVisible ? 1 : 0, TIMING));
+    progress.set(withTiming(isOpen ? 1 : 0, TIMING));
+  }, [isOpen, progress]);
+
+  useEffect(() => {
     if (!isVisible) {
       Keyboard.dismiss();
     }
-  }, [isVisible, progress]);
+  }, [isVisible]);
 
   const dragGesture = usePanGesture({
     activeOffsetY: SPACING.sm,
@@ -103,6 +109,7 @@ export function SheetView({
         role="dialog"
         aria-modal={isVisible}
         aria-label={title}
+        onAccessibilityEscape={onClose}
         style={[
           styles.panel,
           layout === 'list' && styles.tallPanel,
@@ -130,10 +137,10 @@ export function SheetView({
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}>
-            {children}
+            {isKeyboardDismissed && children}
           </ScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill}>{isKeyboardDismissed && children}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>

@@ -1,6 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
-import {BackHandler, Platform} from 'react-native';
+import {
+  BackHandler,
+  DeviceEventEmitter,
+  Keyboard,
+  Platform,
+} from 'react-native';
 
 import {renderComponent} from '@test/support/render-component';
 
@@ -101,6 +106,34 @@ test('the back button closes the sheet on Android, and iOS registers no handler'
   finishAnimation();
 
   expect(queryContent() === null).toBe(Platform.OS === 'android');
+});
+
+test('opening a sheet dismisses the keyboard', () => {
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  openSheet();
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('the content mounts only after an open keyboard has closed', () => {
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  openSheet();
+  expect(queryContent()).toBeNull();
+
+  act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+
+  expect(queryContent()).not.toBeNull();
+});
+
+test("VoiceOver's escape gesture closes the sheet", () => {
+  openSheet();
+
+  fireEvent(screen.getByText('Savings'), 'accessibilityEscape');
+  finishAnimation();
+
+  expect(queryContent()).toBeNull();
 });
 
 test('locking removes the sheet without an animation', () => {

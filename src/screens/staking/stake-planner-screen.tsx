@@ -125,6 +125,7 @@ export const StakePlannerScreen = observer(
           value={countText}
           onChangeText={setCountText}
           inputMode="numeric"
+          enterKeyHint="done"
           maxLength={MAX_TRANSFER_COUNT.toString().length}
           selectTextOnFocus
           error={

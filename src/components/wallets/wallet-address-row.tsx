@@ -53,6 +53,7 @@ export function WalletAddressRow({
           <View style={styles.labels}>
             <Text
               weight="semibold"
+              align="left"
               color={isSelected ? 'accent' : 'textPrimary'}
               numberOfLines={1}>
               {name}

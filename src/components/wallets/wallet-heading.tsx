@@ -26,7 +26,7 @@ export function WalletHeading({
           style={styles.name}>
           {name}
         </Text>
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="secondary" color="textSecondary" style={styles.count}>
           · {t('wallets.wordCount', {count: wordCount})}
         </Text>
       </View>
@@ -43,4 +43,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md},
   labels: {flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: 6},
   name: {flexShrink: 1},
+  count: {flexShrink: 0},
 });

@@ -1,4 +1,4 @@
-import type {AccountResources} from '@app/core/resources';
+import {type AccountResources, getAvailableUnits} from '@app/core/resources';
 import {
   type ResourceCost,
   computeRecoveryDurationMs,
@@ -36,10 +36,16 @@ export function ResourceMeters({
   function describeFreeTransfers(asset: 'Usdt' | 'Trx', cost: ResourceCost) {
     const freeCount = countFreeTransactions(cost, resources);
     if (freeCount > 0n) {
-      return t(`staking.meters.free${asset}`, {
+      const text = t(`staking.meters.free${asset}`, {
         ...createCountOptions(freeCount),
         ...(areBalancesHidden && {number: t('common.hiddenAmount')}),
       });
+      const hasEnergyForMore =
+        cost.energyUnits > 0n &&
+        getAvailableUnits(resources.energy) / cost.energyUnits > freeCount;
+      return hasEnergyForMore
+        ? t('staking.meters.limitedByBandwidth', {text})
+        : text;
     }
     const durationMs = computeRecoveryDurationMs(cost, resources);
     return durationMs === null

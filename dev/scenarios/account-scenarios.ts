@@ -1,5 +1,6 @@
 import {MAINNET_ID} from '@app/core/network';
 import {TransactionStore} from '@app/models/transaction-store';
+import {createSingleKeyPermissions} from '@dev/node/account-state';
 import {USDT} from '@dev/node/default-tokens';
 import {DAY_MS} from '@dev/node/time-units';
 
@@ -47,6 +48,17 @@ export async function changePermissions(environment: ScenarioEnvironment) {
   const address = await ensureWallet(environment);
   node.fundToken(address, USDT.id, convertToBaseUnits('2500', USDT));
   node.setControllingKey(address, DEMO_ADDRESSES.attacker);
+}
+
+/** The own key keeps the owner permission, and the attacker's key has the active one. */
+export async function addForeignKey(environment: ScenarioEnvironment) {
+  await fundSelectedAddress(environment);
+  const {activePermissions} = createSingleKeyPermissions(
+    DEMO_ADDRESSES.attacker,
+  );
+  environment.node.updateAccount(await ensureWallet(environment), {
+    activePermissions,
+  });
 }
 
 export async function blacklistAddress(environment: ScenarioEnvironment) {

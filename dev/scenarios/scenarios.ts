@@ -2,6 +2,7 @@ import type {NodeFaults} from '@dev/node/node-faults';
 import {HOUR_MS} from '@dev/node/time-units';
 
 import {
+  addForeignKey,
   addPendingTransfer,
   addTokensOnly,
   addTokensWithoutTrx,
@@ -52,6 +53,7 @@ const SCENARIOS = {
   'no-trx': addTokensWithoutTrx,
   unactivated: addTokensOnly,
   'permission-changed': changePermissions,
+  'foreign-key': addForeignKey,
   'pending-transfer': addPendingTransfer,
   blacklisted: blacklistAddress,
   'hard-content': loadHardContent,

@@ -61,3 +61,8 @@ export function computeAddress(publicKey: Uint8Array): string {
 export function shortenAddress(address: string, edgeLength = 4): string {
   return `${address.slice(0, edgeLength)}…${address.slice(-edgeLength)}`;
 }
+
+/** The whole address in groups of four characters. */
+export function groupAddress(address: string): string {
+  return address.replace(/.{4}(?=.)/g, '$& ');
+}

@@ -5,7 +5,11 @@ import {
 } from '@test/support/sample-addresses';
 
 import type {Account, Permission} from './account';
-import {findForeignSigners, findSigningPermissionId} from './permissions';
+import {
+  checkPermissions,
+  findForeignSigners,
+  findSigningPermissionId,
+} from './permissions';
 
 const NO_STAKE = {
   undelegatedSun: 0n,
@@ -96,5 +100,47 @@ describe('findForeignSigners', () => {
     );
 
     expect(findForeignSigners(account)).toEqual([]);
+  });
+});
+
+describe('checkPermissions', () => {
+  const foreignPermission = createPermission([LANDLORD_ADDRESS]);
+
+  test('an unchanged account has no risk', () => {
+    expect(checkPermissions(createAccount(null)).risk).toBeNull();
+  });
+
+  test('fault 19: a foreign owner key disables sending and staking', () => {
+    expect(checkPermissions(createAccount(foreignPermission))).toEqual({
+      risk: 'cannotSend',
+      foreignSigners: [LANDLORD_ADDRESS],
+      canSend: false,
+      canStake: false,
+    });
+  });
+
+  test('fault 19: reports a foreign key beside the own key', () => {
+    const account = createAccount(null, {...foreignPermission, id: 2});
+
+    expect(checkPermissions(account)).toMatchObject({
+      risk: 'foreignKey',
+      canSend: true,
+    });
+  });
+
+  test('an active permission for transfers enables only sending', () => {
+    const account = createAccount(
+      foreignPermission,
+      createPermission([TEST_ADDRESS], {
+        id: 2,
+        operationsHex: TRANSFER_ONLY_HEX,
+      }),
+    );
+
+    expect(checkPermissions(account)).toMatchObject({
+      risk: 'restricted',
+      canSend: true,
+      canStake: false,
+    });
   });
 });

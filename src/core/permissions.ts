@@ -72,3 +72,48 @@ export function findForeignSigners(account: Account | null): string[] {
   });
   return [...new Set(addresses)];
 }
+
+const PAYMENT_TYPES = ['transfer', 'tokenTransfer'] as const;
+const STAKING_TYPES = [
+  'stake',
+  'unstake',
+  'cancelUnstakes',
+  'withdraw',
+  'delegate',
+  'undelegate',
+  'vote',
+  'claim',
+] as const;
+
+export interface PermissionCheck {
+  /** `restricted` means that the own key can send, but cannot sign every type. */
+  risk: 'cannotSend' | 'restricted' | 'foreignKey' | null;
+  foreignSigners: string[];
+  /** True when the own key can sign at least one type of the group. */
+  canSend: boolean;
+  canStake: boolean;
+}
+
+export function checkPermissions(account: Account | null): PermissionCheck {
+  const canSign = (type: TransactionIntent['type']) =>
+    findSigningPermissionId(account, type) !== null;
+  const foreignSigners = findForeignSigners(account);
+  const canSend = PAYMENT_TYPES.some(canSign);
+
+  function findRisk(): PermissionCheck['risk'] {
+    if (!canSend) {
+      return 'cannotSend';
+    }
+    if (![...PAYMENT_TYPES, ...STAKING_TYPES].every(canSign)) {
+      return 'restricted';
+    }
+    return foreignSigners.length > 0 ? 'foreignKey' : null;
+  }
+
+  return {
+    risk: findRisk(),
+    foreignSigners,
+    canSend,
+    canStake: STAKING_TYPES.some(canSign),
+  };
+}

@@ -18,6 +18,7 @@ import {
 import {useAccount} from './use-account';
 import {useChainParameters} from './use-chain-parameters';
 import {useStores} from './use-stores';
+import {useBlacklistStatus} from './use-token-facts';
 
 const STALE_TIME_MS = 15_000;
 const RETRY_INTERVAL_MS = 10_000;
@@ -53,6 +54,7 @@ export function useFeeEstimate(
     hasRecipientFact ? intent.recipientAddress : ownerAddress,
     {isCacheOnly: !hasRecipientFact},
   );
+  const blacklist = useBlacklistStatus(intent);
   const sender = useQuery({
     queryKey: [networkId, ownerAddress, 'facts', ...getSenderFactsKey(intent)],
     queryFn: ({signal}) =>
@@ -86,6 +88,7 @@ export function useFeeEstimate(
           {
             ...sender.data,
             parameters: parameters.data,
+            blacklistStatus: blacklist?.value,
             recipientAccount: hasRecipientFact ? recipient.data : undefined,
           },
           transactions.listBySender(networkId, ownerAddress),
@@ -97,6 +100,8 @@ export function useFeeEstimate(
     ...(facts ? validateIntent(intent, facts) : {estimate: null, issue: null}),
     error,
     refetch: () =>
-      Promise.all([sender, ...cachedQueries].map(query => query.refetch())),
+      Promise.all(
+        [sender, blacklist, ...cachedQueries].map(query => query?.refetch()),
+      ),
   };
 }

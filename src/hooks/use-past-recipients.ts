@@ -15,13 +15,16 @@ import {useHistorySources} from './use-history';
 
 const STALE_TIME_MS = 5 * 60_000;
 
-const paymentsSchema = v.array(signedPaymentSchema);
+const paymentPageSchema = v.object({
+  payments: v.array(signedPaymentSchema),
+  isComplete: v.boolean(),
+});
 
 export interface PastRecipients {
   /** The number of successful payments that the address signed, by recipient. */
   paymentCounts: ReadonlyMap<string, number>;
-  /** False until the index has answered once. Until then, a missing recipient proves nothing. */
-  isLoaded: boolean;
+  /** False when older payments may be missing. `undefined` until the index has answered once. */
+  isComplete: boolean | undefined;
   error: Error | null;
   refetch: () => Promise<unknown>;
 }
@@ -30,20 +33,30 @@ export interface PastRecipients {
  * Combines the loaded history, this device's transactions and one request for
  * the latest outgoing rows, which incoming spam cannot push off the page.
  */
-export function usePastRecipients(address: string): PastRecipients {
+export function usePastRecipients(
+  address: string,
+  options?: {isCacheOnly: boolean},
+): PastRecipients {
   const {history, trackedTransactions} = useHistorySources(address);
   const {data, error, refetch} = useCachedQuery({
     key: [address, 'signedPayments'],
-    schema: paymentsSchema,
+    schema: paymentPageSchema,
     fetchData: async chainClient => {
       const page = await chainClient.getTransactionPage(address, {
         limit: PAGE_SIZE,
         isOutgoingOnly: true,
       });
-      return listIndexedPayments(address, page.rows);
+      return {
+        payments: listIndexedPayments(address, page.rows),
+        isComplete: page.nextCursor === null && page.skippedRowCount === 0,
+      };
     },
-    mergeData: mergePayments,
+    mergeData: (previous, current) => ({
+      ...current,
+      payments: mergePayments(previous.payments, current.payments),
+    }),
     staleTimeMs: STALE_TIME_MS,
+    ...options,
   });
 
   const paymentCounts = useMemo(() => {
@@ -53,12 +66,12 @@ export function usePastRecipients(address: string): PastRecipients {
     );
     const recentPayments = [
       ...listTrackedPayments(trackedTransactions),
-      ...(data ?? []),
+      ...(data?.payments ?? []),
     ];
     return countPaymentsByRecipient(
       mergePayments(loadedPayments, recentPayments),
     );
   }, [address, data, history, trackedTransactions]);
 
-  return {paymentCounts, isLoaded: data !== undefined, error, refetch};
+  return {paymentCounts, isComplete: data?.isComplete, error, refetch};
 }

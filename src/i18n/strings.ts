@@ -1,4 +1,5 @@
 import asset from '@assets/locales/en/asset.json';
+import checks from '@assets/locales/en/checks.json';
 import common from '@assets/locales/en/common.json';
 import contacts from '@assets/locales/en/contacts.json';
 import history from '@assets/locales/en/history.json';
@@ -18,6 +19,7 @@ import wallets from '@assets/locales/en/wallets.json';
 /** Every user-visible string, keyed by flow: `t('send.title')`. */
 export const englishStrings = {
   asset,
+  checks,
   common,
   contacts,
   history,

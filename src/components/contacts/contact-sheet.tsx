@@ -18,7 +18,8 @@ import {SPACING} from '@app/theme/metrics';
 interface ContactSheetProps {
   contact: Contact;
   isVisible: boolean;
-  isSendDisabled: boolean;
+  /** Disables Send and replaces its label. */
+  sendDisabledReason: string | null;
   onSend: () => void;
   onCopy: () => void;
   onEdit: () => void;
@@ -29,7 +30,7 @@ interface ContactSheetProps {
 export function ContactSheet({
   contact: {address, label},
   isVisible,
-  isSendDisabled,
+  sendDisabledReason,
   onSend,
   onCopy,
   onEdit,
@@ -43,9 +44,9 @@ export function ContactSheet({
       onClose={onClose}
       footer={
         <Button
-          label={isSendDisabled ? t('contacts.sendOffline') : t('send.title')}
+          label={sendDisabledReason ?? t('send.title')}
           icon={ArrowUpRight}
-          isDisabled={isSendDisabled}
+          isDisabled={sendDisabledReason !== null}
           onPress={onSend}
         />
       }>

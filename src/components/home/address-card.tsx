@@ -21,8 +21,8 @@ interface AddressCardProps {
   colorIndex: number;
   /** Every action applies to the selected address, so other cards disable theirs. */
   isEnabled: boolean;
-  /** False disables Send and Stake. */
-  canTransact: boolean;
+  canSend: boolean;
+  canStake: boolean;
   onCopy: () => void;
   onSend: () => void;
   onReceive: () => void;
@@ -35,7 +35,8 @@ export function AddressCard({
   address,
   colorIndex,
   isEnabled,
-  canTransact,
+  canSend,
+  canStake,
   onCopy,
   onSend,
   onReceive,
@@ -43,7 +44,6 @@ export function AddressCard({
   children,
 }: AddressCardProps) {
   const shortAddress = shortenAddress(address.base58);
-  const isTransactingDisabled = !isEnabled || !canTransact;
   return (
     <WalletCard colorIndex={colorIndex} style={styles.card}>
       <View style={styles.topLine}>
@@ -73,7 +73,7 @@ export function AddressCard({
           icon={ArrowUpRight}
           label={t('home.card.send')}
           isOnCard
-          isDisabled={isTransactingDisabled}
+          isDisabled={!isEnabled || !canSend}
           onPress={onSend}
         />
         <ActionTile
@@ -87,7 +87,7 @@ export function AddressCard({
           icon={Layers}
           label={t('home.card.stake')}
           isOnCard
-          isDisabled={isTransactingDisabled}
+          isDisabled={!isEnabled || !canStake}
           onPress={onStake}
         />
       </ButtonRow>

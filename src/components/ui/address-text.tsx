@@ -1,3 +1,4 @@
+import {groupAddress} from '@app/core/address';
 import type {ColorToken} from '@app/theme/colors';
 
 import {Text} from './text';
@@ -22,7 +23,7 @@ export function AddressText({
       weight="medium"
       color={color}
       align={align}>
-      {address.match(/.{1,4}/g)?.join(' ')}
+      {groupAddress(address)}
     </Text>
   );
 }

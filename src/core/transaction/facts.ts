@@ -2,6 +2,7 @@ import type {Account} from '@app/core/account';
 import type {ChainParameters} from '@app/core/chain-parameters';
 import type {ContractCallResult} from '@app/core/contract-call';
 import type {Delegation} from '@app/core/delegation';
+import type {BlacklistStatus} from '@app/core/recipient-check';
 import type {AccountResources} from '@app/core/resources';
 
 import type {IntentOf, TransactionIntent} from './intent';
@@ -14,6 +15,8 @@ export interface OperationFacts {
   dryRun: ContractCallResult;
   /** tokenTransfer. `null` if the contract did not answer `balanceOf`. */
   tokenBalanceBaseUnits: bigint | null;
+  /** tokenTransfer of USDT, once the recipient check has it. */
+  blacklistStatus: BlacklistStatus;
   /** unstake, cancelUnstakes, withdraw, delegate, undelegate, claim */
   headTimeMs: number;
   /** delegate */

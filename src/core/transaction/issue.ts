@@ -14,6 +14,8 @@ export type IntentIssue =
   // Token transfers
   | {code: 'insufficientTokenBalance'; availableBaseUnits: bigint}
   | {code: 'recipientIsTokenContract'}
+  | {code: 'senderBlacklisted'}
+  | {code: 'recipientBlacklisted'}
   | {code: 'tokenContractMissing'}
   /** `reason` is the contract's untrusted text. */
   | {code: 'dryRunReverted'; reason: string | null}

@@ -78,6 +78,12 @@ export function findTokenTransferIssue(
   if (intent.recipientAddress === intent.contractAddress) {
     return {code: 'recipientIsTokenContract'};
   }
+  if (facts.blacklistStatus === 'senderListed') {
+    return {code: 'senderBlacklisted'};
+  }
+  if (facts.blacklistStatus === 'recipientListed') {
+    return {code: 'recipientBlacklisted'};
+  }
   if (intent.amountBaseUnits <= 0n) {
     return {code: 'amountZero'};
   }

@@ -15,6 +15,7 @@ import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {TRX} from '@app/core/token';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
+import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {usePortfolio} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {
@@ -60,7 +61,9 @@ export const AssetScreen = observer(
   ({navigation, route}: RootScreenProps<'Asset'>) => {
     const {tokenId} = route.params;
     const isOnline = useIsOnline();
-    const portfolio = usePortfolio(useSelectedAddress().base58, {
+    const address = useSelectedAddress().base58;
+    const {canSend} = usePermissionCheck(address);
+    const portfolio = usePortfolio(address, {
       isCacheOnly: !useIsScreenActive(),
       refetchIntervalMs: REFRESH_INTERVAL_MS,
     });
@@ -111,7 +114,7 @@ export const AssetScreen = observer(
             />
             <Button
               label={t('asset.send')}
-              isDisabled={!isOnline || portfolio.error !== null}
+              isDisabled={!canSend || !isOnline || portfolio.error !== null}
               onPress={() => navigation.navigate('Send', {tokenId})}
             />
           </ButtonRow>

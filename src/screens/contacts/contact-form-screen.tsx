@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 
+import {RecipientWarningNotice} from '@app/components/checks/recipient-warning-notice';
 import {AddressField} from '@app/components/send/address-field';
 import {Button} from '@app/components/ui/button';
 import {ConfirmationSheet} from '@app/components/ui/confirmation-sheet';
@@ -13,9 +14,11 @@ import type {ContactFields} from '@app/core/contact';
 import {MAX_LABEL_TEXT_LENGTH, parseLabel} from '@app/core/label';
 import type {PaymentRequest} from '@app/core/payment-request';
 import {parseRecipientInput} from '@app/core/recipient-input';
+import {useAcknowledgements} from '@app/hooks/use-acknowledgements';
 import {useLabeledAddresses} from '@app/hooks/use-address-label';
 import {useClipboardReader} from '@app/hooks/use-clipboard-reader';
 import {useDiscardGuard} from '@app/hooks/use-discard-guard';
+import {useLookalikeCheck} from '@app/hooks/use-recipient-check';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import {getLabelErrorMessage} from '@app/i18n/label-error-message';
@@ -49,10 +52,10 @@ export const ContactFormScreen = observer(({navigation, route}: Props) => {
     labelText !== initialLabel || addressInput.text !== initialAddress;
   const {leaveAfterSave, sheetProps} = useDiscardGuard(hasChanges);
 
-  const getDuplicateError = ({address}: PaymentRequest) => {
-    const entry = labeledAddresses.get(address);
+  const getDuplicateError = (request: PaymentRequest) => {
+    const entry = labeledAddresses.get(request.address);
     return entry &&
-      address !== editedContact?.address &&
+      request.address !== editedContact?.address &&
       saveStatus !== 'saving'
       ? t(`contacts.duplicateAddress.${entry.kind}`, {label: entry.label})
       : null;
@@ -67,9 +70,14 @@ export const ContactFormScreen = observer(({navigation, route}: Props) => {
       ? null
       : getLabelErrorMessage(label.error);
   };
+  const address =
+    addressError === null ? addressInput.request?.address : undefined;
+  const {imitated, hasFailed: hasCheckFailed} = useLookalikeCheck(address);
+  const warning = imitated && ({code: 'lookalike', imitated} as const);
+  const {isAcknowledged, setAcknowledged} = useAcknowledgements(address ?? '');
   const fields: ContactFields | null =
-    label.ok && addressInput.request && addressError === null
-      ? {label: label.value, address: addressInput.request.address}
+    label.ok && address && (warning === null || isAcknowledged(warning))
+      ? {label: label.value, address}
       : null;
 
   const saveContact = async () => {
@@ -143,6 +151,20 @@ export const ContactFormScreen = observer(({navigation, route}: Props) => {
         onScan={() => setIsScanning(true)}
         onSubmit={saveContact}
       />
+      {address && warning && (
+        <RecipientWarningNotice
+          address={address}
+          warning={warning}
+          isAcknowledged={isAcknowledged(warning)}
+          onChange={value => setAcknowledged(warning, value)}
+          onUseKnown={knownAddress =>
+            setAddressInput(parseRecipientInput(knownAddress, 'typed'))
+          }
+        />
+      )}
+      {address && hasCheckFailed && (
+        <Notice text={t('checks.failed.history')} />
+      )}
       {isScanning && (
         <AddressScanner
           getRequestError={getDuplicateError}

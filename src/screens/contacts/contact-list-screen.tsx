@@ -22,6 +22,8 @@ import {useToast} from '@app/components/ui/use-toast';
 import type {Contact} from '@app/core/contact';
 import {searchAddresses} from '@app/core/labeled-address';
 import {useIsOnline} from '@app/hooks/use-is-online';
+import {usePermissionCheck} from '@app/hooks/use-permission-check';
+import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
@@ -33,7 +35,8 @@ type Props = ContactsScreenProps<'ContactList'>;
 export const ContactListScreen = observer(({navigation}: Props) => {
   const {contacts: store} = useStores();
   const {clipboard} = useServices();
-  const isOnline = useIsOnline();
+  const offlineReason = useIsOnline() ? null : t('contacts.sendOffline');
+  const {canSend} = usePermissionCheck(useSelectedAddress().base58);
   const {showToast} = useToast();
   const [query, setQuery] = useState('');
   // The contact stays set while its sheet slides out.
@@ -120,7 +123,9 @@ export const ContactListScreen = observer(({navigation}: Props) => {
           <ContactSheet
             contact={contact}
             isVisible={openSheet === 'details'}
-            isSendDisabled={!isOnline}
+            sendDisabledReason={
+              canSend ? offlineReason : t('checks.permissions.sendDisabled')
+            }
             onSend={() => {
               closeSheet();
               navigation.navigate('Send', {recipientAddress: contact.address});

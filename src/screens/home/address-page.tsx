@@ -6,6 +6,7 @@ import {CardBalance} from '@app/components/home/card-balance';
 import {useToast} from '@app/components/ui/use-toast';
 import type {WalletAddress} from '@app/core/wallet';
 import {useIsOnline} from '@app/hooks/use-is-online';
+import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {usePortfolio} from '@app/hooks/use-portfolio';
 import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
@@ -27,6 +28,7 @@ export const AddressPage = observer(
     const {network, settings, wallets} = useStores();
     const {showToast} = useToast();
     const portfolio = usePortfolio(address.base58, {isCacheOnly: true});
+    const {canSend, canStake} = usePermissionCheck(address.base58);
     const isStale = !useIsOnline() || portfolio.error !== null;
 
     // A copied address receives funds, so it needs the same check as on Receive.
@@ -50,7 +52,8 @@ export const AddressPage = observer(
         address={address}
         colorIndex={colorIndex}
         isEnabled={isInteractive && address.id === wallets.selectedAddress?.id}
-        canTransact={!isStale}
+        canSend={canSend && !isStale}
+        canStake={canStake && !isStale}
         onCopy={copyAddress}
         onSend={() => navigation.navigate('Send')}
         onReceive={() => navigation.navigate('Receive')}

@@ -11,16 +11,22 @@ import {t} from '@app/i18n/i18n';
 
 interface AssetsPlaceholderProps {
   portfolio: PortfolioQuery;
+  /** False omits the empty state, which invites a deposit. */
+  canSend: boolean;
   onRetry: () => void;
 }
 
 /** The empty, offline, error or loading state of an asset list with no rows. */
 export function AssetsPlaceholder({
+  canSend,
   portfolio,
   onRetry,
 }: AssetsPlaceholderProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  if (portfolio.data && !canSend) {
+    return null;
+  }
   if (portfolio.data) {
     return (
       <EmptyState

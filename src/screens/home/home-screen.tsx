@@ -12,6 +12,7 @@ import {useToast} from '@app/components/ui/use-toast';
 import {useAddressRefresh} from '@app/hooks/use-address-refresh';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
+import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {usePortfolio} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useStores} from '@app/hooks/use-stores';
@@ -33,6 +34,8 @@ export const HomeScreen = observer(() => {
     isCacheOnly: !useIsScreenActive(),
     refetchIntervalMs: REFRESH_INTERVAL_MS,
   });
+
+  const {canSend} = usePermissionCheck(address);
 
   const refreshAddress = useAddressRefresh(address);
   const refreshData = () =>
@@ -60,7 +63,7 @@ export const HomeScreen = observer(() => {
           walletName={wallets.selectedWallet?.name ?? ''}
           networkId={network.networkId}
           areBalancesHidden={areBalancesHidden}
-          isScanDisabled={isStale}
+          isScanDisabled={isStale || !canSend}
           onToggleBalances={toggleBalances}
           onOpenWallets={() => navigation.navigate('Wallets')}
           onScan={() => navigation.navigate('Send', {shouldScan: true})}
@@ -91,7 +94,11 @@ export const HomeScreen = observer(() => {
           </>
         }
         ListEmptyComponent={
-          <AssetsPlaceholder portfolio={portfolio} onRetry={refreshData} />
+          <AssetsPlaceholder
+            canSend={canSend}
+            portfolio={portfolio}
+            onRetry={refreshData}
+          />
         }
         // Anchoring the first row would scroll the card when a notice appears above the list.
         maintainVisibleContentPosition={{disabled: true}}

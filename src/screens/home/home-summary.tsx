@@ -1,9 +1,11 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 
+import {PermissionNotice} from '@app/components/checks/permission-notice';
 import {Notice} from '@app/components/ui/notice';
 import {useAccount} from '@app/hooks/use-account';
 import {useIsOnline} from '@app/hooks/use-is-online';
+import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import type {PortfolioQuery} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useStores} from '@app/hooks/use-stores';
@@ -26,11 +28,15 @@ export const HomeSummary = observer(
     const {selectedWallet} = useStores().wallets;
     const address = useSelectedAddress().base58;
     const account = useAccount(address, {isCacheOnly: true}).data;
+    const permissions = usePermissionCheck(address);
     const hasTokensOnly = account === null && portfolio.data?.isEmpty === false;
     // Resources recover by the minute, so stale values would mislead.
     const isCurrent = useIsOnline() && portfolio.error === null;
     const hasMeters =
-      isCurrent && Boolean(account) && portfolio.data?.isEmpty === false;
+      isCurrent &&
+      permissions.canSend &&
+      Boolean(account) &&
+      portfolio.data?.isEmpty === false;
     return (
       <View>
         <View style={styles.sections}>
@@ -42,6 +48,7 @@ export const HomeSummary = observer(
           </View>
         </View>
         <View style={styles.sections}>
+          <PermissionNotice check={permissions} />
           {hasMeters && <AccountMeters address={address} />}
           <PendingTransactions address={address} />
           {hasTokensOnly && (

@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import {observer} from 'mobx-react-lite';
 
+import {PermissionNotice} from '@app/components/checks/permission-notice';
 import {ReceiveCard} from '@app/components/receive/receive-card';
 import {Button} from '@app/components/ui/button';
 import {ButtonRow} from '@app/components/ui/button-row';
@@ -13,6 +14,8 @@ import {Screen} from '@app/components/ui/screen';
 import {useToast} from '@app/components/ui/use-toast';
 import {useAccount} from '@app/hooks/use-account';
 import {useAddressVerification} from '@app/hooks/use-address-verification';
+import {useIsOnline} from '@app/hooks/use-is-online';
+import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
@@ -27,7 +30,11 @@ export const ReceiveScreen = observer(
     const {showToast} = useToast();
     const address = useSelectedAddress();
     const {status, retry} = useAddressVerification(address);
-    const account = useAccount(address.base58).data;
+    const {data: account, error} = useAccount(address.base58);
+    const permissions = usePermissionCheck(address.base58);
+    const isOnline = useIsOnline();
+    const hasCheckFailed =
+      error !== null || (!isOnline && account === undefined);
 
     const copyAddress = () => {
       clipboard.writeText(address.base58);
@@ -79,17 +86,21 @@ export const ReceiveScreen = observer(
             />
           </ButtonRow>
         }>
+        <PermissionNotice check={permissions} />
         <ReceiveCard
           colorIndex={wallets.selectedWallet?.colorIndex ?? 0}
           name={address.name}
           address={isVerified ? address.base58 : null}
         />
-        <Notice
-          tone="warning"
-          text={t(
-            network.isMainnet ? 'receive.network' : 'receive.testNetwork',
-          )}
-        />
+        {permissions.canSend && (
+          <Notice
+            tone="warning"
+            text={t(
+              network.isMainnet ? 'receive.network' : 'receive.testNetwork',
+            )}
+          />
+        )}
+        {hasCheckFailed && <Notice text={t('checks.permissions.failed')} />}
         {account === null && <Notice text={t('receive.notActivated')} />}
       </Screen>
     );

@@ -7,9 +7,10 @@ import {ReviewActions} from '@app/components/review/review-actions';
 import {ReviewNotice} from '@app/components/review/review-notice';
 import {Header} from '@app/components/ui/header';
 import {Screen} from '@app/components/ui/screen';
+import {Text} from '@app/components/ui/text';
 import {formatTokenAmount} from '@app/core/amount-format';
 import {TRX} from '@app/core/token';
-import {parseIntent} from '@app/core/transaction/intent';
+import {parseIntent, serializeIntent} from '@app/core/transaction/intent';
 import {isMissingTrxIssue} from '@app/core/transaction/issue';
 import {
   getPaymentBaseUnits,
@@ -28,6 +29,8 @@ import type {RootScreenProps} from '@app/navigation/root-routes';
 import {NetworkBadge} from '@app/screens/settings/network-badge';
 
 import {IntentSummary} from './intent-summary';
+import {ReviewFindings, ReviewWarnings} from './review-checks';
+import {useReviewChecks} from './use-review-checks';
 import {useReviewNavigation} from './use-review-navigation';
 
 /** Lets TRX that arrives during the review enable Confirm. */
@@ -65,9 +68,13 @@ export const ReviewScreen = observer(
     );
     const {facts, estimate, issue, error} = isBusy ? confirmedFee : liveFee;
 
+    const checks = useReviewChecks(intent, {estimate, issue}, token);
+
     const loadError = error ?? (token ? null : tokenQuery.error);
-    const isConfirmEnabled =
+    const isValid =
       isOnline && Boolean(token) && estimate !== null && issue === null;
+    const isConfirmEnabled =
+      isValid && !checks.isPending && !checks.needsAcknowledgement;
     const amountText =
       isPayment(intent) && token
         ? formatTokenAmount(getPaymentBaseUnits(intent), token)
@@ -88,7 +95,17 @@ export const ReviewScreen = observer(
       });
     };
 
+    // A new screen, so that no acknowledgement carries over.
+    const changeRecipient = (recipientAddress: string) => {
+      if ('recipientAddress' in intent) {
+        navigation.replace('Review', {
+          serializedIntent: serializeIntent({...intent, recipientAddress}),
+        });
+      }
+    };
+
     const retryLoad = () => {
+      checks.refetchFailedChecks();
       void liveFee.refetch();
       if (tokenQuery.error) {
         void tokenQuery.refetch();
@@ -114,6 +131,11 @@ export const ReviewScreen = observer(
               token={token ?? undefined}
               onRetry={retryLoad}
             />
+            {isValid && checks.needsAcknowledgement && (
+              <Text variant="caption" color="textSecondary" align="center">
+                {t('checks.acknowledgeHint')}
+              </Text>
+            )}
             <ReviewActions
               biometryType={session.isBiometricsEnabled ? biometryType : null}
               isConfirmEnabled={isConfirmEnabled}
@@ -127,6 +149,10 @@ export const ReviewScreen = observer(
             />
           </>
         }>
+        <ReviewWarnings
+          checks={checks}
+          onChangeRecipient={isBusy ? null : changeRecipient}
+        />
         <IntentSummary intent={intent} facts={facts} />
         {estimate && (
           <FeePanel
@@ -137,6 +163,12 @@ export const ReviewScreen = observer(
         {facts === null && error === null && isOnline && (
           <FeePanelSkeleton hasEnergy={intent.type === 'tokenTransfer'} />
         )}
+        <ReviewFindings
+          checks={checks}
+          estimate={estimate}
+          facts={facts}
+          symbol={token?.symbol ?? t('tokens.unknownToken')}
+        />
         <DuplicateSheet
           transaction={state.status === 'duplicate' ? state.transaction : null}
           amountText={amountText ?? ''}

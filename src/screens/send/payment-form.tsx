@@ -26,6 +26,7 @@ import {useClipboardReader} from '@app/hooks/use-clipboard-reader';
 import {useFiat} from '@app/hooks/use-fiat';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePaymentEstimate} from '@app/hooks/use-payment-estimate';
+import {useRecipientCheck} from '@app/hooks/use-recipient-check';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {getAmountErrorMessage} from '@app/i18n/amount-error-message';
 import {t} from '@app/i18n/i18n';
@@ -83,6 +84,8 @@ export const PaymentForm = observer((props: PaymentFormProps) => {
   const {availableBaseUnits, estimate, issue, error, getMaxAmount, refetch} =
     usePaymentEstimate(payment);
   const maxBaseUnits = getMaxAmount(memo);
+  // The review's checks load while the amount is typed.
+  useRecipientCheck(createPaymentIntent(payment));
 
   const isAboveAvailable =
     availableBaseUnits !== undefined && amountBaseUnits > availableBaseUnits;

@@ -3,6 +3,7 @@ import {observer} from 'mobx-react-lite';
 import {type ReactNode, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
+import {LookalikeNotice} from '@app/components/checks/lookalike-notice';
 import {AddressField} from '@app/components/send/address-field';
 import {AddressPanel} from '@app/components/send/address-panel';
 import {RecipientList} from '@app/components/send/recipient-list';
@@ -17,6 +18,7 @@ import {
 } from '@app/core/recipient-input';
 import {useAccount} from '@app/hooks/use-account';
 import {useClipboardReader} from '@app/hooks/use-clipboard-reader';
+import {useLookalikeCheck} from '@app/hooks/use-recipient-check';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
@@ -64,6 +66,8 @@ export const RecipientForm = observer(
     // The fee depends on the recipient's account, so its request starts here.
     useAccount(request?.address ?? senderAddress, {isCacheOnly: !request});
 
+    const {imitated} = useLookalikeCheck(request?.address);
+
     const findMatches = (entries: readonly LabeledAddress[]) =>
       input.request
         ? []
@@ -100,7 +104,14 @@ export const RecipientForm = observer(
           onScan={() => setIsScanning(true)}
           onSubmit={submitRecipient}
         />
-        {request && (
+        {request && imitated && (
+          <LookalikeNotice
+            address={request.address}
+            imitated={imitated}
+            onUseKnown={() => fillField(imitated.address)}
+          />
+        )}
+        {request && !imitated && (
           <AddressPanel
             address={request.address}
             entry={addressDirectory.entriesByAddress.get(request.address)}

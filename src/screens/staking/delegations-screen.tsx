@@ -17,6 +17,7 @@ import {useAddressRefresh} from '@app/hooks/use-address-refresh';
 import {useBlockTime} from '@app/hooks/use-block-time';
 import {useDelegationCounterparties} from '@app/hooks/use-delegations';
 import {useIsOnline} from '@app/hooks/use-is-online';
+import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
@@ -40,6 +41,8 @@ export const DelegationsScreen = observer(
     const refreshAddress = useAddressRefresh(address);
     const refreshControl = useRefreshControl(refreshAddress);
     const failure = describeLoadFailure(query.error, useIsOnline());
+    const canTransact =
+      usePermissionCheck(address).canStake && failure === null;
     const addresses = {
       outgoing: query.data?.recipientAddresses,
       incoming: query.data?.ownerAddresses,
@@ -88,7 +91,7 @@ export const DelegationsScreen = observer(
         footer={
           <Button
             label={t('staking.actions.delegate')}
-            isDisabled={failure !== null}
+            isDisabled={!canTransact}
             onPress={() => navigation.navigate('DelegateRecipient')}
           />
         }>
@@ -102,7 +105,7 @@ export const DelegationsScreen = observer(
               isOutgoing={direction === 'outgoing'}
               networkSupply={networkSupply}
               headTimeMs={headTimeMs}
-              canTransact={failure === null}
+              canTransact={canTransact}
               onUndelegate={resource =>
                 navigation.navigate('Undelegate', {
                   recipientAddress: counterpartyAddress,

@@ -20,6 +20,7 @@ import {useAvailableBalance} from '@app/hooks/use-available-balance';
 import {useChainParameters} from '@app/hooks/use-chain-parameters';
 import {useFiat} from '@app/hooks/use-fiat';
 import {useIsOnline} from '@app/hooks/use-is-online';
+import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {usePlanningResources} from '@app/hooks/use-planning-resources';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useStores} from '@app/hooks/use-stores';
@@ -40,6 +41,7 @@ export const StakePlannerScreen = observer(
     const {areBalancesHidden} = useStores().settings.values;
     const fiat = useFiat({isCacheOnly: true});
     const availableSun = useAvailableBalance(address, TRX.id);
+    const {canStake} = usePermissionCheck(address);
     const resourcesQuery = usePlanningResources(address);
     const parametersQuery = useChainParameters();
     const costQuery = useUsdtTransferCost(address);
@@ -104,7 +106,7 @@ export const StakePlannerScreen = observer(
             })}
             variant={index === 0 ? 'primary' : 'secondary'}
             size={index === 0 ? 'large' : 'medium'}
-            isDisabled={failure !== null}
+            isDisabled={!canStake || failure !== null}
             onPress={() =>
               navigation.navigate('Stake', {
                 resource,
@@ -158,7 +160,7 @@ export const StakePlannerScreen = observer(
           <PlanResult
             plan={plan}
             savingFiatText={fiat.formatValue(TRX.id, plan.monthlySavingSun)}
-            availableSun={availableSun}
+            availableSun={canStake ? availableSun : undefined}
             areBalancesHidden={areBalancesHidden}
           />
         )}

@@ -33,11 +33,18 @@ interface StakingIntroductionProps {
   address: string;
   balanceSun: bigint;
   canTransact: boolean;
+  /** False when the wallet could not move TRX that arrives. */
+  isDepositSafe: boolean;
 }
 
 /** What staking would do for a user with no stake. Each line gains its figures once they load. */
 export const StakingIntroduction = observer(
-  ({address, balanceSun, canTransact}: StakingIntroductionProps) => {
+  ({
+    address,
+    balanceSun,
+    canTransact,
+    isDepositSafe,
+  }: StakingIntroductionProps) => {
     const navigation = useNavigation();
     const isCompact = useIsCompactHeight();
     const {areBalancesHidden} = useStores().settings.values;
@@ -103,10 +110,10 @@ export const StakingIntroduction = observer(
           }
         />
         <View style={styles.actions}>
-          {canStake ? (
+          {canStake || !isDepositSafe ? (
             <Button
               label={t('staking.introduction.stake')}
-              isDisabled={!canTransact}
+              isDisabled={!canTransact || !canStake}
               onPress={() => navigation.navigate('Staking', {screen: 'Stake'})}
             />
           ) : (

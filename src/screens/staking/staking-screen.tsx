@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import {observer} from 'mobx-react-lite';
 
+import {PermissionNotice} from '@app/components/checks/permission-notice';
 import {StakingSkeleton} from '@app/components/staking/staking-skeleton';
 import {ErrorState} from '@app/components/ui/error-state';
 import {Header} from '@app/components/ui/header';
@@ -12,6 +13,7 @@ import {useAccount} from '@app/hooks/use-account';
 import {useAddressRefresh} from '@app/hooks/use-address-refresh';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
+import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {useReward} from '@app/hooks/use-reward';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
@@ -34,6 +36,7 @@ export const StakingScreen = observer(() => {
     refetchIntervalMs: REFRESH_INTERVAL_MS,
   };
   const accountQuery = useAccount(address, queryOptions);
+  const permissions = usePermissionCheck(address);
   const rewardQuery = useReward(address, queryOptions);
   const {data: account, error, isFetching} = accountQuery;
   const failure = describeLoadFailure(error, isOnline);
@@ -51,7 +54,7 @@ export const StakingScreen = observer(() => {
         />
       );
     }
-    const canTransact = failure === null;
+    const canTransact = failure === null && permissions.canStake;
     return account && hasStakingActivity(account, rewardQuery.data) ? (
       <StakingOverview
         account={account}
@@ -62,6 +65,7 @@ export const StakingScreen = observer(() => {
       <StakingIntroduction
         address={address}
         balanceSun={account?.balanceSun ?? 0n}
+        isDepositSafe={permissions.canSend}
         canTransact={canTransact}
       />
     );
@@ -84,6 +88,7 @@ export const StakingScreen = observer(() => {
       }
       onRefresh={refreshAddress}>
       <StaleDataNotice query={accountQuery} onRetry={refreshAddress} />
+      <PermissionNotice check={permissions} />
       {renderContent()}
     </Screen>
   );

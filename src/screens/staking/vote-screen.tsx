@@ -9,6 +9,7 @@ import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {getVotePower} from '@app/core/staking-limits';
 import {useAccount} from '@app/hooks/use-account';
 import {useIsOnline} from '@app/hooks/use-is-online';
+import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {useRepresentatives} from '@app/hooks/use-representatives';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
@@ -21,7 +22,9 @@ import {VoteForm} from './vote-form';
 
 export const VoteScreen = observer(
   ({navigation, route}: StakingScreenProps<'Vote'>) => {
-    const accountQuery = useAccount(useSelectedAddress().base58);
+    const address = useSelectedAddress().base58;
+    const accountQuery = useAccount(address);
+    const {canStake} = usePermissionCheck(address);
     const listQuery = useRepresentatives();
     const account = accountQuery.data;
     const representatives = listQuery.data;
@@ -59,10 +62,14 @@ export const VoteScreen = observer(
             icon={Vote}
             title={t('staking.vote.noPowerTitle')}
             text={t('staking.vote.noPower')}
-            action={{
-              label: t('staking.introduction.stake'),
-              onPress: () => navigation.navigate('Stake'),
-            }}
+            action={
+              canStake
+                ? {
+                    label: t('staking.introduction.stake'),
+                    onPress: () => navigation.navigate('Stake'),
+                  }
+                : undefined
+            }
           />
         </Screen>
       );
@@ -74,7 +81,7 @@ export const VoteScreen = observer(
         account={account}
         representatives={representatives}
         initialView={route.params?.view ?? 'rank'}
-        canTransact={failure === null}
+        canTransact={canStake && failure === null}
       />
     );
   },

@@ -1,10 +1,16 @@
 import {decodeString, decodeUint} from '@app/core/abi';
 import {BURN_ADDRESS} from '@app/core/address';
 import {ChainError} from '@app/core/chain-error';
+import type {BlacklistStatus} from '@app/core/recipient-check';
 import type {Result} from '@app/core/result';
 import type {Token} from '@app/core/token';
 import {sanitizeToken} from '@app/core/token-text';
-import {TRC20_SELECTORS} from '@app/core/trc20';
+import type {IntentOf} from '@app/core/transaction/intent';
+import {
+  TRC20_SELECTORS,
+  encodeBalanceOfCall,
+  encodeIsBlackListedCall,
+} from '@app/core/trc20';
 
 import type {ChainClient} from './chain-client';
 
@@ -17,12 +23,12 @@ export type TokenContractError = 'notContract' | 'notToken';
 async function callGetter(
   chainClient: ChainClient,
   contractAddress: string,
-  selector: string,
+  dataHex: string,
 ): Promise<Result<string, TokenContractError>> {
   const result = await chainClient.callContract({
     ownerAddress: BURN_ADDRESS,
     contractAddress,
-    dataHex: selector,
+    dataHex,
   });
   switch (result.status) {
     case 'succeeded':
@@ -34,7 +40,7 @@ async function callGetter(
     case 'aborted':
       throw new ChainError(
         'nodeError',
-        `call ${selector} to ${contractAddress} was aborted: ${result.message}`,
+        `call ${dataHex} to ${contractAddress} was aborted: ${result.message}`,
       );
   }
 }
@@ -71,20 +77,50 @@ export async function readTokenContract(
   }
 }
 
-export async function readTotalSupply(
+/** Rejects unless the call returns a word, so that a failure is never read as 0 or false. */
+async function readUint(
   chainClient: ChainClient,
   contractAddress: string,
+  dataHex: string,
 ): Promise<bigint> {
-  const data = await callGetter(
-    chainClient,
-    contractAddress,
-    TRC20_SELECTORS.totalSupply,
-  );
+  const data = await callGetter(chainClient, contractAddress, dataHex);
   if (!data.ok) {
     throw new ChainError(
       'invalidReply',
-      `totalSupply of ${contractAddress} failed with ${data.error}`,
+      `call ${dataHex} to ${contractAddress} failed with ${data.error}`,
     );
   }
   return decodeUint(data.value);
+}
+
+export function readTotalSupply(
+  chainClient: ChainClient,
+  contractAddress: string,
+): Promise<bigint> {
+  return readUint(chainClient, contractAddress, TRC20_SELECTORS.totalSupply);
+}
+
+export function readTokenBalance(
+  chainClient: ChainClient,
+  contractAddress: string,
+  address: string,
+): Promise<bigint> {
+  return readUint(chainClient, contractAddress, encodeBalanceOfCall(address));
+}
+
+/** USDT only. A dry run misses a listed recipient, who receives the tokens and cannot move them. */
+export async function readBlacklistStatus(
+  chainClient: ChainClient,
+  {contractAddress, ownerAddress, recipientAddress}: IntentOf<'tokenTransfer'>,
+): Promise<BlacklistStatus> {
+  const readFlag = (address: string) =>
+    readUint(chainClient, contractAddress, encodeIsBlackListedCall(address));
+  const [senderFlag, recipientFlag] = await Promise.all([
+    readFlag(ownerAddress),
+    readFlag(recipientAddress),
+  ]);
+  if (senderFlag !== 0n) {
+    return 'senderListed';
+  }
+  return recipientFlag === 0n ? 'notListed' : 'recipientListed';
 }

@@ -1,0 +1,109 @@
+import type {Page} from '@playwright/test';
+
+import {BURN_ADDRESS} from '@app/core/address';
+import {USDT} from '@dev/node/default-tokens';
+import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
+
+import {captureScreen} from '../support/capture-screen';
+import {test} from '../support/fixtures';
+import {
+  openUnlockedPreview,
+  pressButton,
+  pressKeys,
+  selectTab,
+} from '../support/open-preview';
+
+const {everyday, landlordLookalike, stranger, swapContract} = DEMO_ADDRESSES;
+
+async function captureState(page: Page, text: string, name: string) {
+  await page.getByText(text).filter({visible: true}).first().waitFor();
+  await captureScreen(page, `checks-${name}`);
+}
+
+async function enterRecipient(page: Page, symbol: string, address: string) {
+  await pressButton(page, 'Send');
+  await pressButton(page, new RegExp(`^${symbol}`));
+  await page.getByRole('textbox', {name: 'Recipient'}).fill(address);
+}
+
+async function openReview(page: Page) {
+  await pressButton(page, 'Continue');
+  await pressKeys(page, '5');
+  await pressButton(page, 'Review');
+}
+
+test('lookalike', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await enterRecipient(page, 'USDT', landlordLookalike);
+  await captureState(page, 'You entered', 'lookalike-recipient');
+  await openReview(page);
+  await captureState(page, 'Tick the box', 'lookalike-review');
+  await pressButton(page, 'Use Landlord');
+  await captureState(page, 'times before', 'paid-before');
+});
+
+test('lookalike contact', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await selectTab(page, 'Settings');
+  await pressButton(page, /^Address book/);
+  await pressButton(page, 'Add a contact');
+  await page.getByRole('textbox', {name: 'Name'}).fill('Rent');
+  await page.getByRole('textbox', {name: 'Address'}).fill(landlordLookalike);
+  await captureState(page, 'You entered', 'lookalike-contact');
+});
+
+test('burn address and high fee', async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet');
+  await page.evaluate(usdt => {
+    const {options} = window.preview.environment.node.getToken(usdt);
+    options.transferEnergy = {holder: 900_000n, nonHolder: 900_000n};
+  }, USDT.id);
+  await enterRecipient(page, 'USDT', BURN_ADDRESS);
+  await openReview(page);
+  await captureState(page, 'far above normal', 'burn-high-fee');
+});
+
+test('contract and free later', async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet');
+  await page.evaluate(
+    addresses => {
+      const {node} = window.preview.environment;
+      node.registerContract(addresses.swapContract);
+      node.setUsage(addresses.everyday, 'freeBandwidth', 600n);
+    },
+    {everyday, swapContract},
+  );
+  await enterRecipient(page, 'TRX', swapContract);
+  await openReview(page);
+  await page.getByRole('checkbox').click();
+  await captureState(page, 'No fee if you wait', 'contract-free-later');
+});
+
+test('failed check', async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet');
+  await page.evaluate(usdt => {
+    window.preview.environment.node.getToken(usdt).options.hasBlacklist = false;
+  }, USDT.id);
+  await enterRecipient(page, 'USDT', stranger);
+  await openReview(page);
+  await captureState(page, 'Some checks', 'failed');
+});
+
+test('blacklist', async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet', 'blacklisted');
+  await enterRecipient(page, 'USDT', stranger);
+  await pressButton(page, 'Continue');
+  await captureState(page, 'Tether has frozen', 'blacklisted');
+});
+
+for (const scenario of ['permission-changed', 'foreign-key']) {
+  test(scenario, async ({page}) => {
+    await openUnlockedPreview(page, scenario);
+    await captureState(page, 'Other key', `${scenario}-home`);
+    await pressButton(page, 'Receive');
+    await captureState(page, 'Other key', `${scenario}-receive`);
+    await pressButton(page, 'Close');
+    await selectTab(page, 'Staking');
+    await captureState(page, 'Other key', `${scenario}-staking`);
+  });
+}

@@ -1,0 +1,64 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+
+import type {
+  RecipientCheck,
+  RecipientRelation,
+} from '@app/core/recipient-check';
+import {t} from '@app/i18n/i18n';
+
+import {Notice} from '../ui/notice';
+
+interface RecipientNoticeProps {
+  check: RecipientCheck;
+  symbol: string;
+  onRetry: () => void;
+}
+
+function describeRelation(relation: RecipientRelation): string {
+  return 'paymentCount' in relation
+    ? t(`checks.relation.${relation.code}`, {count: relation.paymentCount})
+    : t(`checks.relation.${relation.code}`);
+}
+
+/** The findings that need no acknowledgement. It is green only when every check ran and none warns. */
+export function RecipientNotice({
+  check,
+  symbol,
+  onRetry,
+}: RecipientNoticeProps) {
+  const {relation, notes, warnings, failedChecks} = check;
+  if (check.isPending) {
+    return <Notice icon={Hourglass} text={t('checks.pending')} />;
+  }
+  const lines = [
+    ...(relation ? [describeRelation(relation)] : []),
+    ...notes.map(note => t(`checks.notes.${note}`, {symbol})),
+  ];
+  const isFamiliar =
+    relation !== null &&
+    ('paymentCount' in relation || relation.code === 'ownAddress');
+  const isReassuring =
+    isFamiliar && warnings.length + failedChecks.length === 0;
+  return (
+    <>
+      {failedChecks.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('checks.failed.title')}
+          text={failedChecks
+            .map(name => t(`checks.failed.${name}`, {symbol}))
+            .join('\n')}
+          action={{label: t('common.retry'), onPress: onRetry}}
+        />
+      )}
+      {lines.length > 0 && (
+        <Notice
+          tone={isReassuring ? 'success' : 'neutral'}
+          icon={isReassuring ? ShieldCheck : undefined}
+          text={lines.join('\n')}
+        />
+      )}
+    </>
+  );
+}

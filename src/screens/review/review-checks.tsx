@@ -1,0 +1,73 @@
+import {
+  FreeLaterNotice,
+  HighFeeNotice,
+} from '@app/components/checks/fee-notices';
+import {RecipientNotice} from '@app/components/checks/recipient-notice';
+import {RecipientWarningNotice} from '@app/components/checks/recipient-warning-notice';
+import {computeWaitUntilFreeMs} from '@app/core/transaction/fee-checks';
+import type {FeeEstimateQuery} from '@app/hooks/use-fee-estimate';
+import {useIsOnline} from '@app/hooks/use-is-online';
+import {useServices} from '@app/hooks/use-services';
+
+import type {ReviewChecks} from './use-review-checks';
+
+interface ReviewWarningsProps {
+  checks: ReviewChecks;
+  /** `null` while the recipient cannot be changed. */
+  onChangeRecipient: ((address: string) => void) | null;
+}
+
+/** What needs an acknowledgement. It leads the review, so a small phone shows it without scrolling. */
+export function ReviewWarnings({
+  checks,
+  onChangeRecipient,
+}: ReviewWarningsProps) {
+  const {acknowledgements, highFee, recipientAddress, recipientCheck} = checks;
+  return (
+    <>
+      {recipientCheck?.warnings.map(warning => (
+        <RecipientWarningNotice
+          key={warning.code}
+          address={recipientAddress}
+          warning={warning}
+          isAcknowledged={acknowledgements.isAcknowledged(warning)}
+          onChange={value => acknowledgements.setAcknowledged(warning, value)}
+          onUseKnown={onChangeRecipient}
+        />
+      ))}
+      {highFee && <HighFeeNotice {...highFee} />}
+    </>
+  );
+}
+
+interface ReviewFindingsProps extends Pick<
+  FeeEstimateQuery,
+  'estimate' | 'facts'
+> {
+  checks: ReviewChecks;
+  symbol: string;
+}
+
+/** What the checks found that needs no acknowledgement. */
+export function ReviewFindings(props: ReviewFindingsProps) {
+  const {checks, estimate, facts, symbol} = props;
+  const {clock} = useServices();
+  // Offline, no check is in progress, and the footer says why.
+  const isPaused = !useIsOnline() && checks.isPending;
+  const waitMs =
+    estimate && facts && computeWaitUntilFreeMs(estimate, facts.resources);
+  return (
+    <>
+      {checks.recipientCheck && !isPaused && (
+        <RecipientNotice
+          check={checks.recipientCheck}
+          symbol={symbol}
+          onRetry={checks.refetchFailedChecks}
+        />
+      )}
+      {waitMs !== null && (
+        <FreeLaterNotice freeTimeMs={clock.getWallTimeMs() + waitMs} />
+      )}
+    </>
+  );
+}

@@ -4,6 +4,10 @@ import type {Result} from './result';
 const ADDRESS_LENGTH = 34;
 const MIN_MNEMONIC_WORD_COUNT = 12;
 
+/** White space, punctuation, Markdown marks, and the full-width punctuation of Chinese and Japanese. */
+const SEPARATOR_PATTERN =
+  /[\s.,:;!?()[\]<>"'`*“”‘’«»：；，。、！？（）「」【】]+/;
+
 export type AddressError =
   | 'mnemonic'
   | 'evmAddress'
@@ -57,7 +61,7 @@ export function parseAddress(text: string): Result<string, AddressError> {
 export function extractAddress(text: string): Result<string, AddressError> {
   const candidates = new Set(
     text
-      .split(/[\s.,:;!?()[\]<>"'“”«»]+/)
+      .split(SEPARATOR_PATTERN)
       .filter(token => token.length >= ADDRESS_LENGTH - 4),
   );
   if (candidates.size === 0 && resemblesMnemonic(text)) {

@@ -41,6 +41,7 @@ test.each([
   ['1,5', 1_500_000n],
   ['100 USDT', 100_000_000n],
   ['100usdt', 100_000_000n],
+  ['100\r\nUSDT', 100_000_000n],
   [' \u200E100\n', 100_000_000n],
 ])('parses pasted %j', (text, value) => {
   expect(parseAmount(text, 6, PASTED)).toEqual({ok: true, value});
@@ -72,6 +73,8 @@ test.each([
   ['1,234 USDT', 'ambiguousSeparator'],
   ['100 TRX', 'otherAsset'],
   ['100 aUSDT', 'otherAsset'],
+  ['100\t200', 'notANumber'],
+  ['100\r\n200', 'notANumber'],
 ])('pasted %j is rejected as %s', (text, error) => {
   expect(parseAmount(text, 6, PASTED)).toEqual({ok: false, error});
 });

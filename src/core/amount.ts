@@ -34,7 +34,7 @@ const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** One grouping character throughout, then an optional decimal separator that differs from it. */
 const GROUPED_PATTERN =
   /^([1-9]\d{0,2}([., '’\u066C])\d{3}(?:\2\d{3})*)((?!\2)[.,\u066B]\d*)?$/;
-const SYMBOL_SUFFIX_PATTERN = /^(.*[\d.,]) ?([A-Za-z]{2,})$/;
+const SYMBOL_SUFFIX_PATTERN = /^(.*[\d.,])\s*([A-Za-z]{2,})$/;
 
 function convertDigit(digit: string): string {
   const codePoint = digit.charCodeAt(0);
@@ -42,12 +42,13 @@ function convertDigit(digit: string): string {
   return String(offsets.find(offset => offset >= 0 && offset <= 9));
 }
 
+/** Tabs and line breaks stay, so that two copied table cells are not read as one grouped number. */
 function normalizeAmountText(text: string): string {
   return stripInvisibleCharacters(text)
     .replace(OTHER_DIGIT_PATTERN, convertDigit)
     .replace(/\uFF0E/g, '.')
     .replace(/\uFF0C/g, ',')
-    .replace(/\s+/g, ' ')
+    .replace(/[^\S\t\r\n]+/g, ' ')
     .trim();
 }
 

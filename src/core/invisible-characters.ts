@@ -12,12 +12,15 @@ export function stripInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_PATTERN, '');
 }
 
+export function stripInvisibleCharactersExceptJoiners(text: string): string {
+  return text.replace(INVISIBLE_PATTERN, character =>
+    JOINERS.includes(character) ? character : '',
+  );
+}
+
 /** For text that is displayed: returns one trimmed line that cannot reorder the text around it. */
 export function sanitizeDisplayText(text: string): string {
-  return text
-    .replace(INVISIBLE_PATTERN, character =>
-      JOINERS.includes(character) ? character : '',
-    )
+  return stripInvisibleCharactersExceptJoiners(text)
     .replace(CONTROL_PATTERN, ' ')
     .replace(/\s+/g, ' ')
     .trim();

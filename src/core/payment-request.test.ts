@@ -28,6 +28,9 @@ test.each([
   ` ${ADDRESS}\n`,
   `Name:\n${ADDRESS}`,
   `Name:${ADDRESS}`,
+  `收款地址：${ADDRESS}（TRC20）`,
+  `*${ADDRESS}*`,
+  `\`${ADDRESS}\``,
   `Can you pay me? My address is ${ADDRESS}.`,
   `\u202A${ADDRESS}\u202C`,
   `\uFEFF${ADDRESS.slice(0, 9)}\u200B${ADDRESS.slice(9)}\u2069`,
@@ -56,6 +59,7 @@ test.each([
     {contractAddress: CONTRACT},
   ],
   [`tron:${ADDRESS}?memo=Order%20%237+a%3Db`, {memo: 'Order #7 a=b'}],
+  [`tron:${ADDRESS}?memo=%E2%80%AE4471%0A`, {memo: '4471'}],
   [
     `link.trustwallet.com/send?asset=c195_t${CONTRACT}&address=${ADDRESS}&amount=1&memo=x`,
     {contractAddress: CONTRACT, amountText: '1', memo: 'x'},

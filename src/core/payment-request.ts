@@ -2,7 +2,7 @@ import {isValidAddress} from './address';
 import {type AddressError, extractAddress, parseAddress} from './address-input';
 import {MAX_AMOUNT_BASE_UNITS} from './amount';
 import {stripInvisibleCharacters} from './invisible-characters';
-import {isMemoTooLong} from './memo';
+import {isMemoTooLong, normalizeMemo} from './memo';
 import type {Result} from './result';
 import {TRX} from './token';
 
@@ -76,7 +76,8 @@ function parseQuery(query: string): ParseResult<QueryParameters> {
 
 /** Checks the fields that every format shares. An empty amount or memo counts as absent. */
 function validateRequest(request: PaymentRequest): ParseResult<PaymentRequest> {
-  const {address, contractAddress, amountText, memo} = request;
+  const {address, contractAddress, amountText} = request;
+  const memo = normalizeMemo(request.memo ?? '');
   const addressResult = parseAddress(address);
   if (!addressResult.ok) {
     return addressResult;
@@ -87,7 +88,7 @@ function validateRequest(request: PaymentRequest): ParseResult<PaymentRequest> {
   if (amountText && !/^\d{1,78}(\.\d{1,78})?$/.test(amountText)) {
     return {ok: false, error: 'invalidAmount'};
   }
-  if (memo && isMemoTooLong(memo)) {
+  if (isMemoTooLong(memo)) {
     return {ok: false, error: 'memoTooLong'};
   }
   return {

@@ -6,7 +6,11 @@ import {Notice} from '@app/components/ui/notice';
 import {Sheet} from '@app/components/ui/sheet';
 import {TextField} from '@app/components/ui/text-field';
 import {formatTrx} from '@app/core/amount-format';
-import {MAX_MEMO_BYTE_COUNT, isMemoTooLong} from '@app/core/memo';
+import {
+  MAX_MEMO_BYTE_COUNT,
+  isMemoTooLong,
+  normalizeMemo,
+} from '@app/core/memo';
 import {parseMnemonic} from '@app/core/mnemonic';
 import {t} from '@app/i18n/i18n';
 
@@ -27,10 +31,10 @@ function MemoField({memo, feeSun, onChange}: MemoFieldProps) {
     const nextText = isMnemonic ? '' : typedText;
     setWasMnemonicDiscarded(isMnemonic);
     setText(nextText);
-    onChange(nextText.trim());
+    onChange(normalizeMemo(nextText));
   };
 
-  const lengthError = isMemoTooLong(text.trim())
+  const lengthError = isMemoTooLong(normalizeMemo(text))
     ? t('send.memo.tooLong', {limit: MAX_MEMO_BYTE_COUNT})
     : null;
   return (

@@ -64,3 +64,24 @@ test('choosing another token drops requested base units', () => {
 
   expect(selectToken(draft, contractAddress).amount).toBe('');
 });
+
+test('choosing another token drops a typed amount', () => {
+  expect(selectToken(TRX_DRAFT, contractAddress).amount).toBe('');
+});
+
+test('choosing the same token keeps a typed amount', () => {
+  expect(selectToken(TRX_DRAFT, 'TRX').amount).toBe('7');
+});
+
+test('an amount requested in TRX does not become an amount of a token', () => {
+  const request = {address, isNativeCoin: true, amountText: '100'} as const;
+  const draft = applyPaymentRequest(TRX_DRAFT, request);
+
+  expect(selectToken(draft, contractAddress).amount).toBe('');
+});
+
+test('an amount requested without an asset applies to the token that is chosen', () => {
+  const draft = applyPaymentRequest(TRX_DRAFT, {address, amountText: '100'});
+
+  expect(selectToken(draft, contractAddress).amount).toBe('100');
+});

@@ -56,10 +56,13 @@ export function applyPaymentRequest(
   };
 }
 
-/** Base units mean nothing in another token, so they are dropped. Typed text stays. */
+/** An amount belongs to its token, so it is cleared, unless a request gave it without naming one. */
 export function selectToken(draft: SendDraft, tokenId: string): SendDraft {
-  const isAmountValid =
-    typeof draft.amount === 'string' || tokenId === draft.tokenId;
+  const request = draft.appliedRequest;
+  const isAmountForAnyToken =
+    request?.amountText === draft.amount &&
+    getRequestedTokenId(request) === null;
+  const isAmountValid = isAmountForAnyToken || tokenId === draft.tokenId;
   return {...draft, tokenId, amount: isAmountValid ? draft.amount : ''};
 }
 

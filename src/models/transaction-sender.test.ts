@@ -333,22 +333,26 @@ describe('double payment', () => {
     expect(result).toMatchObject({issue: {availableBaseUnits: 40_000_000n}});
   });
 
-  test('sending an expired payment again first looks for its receipt', async () => {
-    await models.sendIntent(createTrxTransfer());
-    models.node.faults.interceptor = (request, respond) =>
-      request.path.endsWith('gettransactioninfobyid')
-        ? Response.json({})
-        : respond();
-    await jest.advanceTimersByTimeAsync(125_000);
-    await models.tracker.checkPendingTransactions();
-    expect(models.getLatestOutcome()?.status).toBe('expired');
-    models.node.clearFaults();
+  test.each([0, 60])(
+    'sending an expired payment again after %d minutes first looks for its receipt',
+    async minuteCount => {
+      await models.sendIntent(createTrxTransfer());
+      models.node.faults.interceptor = (request, respond) =>
+        request.path.endsWith('gettransactioninfobyid')
+          ? Response.json({})
+          : respond();
+      await jest.advanceTimersByTimeAsync(125_000);
+      await models.tracker.checkPendingTransactions();
+      expect(models.getLatestOutcome()?.status).toBe('expired');
+      models.node.clearFaults();
+      await jest.advanceTimersByTimeAsync(minuteCount * 60_000);
 
-    const result = await models.sendIntent(createTrxTransfer());
+      const result = await models.sendIntent(createTrxTransfer());
 
-    expect(result).toMatchObject({
-      status: 'duplicate',
-      transaction: {outcome: {status: 'confirmed'}},
-    });
-  });
+      expect(result).toMatchObject({
+        status: 'duplicate',
+        transaction: {outcome: {status: 'confirmed'}},
+      });
+    },
+  );
 });

@@ -11,6 +11,7 @@ import {
 import type {TransactionIntent} from '@app/core/transaction/intent';
 import {
   findDuplicatePayment,
+  isPendingOrConfirmed,
   isSamePayment,
 } from '@app/core/transaction/payment';
 import type {SendResult} from '@app/core/transaction/send-result';
@@ -70,19 +71,22 @@ export class TransactionSender {
       networkId,
       intent.ownerAddress,
     );
-    const [reportedFacts, solidBlock, headBlock] = await Promise.all([
-      fetchTransactionFacts(chainClient, intent, REQUEST_OPTIONS),
-      chainClient.getLatestBlock('solidity', REQUEST_OPTIONS),
-      chainClient.getLatestBlock('full', REQUEST_OPTIONS),
-      this.recheckExpiredPayment(chainClient, intent),
-    ]);
+    const [reportedFacts, solidBlock, headBlock, includedAttempt] =
+      await Promise.all([
+        fetchTransactionFacts(chainClient, intent, REQUEST_OPTIONS),
+        chainClient.getLatestBlock('solidity', REQUEST_OPTIONS),
+        chainClient.getLatestBlock('full', REQUEST_OPTIONS),
+        this.recheckExpiredPayment(chainClient, intent),
+      ]);
     const headTimeMs = headBlock.timestampMs;
 
-    const duplicate = findDuplicatePayment(
-      intent,
-      this.store.listByNetwork(networkId),
-      headTimeMs,
-    );
+    const duplicate =
+      includedAttempt ??
+      findDuplicatePayment(
+        intent,
+        this.store.listByNetwork(networkId),
+        headTimeMs,
+      );
     if (duplicate && !isDuplicateAccepted) {
       return {status: 'duplicate', transaction: duplicate};
     }
@@ -126,22 +130,29 @@ export class TransactionSender {
     );
   }
 
-  /** Before a payment is sent again, repeats the lookups that proved its last attempt expired. */
+  /**
+   * Repeats the lookups that proved the payment's last attempt expired. Returns
+   * that attempt if it paid after all: it was shown as unsent, so it is a
+   * duplicate at any age.
+   */
   private async recheckExpiredPayment(
     chainClient: ChainClient,
     intent: TransactionIntent,
-  ): Promise<void> {
+  ): Promise<TrackedTransaction | undefined> {
     const lastAttempt = this.store
       .listByNetwork(chainClient.networkId)
       .find(transaction => isSamePayment(transaction.intent, intent));
-    if (lastAttempt?.outcome.status === 'expired') {
-      const outcome = await fetchOutcomeAfterExpiration(
-        chainClient,
-        lastAttempt.txId,
-        REQUEST_OPTIONS,
-      );
-      await this.tracker.recordOutcome(lastAttempt, outcome);
+    if (lastAttempt?.outcome.status !== 'expired') {
+      return undefined;
     }
+    const outcome = await fetchOutcomeAfterExpiration(
+      chainClient,
+      lastAttempt.txId,
+      REQUEST_OPTIONS,
+    );
+    await this.tracker.recordOutcome(lastAttempt, outcome);
+    const attempt = {...lastAttempt, outcome};
+    return isPendingOrConfirmed(attempt) ? attempt : undefined;
   }
 
   private async persistAndBroadcast(

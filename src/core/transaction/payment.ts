@@ -49,3 +49,21 @@ export function findDuplicatePayment(
     );
   });
 }
+
+/** False when the transaction is known to have moved no funds. */
+export function isPendingOrConfirmed(transaction: TrackedTransaction): boolean {
+  return isPending(transaction) || transaction.outcome.status === 'confirmed';
+}
+
+/** True when an equal payment that was signed after `transaction` is pending or confirmed. */
+export function wasPaymentRepeated(
+  transaction: TrackedTransaction,
+  transactions: readonly TrackedTransaction[],
+): boolean {
+  return transactions.some(
+    other =>
+      other.createdTimeMs > transaction.createdTimeMs &&
+      isPendingOrConfirmed(other) &&
+      isSamePayment(other.intent, transaction.intent),
+  );
+}

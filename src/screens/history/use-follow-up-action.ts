@@ -5,6 +5,7 @@ import {useToast} from '@app/components/ui/use-toast';
 import type {HistoryEntry} from '@app/core/history/history-entry';
 import {getUnusedVoteCount} from '@app/core/staking/votes';
 import {serializeIntent} from '@app/core/transaction/intent';
+import {wasPaymentRepeated} from '@app/core/transaction/payment';
 import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
 import {useAccount} from '@app/hooks/use-account';
 import {useExpiryCheck} from '@app/hooks/use-expiry-check';
@@ -30,7 +31,7 @@ export function useFollowUpAction(
   const isOnline = useIsOnline();
   const {showToast} = useToast();
   const expiryCheck = useExpiryCheck();
-  const {transactionTracker} = useStores();
+  const {transactions, transactionTracker} = useStores();
   const {data: account} = useAccount(entry.operation.ownerAddress, {
     isCacheOnly: tracked?.intent.type !== 'stake',
   });
@@ -53,6 +54,10 @@ export function useFollowUpAction(
   }
 
   if (tracked && entry.status === 'expired') {
+    const networkTransactions = transactions.listByNetwork(tracked.networkId);
+    if (wasPaymentRepeated(tracked, networkTransactions)) {
+      return null;
+    }
     return {
       label: t('history.detail.sendAgain'),
       onPress: () => sendAgain(tracked),

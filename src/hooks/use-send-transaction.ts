@@ -33,7 +33,7 @@ export function useSendTransaction(
   intent: TransactionIntent,
   refetchReview: () => Promise<unknown>,
 ) {
-  const {clock} = useServices();
+  const {clock, connectivity} = useServices();
   const {network, transactions, transactionSender, wallets} = useStores();
   const {authenticateUser} = useAuthentication();
   const [state, setState] = useState<SendState>({status: 'idle'});
@@ -82,7 +82,10 @@ export function useSendTransaction(
     if (result.status === 'submitted' || result.status === 'duplicate') {
       return result;
     }
-    if (result.status === 'feeRose' || result.status === 'invalid') {
+    const isReviewOutdated =
+      result.status === 'feeRose' || result.status === 'invalid';
+    // Offline, the refetch would wait for the connection while Back is blocked.
+    if (isReviewOutdated && connectivity.getValue()) {
       await refetchReview();
     }
     return {status: 'failed', failure: result};

@@ -13,9 +13,11 @@ import {SearchField} from '@app/components/ui/search-field';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {formatRoundedAmount} from '@app/core/amount-format';
 import type {Asset} from '@app/core/portfolio';
+import {getAvailableBalance} from '@app/core/transaction/available-balance';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePortfolio} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {useStores} from '@app/hooks/use-stores';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
@@ -33,17 +35,30 @@ interface AssetPickerProps {
 export const AssetPicker = observer((props: AssetPickerProps) => {
   const {notice, onSelect, onReceive} = props;
   const isOnline = useIsOnline();
-  const {data, fiat, error, isFetching, refetch} = usePortfolio(
-    useSelectedAddress().base58,
-  );
+  const {network, transactions} = useStores();
+  const address = useSelectedAddress().base58;
+  const {data, fiat, error, isFetching, refetch} = usePortfolio(address);
   const [query, setQuery] = useState('');
 
   const assets = data && !data.isEmpty ? data.assets : [];
-  const matches = assets.filter(({token}) =>
-    `${token.symbol} ${token.name}`
-      .toLowerCase()
-      .includes(query.trim().toLowerCase()),
+  const senderTransactions = transactions.listBySender(
+    network.networkId,
+    address,
   );
+  const matches = assets
+    .filter(({token}) =>
+      `${token.symbol} ${token.name}`
+        .toLowerCase()
+        .includes(query.trim().toLowerCase()),
+    )
+    .map(asset => ({
+      ...asset,
+      availableBaseUnits: getAvailableBalance(
+        asset.token.id,
+        asset.availableBaseUnits,
+        senderTransactions,
+      ),
+    }));
 
   const renderPlaceholder = () => {
     if (data?.isEmpty) {

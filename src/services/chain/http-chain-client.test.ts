@@ -17,6 +17,14 @@ const neverReply = () => new Promise<never>(() => {});
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
+test('a request neither sends nor stores cookies', async () => {
+  const {client, requests} = createStubChainClient(() => ACCOUNT_REPLY);
+
+  await client.getAccount(TEST_ADDRESS);
+
+  expect(requests[0]!.credentials).toBe('omit');
+});
+
 describe('timeout and retry', () => {
   test('a successful read makes one request and leaves no timer', async () => {
     const {client, requests} = createStubChainClient(() => ACCOUNT_REPLY);

@@ -15,6 +15,7 @@ const MAX_ERROR_LENGTH = 200;
 export const MAX_REPLY_LENGTH = 8 * 1024 * 1024;
 
 export interface FetchInit {
+  credentials: 'omit';
   method: 'GET' | 'POST';
   headers: Record<string, string>;
   body?: string;
@@ -190,6 +191,8 @@ export class HttpTransport {
           ...(apiKey && {'TRON-PRO-API-KEY': apiKey}),
         },
         body: body && JSON.stringify(body),
+        // React Native stores and resends cookies by default, which would identify the phone to the node.
+        credentials: 'omit',
         signal,
       });
       return {response, text: await response.text()};

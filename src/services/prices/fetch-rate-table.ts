@@ -12,7 +12,10 @@ export async function fetchRateTable(
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
   try {
-    const response = await fetchUrl(ratesUrl, {signal: controller.signal});
+    const response = await fetchUrl(ratesUrl, {
+      credentials: 'omit',
+      signal: controller.signal,
+    });
     if (!response.ok) {
       throw new Error(`ratesUrl answered with status ${response.status}`);
     }

@@ -1,20 +1,19 @@
-import {hmac} from '@noble/hashes/hmac.js';
-import {sha256} from '@noble/hashes/sha2.js';
+import {secp256k1} from '@noble/curves/secp256k1.js';
 import {concatBytes, hexToBytes} from '@noble/hashes/utils.js';
-import {hashes, sign} from '@noble/secp256k1';
 
 const RECOVERY_ID_OFFSET = 27;
 
-// The library's synchronous API needs these for its RFC 6979 nonce.
-hashes.sha256 = sha256;
-hashes.hmacSha256 = (key, message) => hmac(sha256, key, message);
+// A window size of 1 selects the constant-time multiplication that needs no
+// table. The default table takes as long to build as several signatures, and
+// @noble/secp256k1 has no such option.
+secp256k1.Point.BASE.precompute(1);
 
 /** Returns the 65-byte deterministic signature `r ‖ s ‖ v` over the txID itself. */
 export function signTransaction(
   txId: string,
   privateKey: Uint8Array,
 ): Uint8Array {
-  const signature = sign(hexToBytes(txId), privateKey, {
+  const signature = secp256k1.sign(hexToBytes(txId), privateKey, {
     prehash: false,
     format: 'recovered',
   });

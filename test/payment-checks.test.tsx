@@ -110,7 +110,9 @@ describe('recipient', () => {
     await pressKeys('5');
     await advanceTime(1000);
 
-    expect(await screen.findByText("Tether has frozen that address")).toBeVisible();
+    expect(
+      await screen.findByText('Tether has frozen that address'),
+    ).toBeVisible();
     expect(getButton('Review')).toBeDisabled();
   });
 
@@ -142,7 +144,9 @@ describe('fee', () => {
     setEnergy(2_000_000n);
     await advanceTime(16_000);
 
-    expect(screen.getByRole('checkbox', {name: /500.00 TRX/})).not.toBeChecked();
+    expect(
+      screen.getByRole('checkbox', {name: /500.00 TRX/}),
+    ).not.toBeChecked();
     expect(getButton('Confirm')).toBeDisabled();
   });
 
@@ -195,6 +199,6 @@ describe('permissions', () => {
 
     await pressButton('Receive');
 
-    expect(screen.getByText(`Other key: ${attacker}`)).toBeVisible();
+    expect(screen.getByText(groupAddress(attacker))).toBeVisible();
   });
 });

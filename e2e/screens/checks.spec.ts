@@ -3,10 +3,12 @@ import type {Page} from '@playwright/test';
 import {BURN_ADDRESS} from '@app/core/address';
 import {USDT} from '@dev/node/default-tokens';
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
+import {TEST_MNEMONIC, TEST_PASSCODE} from '@dev/test-credentials';
 
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
 import {
+  openPreview,
   openUnlockedPreview,
   pressButton,
   pressKeys,
@@ -52,6 +54,15 @@ test('lookalike contact', async ({page}) => {
   await captureState(page, 'You entered', 'lookalike-contact');
 });
 
+test('lookalike delegation', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await selectTab(page, 'Staking');
+  await pressButton(page, 'Delegate');
+  await page.getByRole('textbox', {name: 'Recipient'}).fill(landlordLookalike);
+  await openReview(page);
+  await captureState(page, 'Tick the box', 'lookalike-delegation');
+});
+
 test('burn address and high fee', async ({page}) => {
   await openUnlockedPreview(page, 'funded-wallet');
   await page.evaluate(usdt => {
@@ -76,6 +87,9 @@ test('contract and free later', async ({page}) => {
   await enterRecipient(page, 'TRX', swapContract);
   await openReview(page);
   await page.getByRole('checkbox').click();
+  await page
+    .getByText('No fee if you wait')
+    .evaluate(element => element.scrollIntoView());
   await captureState(page, 'No fee if you wait', 'contract-free-later');
 });
 
@@ -94,6 +108,28 @@ test('blacklist', async ({page}) => {
   await enterRecipient(page, 'USDT', stranger);
   await pressButton(page, 'Continue');
   await captureState(page, 'Tether has frozen', 'blacklisted');
+});
+
+test('restore', async ({page}) => {
+  await openPreview(page);
+  await pressButton(page, 'Restore a wallet');
+  await page.evaluate(
+    addresses =>
+      window.preview.environment.node.setControllingKey(
+        addresses.everyday,
+        addresses.attacker,
+      ),
+    DEMO_ADDRESSES,
+  );
+  await page
+    .getByRole('textbox', {name: 'Recovery phrase'})
+    .fill(TEST_MNEMONIC);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Continue');
+  await pressKeys(page, TEST_PASSCODE);
+  await pressKeys(page, TEST_PASSCODE);
+  await pressButton(page, 'Not now');
+  await captureState(page, 'Other key', 'restore');
 });
 
 for (const scenario of ['permission-changed', 'foreign-key']) {

@@ -111,7 +111,8 @@ export function checkRecipient(
   return {
     warnings: listWarnings(recipientAddress, facts),
     relation: isDelegation ? null : findRelation(recipientAddress, facts),
-    notes: isDelegation ? [] : listNotes(facts),
+    notes:
+      isDelegation || recipientAddress === BURN_ADDRESS ? [] : listNotes(facts),
     failedChecks: checks
       .filter(([, fact]) => fact?.hasFailed)
       .map(([name]) => name),

@@ -67,6 +67,7 @@ interface LookalikeCheck {
   imitated: KnownAddress | null;
   /** True when past recipients could not be loaded, so `null` proves less. */
   hasFailed: boolean;
+  isPending: boolean;
 }
 
 /** Checks an address that is being entered. Past recipients load before there is one. */
@@ -83,8 +84,10 @@ export function useLookalikeCheck(address: string | undefined): LookalikeCheck {
         : findImitatedAddress(address, {labeledAddresses, paymentCounts}),
     [address, labeledAddresses, paymentCounts],
   );
+  const hasFailed = error !== null || (!isOnline && isComplete === undefined);
   return {
     imitated,
-    hasFailed: error !== null || (!isOnline && isComplete === undefined),
+    hasFailed,
+    isPending: isComplete === undefined && !hasFailed,
   };
 }

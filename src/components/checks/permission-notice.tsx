@@ -1,8 +1,11 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import {StyleSheet, View} from 'react-native';
 
+import {groupAddress} from '@app/core/address';
 import type {PermissionCheck} from '@app/core/permissions';
 import {t} from '@app/i18n/i18n';
 import {TONE_COLORS} from '@app/theme/colors';
+import {SPACING} from '@app/theme/metrics';
 
 import {Notice} from '../ui/notice';
 import {Text} from '../ui/text';
@@ -14,6 +17,7 @@ export function PermissionNotice({check}: {check: PermissionCheck}) {
     return null;
   }
   const tone = risk === 'cannotSend' ? 'error' : 'warning';
+  const color = TONE_COLORS[tone].foreground;
   return (
     <Notice
       tone={tone}
@@ -21,16 +25,19 @@ export function PermissionNotice({check}: {check: PermissionCheck}) {
       title={t(`checks.permissions.${risk}.title`)}
       text={t(`checks.permissions.${risk}.text`)}>
       {foreignSigners.length > 0 && (
-        <Text
-          variant="caption"
-          weight="medium"
-          color={TONE_COLORS[tone].foreground}>
-          {t('checks.permissions.signers', {
-            count: foreignSigners.length,
-            addresses: foreignSigners.join(', '),
-          })}
-        </Text>
+        <View style={styles.signers}>
+          <Text variant="caption" weight="semibold" color={color}>
+            {t('checks.permissions.signers', {count: foreignSigners.length})}
+          </Text>
+          {foreignSigners.map(address => (
+            <Text key={address} variant="caption" color={color}>
+              {groupAddress(address)}
+            </Text>
+          ))}
+        </View>
       )}
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({signers: {marginTop: SPACING.xs}});

@@ -12,7 +12,6 @@ import {Notice} from '../ui/notice';
 interface RecipientNoticeProps {
   check: RecipientCheck;
   symbol: string;
-  onRetry: () => void;
 }
 
 function describeRelation(relation: RecipientRelation): string {
@@ -22,11 +21,7 @@ function describeRelation(relation: RecipientRelation): string {
 }
 
 /** The findings that need no acknowledgement. It is green only when every check ran and none warns. */
-export function RecipientNotice({
-  check,
-  symbol,
-  onRetry,
-}: RecipientNoticeProps) {
+export function RecipientNotice({check, symbol}: RecipientNoticeProps) {
   const {relation, notes, warnings, failedChecks} = check;
   if (check.isPending) {
     return <Notice icon={Hourglass} text={t('checks.pending')} />;
@@ -40,25 +35,34 @@ export function RecipientNotice({
     ('paymentCount' in relation || relation.code === 'ownAddress');
   const isReassuring =
     isFamiliar && warnings.length + failedChecks.length === 0;
+  if (lines.length === 0) {
+    return null;
+  }
   return (
-    <>
-      {failedChecks.length > 0 && (
-        <Notice
-          tone="warning"
-          title={t('checks.failed.title')}
-          text={failedChecks
-            .map(name => t(`checks.failed.${name}`, {symbol}))
-            .join('\n')}
-          action={{label: t('common.retry'), onPress: onRetry}}
-        />
-      )}
-      {lines.length > 0 && (
-        <Notice
-          tone={isReassuring ? 'success' : 'neutral'}
-          icon={isReassuring ? ShieldCheck : undefined}
-          text={lines.join('\n')}
-        />
-      )}
-    </>
+    <Notice
+      tone={isReassuring ? 'success' : 'neutral'}
+      icon={isReassuring ? ShieldCheck : undefined}
+      text={lines.join('\n')}
+    />
+  );
+}
+
+export function FailedChecksNotice({
+  check: {failedChecks},
+  symbol,
+  onRetry,
+}: RecipientNoticeProps & {onRetry: () => void}) {
+  if (failedChecks.length === 0) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      title={t('checks.failed.title')}
+      text={failedChecks
+        .map(name => t(`checks.failed.${name}`, {symbol}))
+        .join('\n')}
+      action={{label: t('common.retry'), onPress: onRetry}}
+    />
   );
 }

@@ -72,11 +72,14 @@ export const ContactFormScreen = observer(({navigation, route}: Props) => {
   };
   const address =
     addressError === null ? addressInput.request?.address : undefined;
-  const {imitated, hasFailed: hasCheckFailed} = useLookalikeCheck(address);
+  const lookalikeCheck = useLookalikeCheck(address);
+  const {imitated} = lookalikeCheck;
   const warning = imitated && ({code: 'lookalike', imitated} as const);
   const {isAcknowledged, setAcknowledged} = useAcknowledgements(address ?? '');
+  const isAddressAccepted =
+    !lookalikeCheck.isPending && (warning === null || isAcknowledged(warning));
   const fields: ContactFields | null =
-    label.ok && address && (warning === null || isAcknowledged(warning))
+    label.ok && address && isAddressAccepted
       ? {label: label.value, address}
       : null;
 
@@ -162,7 +165,10 @@ export const ContactFormScreen = observer(({navigation, route}: Props) => {
           }
         />
       )}
-      {address && hasCheckFailed && (
+      {address && lookalikeCheck.isPending && (
+        <Notice text={t('checks.pending')} />
+      )}
+      {address && lookalikeCheck.hasFailed && (
         <Notice text={t('checks.failed.history')} />
       )}
       {isScanning && (

@@ -2,7 +2,10 @@ import {
   FreeLaterNotice,
   HighFeeNotice,
 } from '@app/components/checks/fee-notices';
-import {RecipientNotice} from '@app/components/checks/recipient-notice';
+import {
+  FailedChecksNotice,
+  RecipientNotice,
+} from '@app/components/checks/recipient-notice';
 import {RecipientWarningNotice} from '@app/components/checks/recipient-warning-notice';
 import {computeWaitUntilFreeMs} from '@app/core/transaction/fee-checks';
 import type {FeeEstimateQuery} from '@app/hooks/use-fee-estimate';
@@ -17,7 +20,7 @@ interface ReviewWarningsProps {
   onChangeRecipient: ((address: string) => void) | null;
 }
 
-/** What needs an acknowledgement. It leads the review, so a small phone shows it without scrolling. */
+/** Warnings and failed checks lead the review, so a small phone shows them without scrolling. */
 export function ReviewWarnings({
   checks,
   onChangeRecipient,
@@ -36,6 +39,13 @@ export function ReviewWarnings({
         />
       ))}
       {highFee && <HighFeeNotice {...highFee} />}
+      {recipientCheck && (
+        <FailedChecksNotice
+          check={recipientCheck}
+          symbol={checks.symbol}
+          onRetry={checks.refetchFailedChecks}
+        />
+      )}
     </>
   );
 }
@@ -45,12 +55,11 @@ interface ReviewFindingsProps extends Pick<
   'estimate' | 'facts'
 > {
   checks: ReviewChecks;
-  symbol: string;
 }
 
 /** What the checks found that needs no acknowledgement. */
 export function ReviewFindings(props: ReviewFindingsProps) {
-  const {checks, estimate, facts, symbol} = props;
+  const {checks, estimate, facts} = props;
   const {clock} = useServices();
   // Offline, no check is in progress, and the footer says why.
   const isPaused = !useIsOnline() && checks.isPending;
@@ -59,11 +68,7 @@ export function ReviewFindings(props: ReviewFindingsProps) {
   return (
     <>
       {checks.recipientCheck && !isPaused && (
-        <RecipientNotice
-          check={checks.recipientCheck}
-          symbol={symbol}
-          onRetry={checks.refetchFailedChecks}
-        />
+        <RecipientNotice check={checks.recipientCheck} symbol={checks.symbol} />
       )}
       {waitMs !== null && (
         <FreeLaterNotice freeTimeMs={clock.getWallTimeMs() + waitMs} />

@@ -163,12 +163,7 @@ export const ReviewScreen = observer(
         {facts === null && error === null && isOnline && (
           <FeePanelSkeleton hasEnergy={intent.type === 'tokenTransfer'} />
         )}
-        <ReviewFindings
-          checks={checks}
-          estimate={estimate}
-          facts={facts}
-          symbol={token?.symbol ?? t('tokens.unknownToken')}
-        />
+        <ReviewFindings checks={checks} estimate={estimate} facts={facts} />
         <DuplicateSheet
           transaction={state.status === 'duplicate' ? state.transaction : null}
           amountText={amountText ?? ''}

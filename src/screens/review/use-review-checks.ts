@@ -7,6 +7,7 @@ import {isMissingTrxIssue} from '@app/core/transaction/issue';
 import {useAcknowledgements} from '@app/hooks/use-acknowledgements';
 import type {FeeEstimateQuery} from '@app/hooks/use-fee-estimate';
 import {useRecipientCheck} from '@app/hooks/use-recipient-check';
+import {t} from '@app/i18n/i18n';
 
 export type ReviewChecks = ReturnType<typeof useReviewChecks>;
 
@@ -42,6 +43,7 @@ export function useReviewChecks(
 
   return {
     recipientAddress,
+    symbol: token?.symbol ?? t('tokens.unknownToken'),
     recipientCheck,
     refetchFailedChecks,
     acknowledgements,

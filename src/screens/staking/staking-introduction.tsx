@@ -33,18 +33,11 @@ interface StakingIntroductionProps {
   address: string;
   balanceSun: bigint;
   canTransact: boolean;
-  /** False when the wallet could not move TRX that arrives. */
-  isDepositSafe: boolean;
 }
 
 /** What staking would do for a user with no stake. Each line gains its figures once they load. */
 export const StakingIntroduction = observer(
-  ({
-    address,
-    balanceSun,
-    canTransact,
-    isDepositSafe,
-  }: StakingIntroductionProps) => {
+  ({address, balanceSun, canTransact}: StakingIntroductionProps) => {
     const navigation = useNavigation();
     const isCompact = useIsCompactHeight();
     const {areBalancesHidden} = useStores().settings.values;
@@ -110,10 +103,10 @@ export const StakingIntroduction = observer(
           }
         />
         <View style={styles.actions}>
-          {canStake || !isDepositSafe ? (
+          {canStake ? (
             <Button
               label={t('staking.introduction.stake')}
-              isDisabled={!canTransact || !canStake}
+              isDisabled={!canTransact}
               onPress={() => navigation.navigate('Staking', {screen: 'Stake'})}
             />
           ) : (

@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
+import Lock from 'lucide-react-native/icons/lock';
 import {observer} from 'mobx-react-lite';
 
 import {PermissionNotice} from '@app/components/checks/permission-notice';
 import {StakingSkeleton} from '@app/components/staking/staking-skeleton';
+import {EmptyState} from '@app/components/ui/empty-state';
 import {ErrorState} from '@app/components/ui/error-state';
 import {Header} from '@app/components/ui/header';
 import {IconButton} from '@app/components/ui/icon-button';
@@ -55,17 +57,29 @@ export const StakingScreen = observer(() => {
       );
     }
     const canTransact = failure === null && permissions.canStake;
-    return account && hasStakingActivity(account, rewardQuery.data) ? (
-      <StakingOverview
-        account={account}
-        rewardQuery={rewardQuery}
-        canTransact={canTransact}
-      />
-    ) : (
+    if (account && hasStakingActivity(account, rewardQuery.data)) {
+      return (
+        <StakingOverview
+          account={account}
+          rewardQuery={rewardQuery}
+          canTransact={canTransact}
+        />
+      );
+    }
+    // The introduction invites a TRX deposit, which this wallet could not move.
+    if (!permissions.canSend) {
+      return (
+        <EmptyState
+          icon={Lock}
+          title={t('checks.permissions.stakingDisabled.title')}
+          text={t('checks.permissions.stakingDisabled.text')}
+        />
+      );
+    }
+    return (
       <StakingIntroduction
         address={address}
         balanceSun={account?.balanceSun ?? 0n}
-        isDepositSafe={permissions.canSend}
         canTransact={canTransact}
       />
     );

@@ -24,7 +24,7 @@ export default defineConfig({
   },
   projects: [
     {name: 'journeys', testDir: 'e2e/journeys'},
-    {name: 'screens', testDir: 'e2e/screens'},
+    {name: 'screens', testDir: 'e2e/screens', timeout: 300_000},
   ],
   webServer: {
     // One development bundle loads several times faster than Vite's separate

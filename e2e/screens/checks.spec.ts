@@ -5,7 +5,7 @@ import {USDT} from '@dev/node/default-tokens';
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
 import {TEST_MNEMONIC, TEST_PASSCODE} from '@dev/test-credentials';
 
-import {captureScreen} from '../support/capture-screen';
+import {captureScreenWithText} from '../support/capture-screen';
 import {test} from '../support/fixtures';
 import {
   openPreview,
@@ -14,19 +14,9 @@ import {
   pressKeys,
   selectTab,
 } from '../support/open-preview';
+import {fillRecipient, startSend} from '../support/send-steps';
 
 const {everyday, landlordLookalike, stranger, swapContract} = DEMO_ADDRESSES;
-
-async function captureState(page: Page, text: string, name: string) {
-  await page.getByText(text).filter({visible: true}).first().waitFor();
-  await captureScreen(page, `checks-${name}`);
-}
-
-async function enterRecipient(page: Page, symbol: string, address: string) {
-  await pressButton(page, 'Send');
-  await pressButton(page, new RegExp(`^${symbol}`));
-  await page.getByRole('textbox', {name: 'Recipient'}).fill(address);
-}
 
 async function openReview(page: Page) {
   await pressButton(page, 'Continue');
@@ -36,12 +26,17 @@ async function openReview(page: Page) {
 
 test('lookalike', async ({page}) => {
   await openUnlockedPreview(page, 'demo');
-  await enterRecipient(page, 'USDT', landlordLookalike);
-  await captureState(page, 'You entered', 'lookalike-recipient');
+  await startSend(page, 'USDT');
+  await fillRecipient(page, landlordLookalike);
+  await captureScreenWithText(
+    page,
+    'You entered',
+    'checks-lookalike-recipient',
+  );
   await openReview(page);
-  await captureState(page, 'Tick the box', 'lookalike-review');
+  await captureScreenWithText(page, 'Tick the box', 'checks-lookalike-review');
   await pressButton(page, 'Use Landlord');
-  await captureState(page, 'times before', 'paid-before');
+  await captureScreenWithText(page, 'times before', 'checks-paid-before');
 });
 
 test('lookalike contact', async ({page}) => {
@@ -51,7 +46,7 @@ test('lookalike contact', async ({page}) => {
   await pressButton(page, 'Add a contact');
   await page.getByRole('textbox', {name: 'Name'}).fill('Rent');
   await page.getByRole('textbox', {name: 'Address'}).fill(landlordLookalike);
-  await captureState(page, 'You entered', 'lookalike-contact');
+  await captureScreenWithText(page, 'You entered', 'checks-lookalike-contact');
 });
 
 test('lookalike delegation', async ({page}) => {
@@ -60,7 +55,11 @@ test('lookalike delegation', async ({page}) => {
   await pressButton(page, 'Delegate');
   await page.getByRole('textbox', {name: 'Recipient'}).fill(landlordLookalike);
   await openReview(page);
-  await captureState(page, 'Tick the box', 'lookalike-delegation');
+  await captureScreenWithText(
+    page,
+    'Tick the box',
+    'checks-lookalike-delegation',
+  );
 });
 
 test('burn address and high fee', async ({page}) => {
@@ -69,9 +68,10 @@ test('burn address and high fee', async ({page}) => {
     const {options} = window.preview.environment.node.getToken(usdt);
     options.transferEnergy = {holder: 900_000n, nonHolder: 900_000n};
   }, USDT.id);
-  await enterRecipient(page, 'USDT', BURN_ADDRESS);
+  await startSend(page, 'USDT');
+  await fillRecipient(page, BURN_ADDRESS);
   await openReview(page);
-  await captureState(page, 'far above normal', 'burn-high-fee');
+  await captureScreenWithText(page, 'far above normal', 'checks-burn-high-fee');
 });
 
 test('contract and free later', async ({page}) => {
@@ -84,13 +84,18 @@ test('contract and free later', async ({page}) => {
     },
     {everyday, swapContract},
   );
-  await enterRecipient(page, 'TRX', swapContract);
+  await startSend(page, 'TRX');
+  await fillRecipient(page, swapContract);
   await openReview(page);
   await page.getByRole('checkbox').click();
   await page
     .getByText('No fee if you wait')
     .evaluate(element => element.scrollIntoView());
-  await captureState(page, 'No fee if you wait', 'contract-free-later');
+  await captureScreenWithText(
+    page,
+    'No fee if you wait',
+    'checks-contract-free-later',
+  );
 });
 
 test('failed check', async ({page}) => {
@@ -98,16 +103,18 @@ test('failed check', async ({page}) => {
   await page.evaluate(usdt => {
     window.preview.environment.node.getToken(usdt).options.hasBlacklist = false;
   }, USDT.id);
-  await enterRecipient(page, 'USDT', stranger);
+  await startSend(page, 'USDT');
+  await fillRecipient(page, stranger);
   await openReview(page);
-  await captureState(page, 'Some checks', 'failed');
+  await captureScreenWithText(page, 'Some checks', 'checks-failed');
 });
 
 test('blacklist', async ({page}) => {
   await openUnlockedPreview(page, 'funded-wallet', 'blacklisted');
-  await enterRecipient(page, 'USDT', stranger);
+  await startSend(page, 'USDT');
+  await fillRecipient(page, stranger);
   await pressButton(page, 'Continue');
-  await captureState(page, 'Tether has frozen', 'blacklisted');
+  await captureScreenWithText(page, 'Tether has frozen', 'checks-blacklisted');
 });
 
 test('restore', async ({page}) => {
@@ -129,17 +136,25 @@ test('restore', async ({page}) => {
   await pressKeys(page, TEST_PASSCODE);
   await pressKeys(page, TEST_PASSCODE);
   await pressButton(page, 'Not now');
-  await captureState(page, 'Other key', 'restore');
+  await captureScreenWithText(page, 'Other key', 'checks-restore');
 });
 
 for (const scenario of ['permission-changed', 'foreign-key']) {
   test(scenario, async ({page}) => {
     await openUnlockedPreview(page, scenario);
-    await captureState(page, 'Other key', `${scenario}-home`);
+    await captureScreenWithText(page, 'Other key', `checks-${scenario}-home`);
     await pressButton(page, 'Receive');
-    await captureState(page, 'Other key', `${scenario}-receive`);
+    await captureScreenWithText(
+      page,
+      'Other key',
+      `checks-${scenario}-receive`,
+    );
     await pressButton(page, 'Close');
     await selectTab(page, 'Staking');
-    await captureState(page, 'Other key', `${scenario}-staking`);
+    await captureScreenWithText(
+      page,
+      'Other key',
+      `checks-${scenario}-staking`,
+    );
   });
 }

@@ -1,44 +1,21 @@
-import type {Page} from '@playwright/test';
-
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
-import type {ScenarioName} from '@dev/scenarios/scenarios';
-import {TEST_PASSCODE} from '@dev/test-credentials';
 
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
 import {
+  applyScenario,
   openUnlockedPreview,
   pressButton,
   pressKeys,
 } from '../support/open-preview';
+import {
+  confirmWithPasscode,
+  enterRecipient,
+  reviewUsdtPayment,
+  startSend,
+} from '../support/send-steps';
 
 const {landlord, stranger} = DEMO_ADDRESSES;
-
-function applyScenario(page: Page, name: ScenarioName) {
-  return page.evaluate(value => window.preview.applyScenarios(value), name);
-}
-
-async function startPayment(page: Page, symbol: string, recipient: string) {
-  await pressButton(page, 'Send');
-  await pressButton(page, new RegExp(`^${symbol}`));
-  await page.getByRole('textbox', {name: 'Recipient'}).fill(recipient);
-  await pressButton(page, 'Continue');
-}
-
-async function reviewUsdtPayment(
-  page: Page,
-  recipient: string,
-  amount: string,
-) {
-  await startPayment(page, 'USDT', recipient);
-  await pressKeys(page, amount);
-  await pressButton(page, 'Review');
-}
-
-async function confirmWithPasscode(page: Page) {
-  await pressButton(page, 'Confirm');
-  await pressKeys(page, TEST_PASSCODE);
-}
 
 test('covered, offline and duplicate', async ({page}) => {
   await openUnlockedPreview(page, 'demo');
@@ -63,7 +40,8 @@ test('missing TRX', async ({page}) => {
 
 test('activation and memo', async ({page}) => {
   await openUnlockedPreview(page, 'funded-wallet');
-  await startPayment(page, 'TRX', stranger);
+  await startSend(page, 'TRX');
+  await enterRecipient(page, stranger);
   await pressKeys(page, '125');
   await pressButton(page, 'Add memo');
   await page.getByRole('textbox', {name: 'Memo'}).fill('Rent for January');
@@ -93,7 +71,8 @@ test('fee rise, refusal and sending', async ({page}) => {
 
 test('loading and error', async ({page}) => {
   await openUnlockedPreview(page, 'funded-wallet');
-  await startPayment(page, 'USDT', stranger);
+  await startSend(page, 'USDT');
+  await enterRecipient(page, stranger);
   await applyScenario(page, 'stalled');
   await pressKeys(page, '40');
   await pressButton(page, 'Review');

@@ -1,38 +1,18 @@
-import type {Page} from '@playwright/test';
-
 import {USDT} from '@dev/node/default-tokens';
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
-import type {ScenarioName} from '@dev/scenarios/scenarios';
 import {SECOND_TEST_MNEMONIC, TEST_ADDRESS} from '@dev/test-credentials';
 
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
 import {
+  applyScenario,
   openUnlockedPreview,
   pressButton,
   pressKeys,
 } from '../support/open-preview';
+import {enterRecipient, fillRecipient, startSend} from '../support/send-steps';
 
 const {landlord, stranger} = DEMO_ADDRESSES;
-
-function fillRecipient(page: Page, text: string) {
-  return page.getByRole('textbox', {name: 'Recipient'}).fill(text);
-}
-
-function applyScenario(page: Page, name: ScenarioName) {
-  return page.evaluate(value => window.preview.applyScenarios(value), name);
-}
-
-async function startSend(page: Page, scenario: ScenarioName, symbol: string) {
-  await openUnlockedPreview(page, scenario);
-  await pressButton(page, 'Send');
-  await pressButton(page, new RegExp(`^${symbol}`));
-}
-
-async function enterRecipient(page: Page, text: string) {
-  await fillRecipient(page, text);
-  await pressButton(page, 'Continue');
-}
 
 test('asset and recipient', async ({page}) => {
   await openUnlockedPreview(page, 'demo');
@@ -63,7 +43,8 @@ test('nothing to send', async ({page}) => {
 });
 
 test('scanner', async ({page}) => {
-  await startSend(page, 'funded-wallet', 'USDT');
+  await openUnlockedPreview(page, 'funded-wallet');
+  await startSend(page, 'USDT');
   await captureScreen(page, 'send-recipient-empty');
   await pressButton(page, 'Scan QR code');
   await captureScreen(page, 'scanner');
@@ -82,7 +63,8 @@ test('scanner', async ({page}) => {
 });
 
 test('token amount', async ({page}) => {
-  await startSend(page, 'demo', 'USDT');
+  await openUnlockedPreview(page, 'demo');
+  await startSend(page, 'USDT');
   await enterRecipient(page, landlord);
   await captureScreen(page, 'send-amount-empty');
   await pressKeys(page, '250');
@@ -104,7 +86,8 @@ test('token amount', async ({page}) => {
 });
 
 test('TRX amount with a memo', async ({page}) => {
-  await startSend(page, 'funded-wallet', 'TRX');
+  await openUnlockedPreview(page, 'funded-wallet');
+  await startSend(page, 'TRX');
   await enterRecipient(page, stranger);
   await pressButton(page, 'Max');
   await pressButton(page, 'Add memo');
@@ -118,7 +101,8 @@ test('TRX amount with a memo', async ({page}) => {
 });
 
 test('missing TRX and a blocked transfer', async ({page}) => {
-  await startSend(page, 'no-trx', 'USDT');
+  await openUnlockedPreview(page, 'no-trx');
+  await startSend(page, 'USDT');
   await enterRecipient(page, stranger);
   await pressButton(page, 'Max');
   await page.getByText('Add TRX').waitFor();

@@ -1,8 +1,5 @@
-import type {Page} from '@playwright/test';
-
 import {MINUTE_MS} from '@dev/node/time-units';
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
-import {TEST_PASSCODE} from '@dev/test-credentials';
 
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
@@ -10,26 +7,14 @@ import {
   applyScenario,
   openUnlockedPreview,
   pressButton,
-  pressKeys,
 } from '../support/open-preview';
-
-async function sendUsdt(page: Page) {
-  await pressButton(page, 'Send');
-  await pressButton(page, /^USDT/);
-  await page
-    .getByRole('textbox', {name: 'Recipient'})
-    .fill(DEMO_ADDRESSES.landlord);
-  await pressButton(page, 'Continue');
-  await pressKeys(page, '5');
-  await pressButton(page, 'Review');
-  await pressButton(page, 'Confirm');
-  await pressKeys(page, TEST_PASSCODE);
-}
+import {confirmWithPasscode, reviewUsdtPayment} from '../support/send-steps';
 
 test('pending, overdue and expired', async ({page}) => {
   await page.clock.install();
   await openUnlockedPreview(page, 'demo', 'dropping');
-  await sendUsdt(page);
+  await reviewUsdtPayment(page, DEMO_ADDRESSES.landlord, '5');
+  await confirmWithPasscode(page);
   await page.getByText('Waiting for confirmation').waitFor();
   await captureScreen(page, 'transaction-pending');
 

@@ -1,24 +1,76 @@
-import type {Page} from '@playwright/test';
+import {type Page, expect} from '@playwright/test';
 
-const PHONE = {width: 390, height: 844};
-const SMALL_PHONE = {width: 320, height: 568};
+import {
+  findAccessibilityViolations,
+  findContrastViolations,
+} from './accessibility';
+import {setFontScale} from './font-scale';
+import {waitUntilSettled} from './wait-until-settled';
 
-/** Light is last, which leaves the page as the test expects it. */
-const VARIANTS = [
-  {variantName: 'small', colorScheme: 'light', viewport: SMALL_PHONE},
-  {variantName: 'dark', colorScheme: 'dark', viewport: PHONE},
-  {variantName: 'light', colorScheme: 'light', viewport: PHONE},
-] as const;
+interface Variant {
+  colorScheme: 'light' | 'dark';
+  viewport: {width: number; height: number};
+  fontScale: number;
+  findViolations?: (page: Page) => Promise<string[]>;
+}
 
-/** Longer than the app's 300 ms transitions. */
-const SETTLE_TIME_MS = 450;
+const DEFAULT_VARIANT: Variant = {
+  colorScheme: 'light',
+  viewport: {width: 390, height: 844},
+  fontScale: 1,
+};
 
-/** Writes the current screen to `screenshots/<variant>/<name>.png`, for each variant. */
+const VARIANTS: Record<string, Variant> = {
+  light: {...DEFAULT_VARIANT, findViolations: findAccessibilityViolations},
+  dark: {
+    ...DEFAULT_VARIANT,
+    colorScheme: 'dark',
+    findViolations: findContrastViolations,
+  },
+  'large-text': {...DEFAULT_VARIANT, fontScale: 2},
+  small: {...DEFAULT_VARIANT, viewport: {width: 320, height: 568}},
+};
+
+/** Enough for a layout event to cause a second render. */
+const RELAYOUT_FRAME_COUNT = 4;
+
+const variantNames =
+  process.env.SCREEN_VARIANTS?.split(',') ?? Object.keys(VARIANTS);
+
+async function applyVariant(page: Page, variant: Variant): Promise<void> {
+  await page.emulateMedia({colorScheme: variant.colorScheme});
+  await page.setViewportSize(variant.viewport);
+  await setFontScale(page, variant.fontScale);
+  await waitUntilSettled(page, RELAYOUT_FRAME_COUNT);
+}
+
+/**
+ * Writes the current screen to `screenshots/<variant>/<name>.png` and checks
+ * its accessibility. `SCREEN_VARIANTS=light,small` selects variants.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const {variantName, colorScheme, viewport} of VARIANTS) {
-    await page.emulateMedia({colorScheme});
-    await page.setViewportSize(viewport);
-    await page.waitForTimeout(SETTLE_TIME_MS);
+  await waitUntilSettled(page);
+  for (const variantName of variantNames) {
+    const variant = VARIANTS[variantName];
+    if (variant === undefined) {
+      throw new Error(
+        `SCREEN_VARIANTS has "${variantName}", expected one of: ${Object.keys(VARIANTS).join(', ')}`,
+      );
+    }
+    await applyVariant(page, variant);
     await page.screenshot({path: `screenshots/${variantName}/${name}.png`});
+    const violations = (await variant.findViolations?.(page)) ?? [];
+    expect.soft(violations, `${variantName}/${name}`).toEqual([]);
   }
+  await applyVariant(page, DEFAULT_VARIANT);
+}
+
+/** Captures the screen once it shows `text`. */
+export async function captureScreenWithText(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  await page.getByText(text).filter({visible: true}).first().waitFor();
+  await captureScreen(page, name);
 }

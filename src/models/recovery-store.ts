@@ -1,6 +1,7 @@
 import {makeObservable, observableRef, runInAction} from 'mobx';
 
 import type {KeyValueStorage} from '@app/services/device/key-value-storage';
+import {withSplitValues} from '@app/services/storage/split-value-storage';
 
 import {DAMAGED_KEY_PREFIX} from './stored-state';
 import type {WalletList} from './wallet-list';
@@ -10,11 +11,13 @@ const ARCHIVED_KEY_PREFIX = 'archived/';
 /** What a launch repaired or found missing. It is reported on every launch until the user dismisses it. */
 export class RecoveryStore {
   damagedKeys: string[] = [];
+  private readonly storage: KeyValueStorage;
 
   constructor(
-    private readonly storage: KeyValueStorage,
+    storage: KeyValueStorage,
     private readonly walletList: WalletList,
   ) {
+    this.storage = withSplitValues(storage);
     makeObservable(this, {damagedKeys: observableRef});
   }
 

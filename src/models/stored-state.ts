@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import {parseJson, stringifyJson} from '@app/core/json';
 import type {KeyValueStorage} from '@app/services/device/key-value-storage';
+import {withSplitValues} from '@app/services/storage/split-value-storage';
 
 const SCHEMA_VERSION = 1;
 
@@ -25,15 +26,17 @@ function parseRecord(text: string): v.InferOutput<typeof recordSchema> | null {
   }
 }
 
-/** One record of user data. `value` is observable, and changes only after its write succeeds. */
+/** One record of user data, of any size. `value` is observable, and changes only after its write succeeds. */
 export class StoredState<Value> {
   value: Value;
+  private readonly storage: KeyValueStorage;
   private lastWrite: Promise<unknown> = Promise.resolve();
 
   constructor(
-    private readonly storage: KeyValueStorage,
+    storage: KeyValueStorage,
     private readonly options: StoredStateOptions<Value>,
   ) {
+    this.storage = withSplitValues(storage);
     this.value = options.defaultValue;
     makeObservable(this, {value: observableRef});
   }

@@ -3,10 +3,9 @@ import * as v from 'valibot';
 import {parseJson, stringifyJson} from '@app/core/json';
 import type {KeyValueStorage} from '@app/services/device/key-value-storage';
 
-const SCHEMA_VERSION = 1;
+import {MAX_VALUE_LENGTH} from './value-limit';
 
-/** A UTF-16 code unit takes at most 3 bytes, so a value stays under 2 MB. */
-const MAX_VALUE_LENGTH = 600_000;
+const SCHEMA_VERSION = 1;
 
 /**
  * A bounded store for data that the node can supply again. It never rejects:

@@ -4,11 +4,10 @@ import {
   loadSeededStores,
 } from '@test/support/security-stores';
 
+const BOTH_MNEMONICS = [TEST_MNEMONIC, SECOND_TEST_MNEMONIC];
+
 test('empty storage is rebuilt from the keystore', async () => {
-  const {device, wallets} = await loadSeededStores([
-    TEST_MNEMONIC,
-    SECOND_TEST_MNEMONIC,
-  ]);
+  const {device, wallets} = await loadSeededStores(BOTH_MNEMONICS);
   device.storage.items.clear();
 
   expect((await loadSecurityStores(device)).wallets.wallets).toEqual(
@@ -21,6 +20,42 @@ test('a corrupt wallet list is rebuilt from the keystore', async () => {
   device.storage.items.set('user/wallets', '{"schemaVe');
 
   expect((await loadSecurityStores(device)).wallets.wallets).toEqual([wallet]);
+});
+
+describe('a damaged keystore record with empty storage', () => {
+  async function createDamagedDevice(mnemonics: string[]) {
+    const {device, wallet} = await loadSeededStores(mnemonics);
+    device.storage.items.clear();
+    device.keystore.items.set(wallet.mnemonicRef, '{"schemaVe');
+    return {device, mnemonicRef: wallet.mnemonicRef};
+  }
+
+  test('is reported, and the other wallets open', async () => {
+    const {device} = await createDamagedDevice(BOTH_MNEMONICS);
+
+    const {recovery, wallets} = await loadSecurityStores(device);
+
+    expect(wallets.wallets.map(({name}) => name)).toEqual(['Wallet 2']);
+    expect(recovery.damagedWalletCount).toBe(1);
+  });
+
+  test('is archived once the user has been told', async () => {
+    const {device, mnemonicRef} = await createDamagedDevice(BOTH_MNEMONICS);
+    await (await loadSecurityStores(device)).recovery.dismissReport();
+
+    const {recovery} = await loadSecurityStores(device);
+
+    expect(recovery.damagedWalletCount).toBe(0);
+    expect(device.keystore.items.get(`archived/${mnemonicRef}`)).toBe(
+      '{"schemaVe',
+    );
+  });
+
+  test('is an error, not "no wallets", when it is the only one', async () => {
+    const {device} = await createDamagedDevice([TEST_MNEMONIC]);
+
+    await expect(loadSecurityStores(device)).rejects.toThrow('damaged');
+  });
 });
 
 test('the report outlives a restart', async () => {

@@ -29,6 +29,10 @@ export class RecoveryStore {
     return this.walletList.wasRebuilt;
   }
 
+  get damagedWalletCount(): number {
+    return this.walletList.damagedWalletIds.length;
+  }
+
   get lostWalletNames(): string[] {
     return this.walletList.lostWallets.map(({name}) => name);
   }

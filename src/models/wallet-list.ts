@@ -3,7 +3,9 @@ import * as v from 'valibot';
 
 import {type Wallet, walletSchema} from '@app/core/wallet';
 import type {AppServices} from '@app/services/app-services';
+import {DamagedRecordError} from '@app/services/security/keystore-record';
 import {
+  archiveWalletRecord,
   listWalletIds,
   readWalletDescriptor,
 } from '@app/services/security/wallet-record';
@@ -32,6 +34,8 @@ export type WalletListServices = Pick<
 export class WalletList {
   private readonly state: StoredState<StoredWalletList>;
   keystoreWalletIds: ReadonlySet<string> = new Set();
+  /** Wallets that ordinary storage does not list, and whose keystore record fails validation. */
+  readonly damagedWalletIds: string[] = [];
 
   constructor(private readonly services: WalletListServices) {
     this.state = new StoredState<StoredWalletList>(services.storage, {
@@ -70,6 +74,9 @@ export class WalletList {
     const unlistedIds = walletIds.filter(id => !listedIds.has(id));
     if (unlistedIds.length > 0) {
       await this.rebuildWallets(unlistedIds);
+    }
+    if (walletIds.length > 0 && this.wallets.length === 0) {
+      throw new Error(`all ${walletIds.length} wallet records are damaged`);
     }
     if (this.state.value.pendingWalletId !== null) {
       await this.finishPendingChange();
@@ -118,9 +125,12 @@ export class WalletList {
     }));
   }
 
-  /** Call it once the user has been told about the rebuilt and the lost wallets. */
-  acknowledgeRecovery(): Promise<void> {
-    return this.state.update(list => ({
+  /** Call it once the user has been told about the rebuilt, lost and damaged wallets. */
+  async acknowledgeRecovery(): Promise<void> {
+    for (const walletId of this.damagedWalletIds.splice(0)) {
+      await archiveWalletRecord(this.services.keystore, walletId);
+    }
+    await this.state.update(list => ({
       ...list,
       wasRebuilt: false,
       wallets: list.wallets.filter(
@@ -129,13 +139,24 @@ export class WalletList {
     }));
   }
 
+  /** A damaged record does not keep the other wallets from opening. */
   private async rebuildWallets(walletIds: string[]): Promise<void> {
     const {crypto, keystore} = this.services;
-    const rebuiltWallets = await Promise.all(
-      walletIds.map(async id =>
-        createWallet(crypto, id, await readWalletDescriptor(keystore, id)),
-      ),
-    );
+    const rebuiltWallets: Wallet[] = [];
+    for (const id of walletIds) {
+      try {
+        const descriptor = await readWalletDescriptor(keystore, id);
+        rebuiltWallets.push(createWallet(crypto, id, descriptor));
+      } catch (error) {
+        if (!(error instanceof DamagedRecordError)) {
+          throw error;
+        }
+        this.damagedWalletIds.push(id);
+      }
+    }
+    if (rebuiltWallets.length === 0) {
+      return;
+    }
     rebuiltWallets.sort((a, b) => a.createdTimeMs - b.createdTimeMs);
     await this.state.update(list => ({
       ...list,

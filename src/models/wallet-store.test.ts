@@ -72,6 +72,26 @@ describe('addWallet', () => {
     ).toBe(TEST_MNEMONIC);
   });
 
+  test('a wrong address in storage does not get a mnemonic overwritten', async () => {
+    const {authenticateUser, wallet, wallets} = await loadSeededStores();
+    const base58 = TronWeb.fromMnemonic(SECOND_TEST_MNEMONIC).address;
+    await wallets.list.updateWallet(wallet.id, () => ({
+      ...wallet,
+      addresses: [{...wallet.addresses[0]!, base58}],
+    }));
+
+    await expect(
+      wallets.addWallet(
+        createDraft(SECOND_TEST_MNEMONIC),
+        await authenticateUser(),
+      ),
+    ).rejects.toThrow('another mnemonic');
+
+    expect(
+      await wallets.revealMnemonic(wallet.id, await authenticateUser()),
+    ).toBe(TEST_MNEMONIC);
+  });
+
   test('a failed repair does not remove the existing record', async () => {
     const {authenticateUser, device, services, wallet, wallets} =
       await loadSeededStores();

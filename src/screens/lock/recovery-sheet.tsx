@@ -13,9 +13,9 @@ export const RecoverySheet = observer(() => {
   const {recovery, session} = useStores();
   const {showToast} = useToast();
   const [isDismissed, setIsDismissed] = useState(false);
-  const {hasDamagedData, wereWalletsRebuilt, lostWalletNames} = recovery;
+  const {damagedWalletCount, hasDamagedData, wereWalletsRebuilt, lostWalletNames} = recovery;
   const hasReport =
-    hasDamagedData || wereWalletsRebuilt || lostWalletNames.length > 0;
+    hasDamagedData || wereWalletsRebuilt || lostWalletNames.length > 0 || damagedWalletCount > 0;
 
   function dismissReport() {
     setIsDismissed(true);
@@ -39,6 +39,13 @@ export const RecoverySheet = observer(() => {
           text={t('lock.recovery.lostText', {
             names: lostWalletNames.join(', '),
           })}
+        />
+      )}
+      {damagedWalletCount > 0 && (
+        <Notice
+          tone="error"
+          title={t('lock.recovery.damagedWalletTitle', {count: damagedWalletCount})}
+          text={t('lock.recovery.damagedWalletText')}
         />
       )}
       {wereWalletsRebuilt && (

@@ -151,3 +151,21 @@ test('a keystore that cannot be read costs no attempt', async () => {
   );
   expect(vault.failedAttemptCount).toBe(0);
 });
+
+test('a damaged counter starts a lockout, after which the passcode works', async () => {
+  const {device} = await loadSeededStores();
+  device.keystore.items.set('vault/attempts', '{"schemaVe');
+  const {session} = await loadSecurityStores(device);
+  expect(session.getRemainingLockoutMs()).toBe(30_000);
+
+  device.clock.advanceTime(30_000);
+
+  expect((await session.authenticateWithPasscode(TEST_PASSCODE)).ok).toBe(true);
+});
+
+test('a counter from a later release stops the launch', async () => {
+  const {device} = await loadSeededStores();
+  device.keystore.items.set('vault/attempts', '{"schemaVersion":2,"data":{}}');
+
+  await expect(loadSecurityStores(device)).rejects.toThrow('schemaVersion');
+});

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import {computeLockoutMs} from '@app/core/lockout';
+import {LOCKOUT_ATTEMPT_COUNT, computeLockoutMs} from '@app/core/lockout';
 
-import {readRecord, writeRecord} from './keystore-record';
+import {DamagedRecordError, readRecord, writeRecord} from './keystore-record';
 import type {SecurityServices} from './security-services';
 
 const ATTEMPTS_ITEM = 'vault/attempts';
@@ -14,6 +14,10 @@ const attemptsSchema = v.object({
 type Attempts = v.InferOutput<typeof attemptsSchema>;
 
 const NO_ATTEMPTS: Attempts = {failedAttemptCount: 0, remainingLockoutMs: 0};
+const LOCKOUT_ATTEMPTS: Attempts = {
+  failedAttemptCount: LOCKOUT_ATTEMPT_COUNT,
+  remainingLockoutMs: computeLockoutMs(LOCKOUT_ATTEMPT_COUNT),
+};
 
 /** The lockout is stored as a duration and runs on the monotonic clock, so no date change shortens it. */
 export class AttemptCounter {
@@ -33,10 +37,18 @@ export class AttemptCounter {
       : Math.max(0, this.lockoutEndTimeMs - timeMs);
   }
 
+  /** A damaged counter starts a lockout: it gives no free attempt, and blocks no wallet for good. */
   async load(): Promise<void> {
     const {keystore} = this.services;
-    const attempts = await readRecord(keystore, ATTEMPTS_ITEM, attemptsSchema);
-    this.setAttempts(attempts ?? NO_ATTEMPTS);
+    try {
+      const attempts = await readRecord(keystore, ATTEMPTS_ITEM, attemptsSchema);
+      this.setAttempts(attempts ?? NO_ATTEMPTS);
+    } catch (error) {
+      if (!(error instanceof DamagedRecordError)) {
+        throw error;
+      }
+      this.setAttempts(LOCKOUT_ATTEMPTS);
+    }
   }
 
   /**

@@ -123,7 +123,7 @@ export class Vault {
     this.authorizations.clear();
   }
 
-  /** Writes the record unless it already decrypts to `content.mnemonic`. */
+  /** Writes the record if it is absent or damaged. Rejects when it decrypts to another mnemonic. */
   storeWallet(
     authorization: Authorization,
     walletId: string,
@@ -135,8 +135,10 @@ export class Vault {
         key,
         walletId,
       ).catch(() => null);
-      if (storedMnemonic !== content.mnemonic) {
+      if (storedMnemonic === null) {
         await writeWalletRecord(this.services, key, walletId, content);
+      } else if (storedMnemonic !== content.mnemonic) {
+        throw new Error(`walletId ${walletId} holds another mnemonic`);
       }
     });
   }

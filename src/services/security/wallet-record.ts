@@ -50,6 +50,19 @@ export async function readWalletDescriptor(
   return (await readWalletRecord(keystore, walletId)).descriptor;
 }
 
+/** Moves a damaged item out of the wallets, and keeps its text. */
+export async function archiveWalletRecord(
+  keystore: Keystore,
+  walletId: string,
+): Promise<void> {
+  const mnemonicRef = getMnemonicRef(walletId);
+  const text = await keystore.getItem(mnemonicRef);
+  if (text !== null) {
+    await keystore.setItem(`archived/${mnemonicRef}`, text);
+    await keystore.removeItem(mnemonicRef);
+  }
+}
+
 export async function readMnemonic(
   services: SecurityServices,
   encryptionKey: Uint8Array,

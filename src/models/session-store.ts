@@ -12,6 +12,7 @@ import type {LifecycleState} from '@app/services/device/app-lifecycle';
 import type {BiometricPrompt} from '@app/services/device/biometrics';
 import type {Authorization} from '@app/services/security/authorization';
 import type {BiometricEnrolmentStatus} from '@app/services/security/biometric-key';
+import {eraseDeviceData} from '@app/services/security/erase-device-data';
 import type {AuthenticationResult, Vault} from '@app/services/security/vault';
 
 import type {SettingsStore} from './settings-store';
@@ -37,6 +38,8 @@ export class SessionStore {
   isBiometricsEnabled = false;
   /** True after `eraseAllData`. Every store is then stale, and the app loads them again. */
   wasErased = false;
+  /** False from the start of an erase, so that a late reply or poll does not write erased data back. */
+  isStorageWritable = true;
   /** The prompt on screen. */
   authenticationRequest: AuthenticationRequest | null = null;
   /** After "Lock now", a biometric prompt that opened by itself would undo the lock. */
@@ -185,13 +188,14 @@ export class SessionStore {
     return this.trackBiometrics(this.vault.disableBiometrics());
   }
 
-  /** Ordinary storage goes first: without the wallets, no passcode would protect what remained. */
   async eraseAllData(): Promise<void> {
-    const {storage} = this.services;
-    for (const key of await storage.listKeys()) {
-      await storage.removeItem(key);
+    this.isStorageWritable = false;
+    try {
+      await eraseDeviceData(this.services.storage, this.vault);
+    } catch (error) {
+      this.isStorageWritable = true;
+      throw error;
     }
-    await this.vault.eraseKeystore();
     runInAction(() => {
       this.wasErased = true;
     });

@@ -1,6 +1,7 @@
 import type {AppServices} from '@app/services/app-services';
 import {Vault} from '@app/services/security/vault';
 import {CacheStorage} from '@app/services/storage/cache-storage';
+import {withWriteGuard} from '@app/services/storage/guarded-storage';
 
 import {AddressDirectory} from './address-directory';
 import {ContactsStore} from './contacts-store';
@@ -22,7 +23,14 @@ const MAX_QUERY_CACHE_ENTRY_COUNT = 4000;
 type StoreServices = Omit<AppServices, 'createPriceSource' | 'nativeUi'>;
 
 /** Constructs every store and reads its data from the device. It makes no network request. */
-export async function loadStores(services: StoreServices) {
+export async function loadStores(deviceServices: StoreServices) {
+  const services: StoreServices = {
+    ...deviceServices,
+    storage: withWriteGuard(
+      deviceServices.storage,
+      () => session.isStorageWritable,
+    ),
+  };
   const queryCache = new CacheStorage(
     services.storage,
     'query',

@@ -10,7 +10,7 @@ interface BiometricsSetting {
   /** `null` when the device has no usable biometrics. */
   biometryType: BiometryType | null;
   isEnabled: boolean;
-  /** Turning on asks for the passcode. Resolves the user text of a failure, or `null`. */
+  /** Asks for the passcode. Resolves the user text of a failure, or `null`. */
   setIsEnabled: (isEnabled: boolean) => Promise<string | null>;
 }
 
@@ -38,12 +38,26 @@ export function useBiometricsSetting(): BiometricsSetting {
       : null;
   }
 
+  /** The passcode proves that the user can still get in without biometrics. */
+  async function disableBiometrics(): Promise<void> {
+    const authorization = await authenticateUser({
+      reason: t('lock.biometrics.disable', {
+        name: getBiometryName(biometryType),
+      }),
+      isPasscodeRequired: true,
+    });
+    if (authorization !== null) {
+      authorization.revoke();
+      await session.disableBiometrics();
+    }
+  }
+
   async function setIsEnabled(isEnabled: boolean): Promise<string | null> {
     try {
       if (isEnabled) {
         return await enableBiometrics();
       }
-      await session.disableBiometrics();
+      await disableBiometrics();
       return null;
     } catch {
       return t('common.saveFailed');

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler, Keyboard, Platform} from 'react-native';
 
 import {SECOND_TEST_PASSCODE, TEST_PASSCODE} from '@dev/test-credentials';
 import {
@@ -13,6 +14,8 @@ import {
   pressKeys,
   renderApp,
   renderUnlockedApp,
+  selectOption,
+  selectTab,
 } from '@test/support/render-app';
 import {
   enableBiometrics,
@@ -29,6 +32,8 @@ async function createEnvironmentWithBiometrics() {
 function queryHomeTab() {
   return screen.queryByRole('tab', {name: 'Home'});
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('a wrong passcode gives a message and an error haptic', async () => {
   const {device} = await renderApp(await createSeededEnvironment());
@@ -149,4 +154,51 @@ test('a changed passcode opens the lock', async () => {
   await pressKeys(SECOND_TEST_PASSCODE);
 
   expect(queryHomeTab()).toBeOnTheScreen();
+});
+
+test('locking dismisses the keyboard', async () => {
+  const {device} = await renderUnlockedApp(await createSeededEnvironment());
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await triggerAutoLock(device);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test("Android's back button on the lock leaves the app", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockReturnValue();
+  const {device} = await renderUnlockedApp(await createSeededEnvironment());
+  await selectTab('Settings');
+  await triggerAutoLock(device);
+
+  // Android calls the newest handler first, and stops at one that returns true.
+  const isHandled = addListener.mock.lastCall?.[1]();
+
+  expect(isHandled).toBe(true);
+  expect(exitApp).toHaveBeenCalled();
+});
+
+describe('control: re-authentication', () => {
+  test('a longer auto-lock delay is not saved without it', async () => {
+    await renderUnlockedApp(await createSeededEnvironment());
+    await selectTab('Settings');
+    await pressButton(/Auto-lock/);
+
+    await selectOption('15 minutes');
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', {name: /1 minute/})).toBeOnTheScreen();
+  });
+
+  test('turning biometrics off needs the passcode', async () => {
+    await renderApp(await createEnvironmentWithBiometrics());
+    await selectTab('Settings');
+
+    fireEvent.press(screen.getByRole('switch', {name: /Face ID/}));
+    await pressKeys(TEST_PASSCODE);
+
+    expect(screen.getByRole('switch', {name: /Face ID/})).not.toBeChecked();
+  });
 });

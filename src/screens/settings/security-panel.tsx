@@ -10,6 +10,7 @@ import {SwitchRow} from '@app/components/settings/switch-row';
 import {Panel} from '@app/components/ui/panel';
 import {SettingsRow} from '@app/components/ui/settings-row';
 import {useToast} from '@app/components/ui/use-toast';
+import {useAuthentication} from '@app/hooks/use-authentication';
 import {useBiometricsSetting} from '@app/hooks/use-biometrics-setting';
 import {useStores} from '@app/hooks/use-stores';
 import {getBiometryName} from '@app/i18n/biometry-name';
@@ -33,7 +34,24 @@ export const SecurityPanel = observer(() => {
   const {values} = useStores().settings;
   const updateSettings = useSettingsUpdater();
   const {biometryType, isEnabled, setIsEnabled} = useBiometricsSetting();
+  const {authenticateUser} = useAuthentication();
   const {showToast} = useToast();
+
+  /** A longer delay weakens the lock, so it needs authentication. */
+  async function setAutoLockDelay(autoLockSeconds: number) {
+    if (autoLockSeconds > values.autoLockSeconds) {
+      const authorization = await authenticateUser({
+        reason: t('settings.autoLock.reason', {
+          delay: formatAutoLockDelay(autoLockSeconds),
+        }),
+      });
+      if (authorization === null) {
+        return;
+      }
+      authorization.revoke();
+    }
+    await updateSettings({autoLockSeconds});
+  }
 
   async function setBiometrics(isOn: boolean) {
     const failureMessage = await setIsEnabled(isOn);
@@ -66,7 +84,7 @@ export const SecurityPanel = observer(() => {
         values={AUTO_LOCK_DELAYS_SECONDS}
         selectedValue={values.autoLockSeconds}
         getLabel={formatAutoLockDelay}
-        onSelect={autoLockSeconds => updateSettings({autoLockSeconds})}
+        onSelect={setAutoLockDelay}
       />
       <SwitchRow
         icon={EyeClosed}

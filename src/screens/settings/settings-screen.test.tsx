@@ -51,6 +51,7 @@ test('the auto-lock delay is saved', async () => {
   const {device} = await renderSettings();
   await pressButton(/Auto-lock/);
   await selectOption('5 minutes');
+  await pressKeys(TEST_PASSCODE);
   expect(device.storage.items.get('user/settings')).toContain(
     '"autoLockSeconds":300',
   );

@@ -22,7 +22,7 @@ test.each(fontNames)('iOS copies and registers %s', fontName => {
   expect(infoPlist).toContain(`<string>${fontName}</string>`);
 });
 
-test('Android backup and device transfer are off', () => {
+test('control: no backup: Android backup and device transfer are off', () => {
   expect(manifest).toContain('android:allowBackup="false"');
   expect(manifest).toContain('android:dataExtractionRules');
 });

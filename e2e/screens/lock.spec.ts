@@ -68,3 +68,30 @@ test('change the passcode and lock with biometrics on', async ({page}) => {
   await page.getByRole('button', {name: 'Use Face ID'}).waitFor();
   await captureScreen(page, 'lock-biometrics');
 });
+
+test('a damaged wallet record', async ({page}) => {
+  await openPreview(page, 'empty-wallet');
+  await page.getByText('Enter your passcode').waitFor();
+  await page.evaluate(() => {
+    window.preview.environment.device.keystore.items.set('wallet/1', '{');
+    window.preview.restartApp();
+  });
+  await pressKeys(page, TEST_PASSCODE);
+  await page.getByText("One wallet couldn't be recovered").waitFor();
+  await captureScreen(page, 'lock-damaged-wallet');
+});
+
+test('a launch that keeps failing', async ({page}) => {
+  await openPreview(page, 'empty-wallet');
+  await page.getByText('Enter your passcode').waitFor();
+  await page.evaluate(() => {
+    window.preview.environment.device.keystore.isReadFailing = true;
+    window.preview.restartApp();
+  });
+  for (let retryCount = 0; retryCount < 3; retryCount += 1) {
+    await pressButton(page, 'Retry');
+  }
+  await captureScreen(page, 'lock-startup-failure');
+  await pressButton(page, 'Still not opening?');
+  await captureScreen(page, 'lock-startup-erase');
+});

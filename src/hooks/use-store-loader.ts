@@ -3,6 +3,8 @@ import {when} from 'mobx';
 import {useCallback, useEffect, useState} from 'react';
 
 import {type Stores, loadStores} from '@app/models/stores';
+import {eraseDeviceData} from '@app/services/security/erase-device-data';
+import {Vault} from '@app/services/security/vault';
 
 import {useServices} from './use-services';
 
@@ -38,5 +40,11 @@ export function useStoreLoader() {
     );
   }, [queryClient, reload, state]);
 
-  return {state, reload};
+  /** For data that no launch can read. iOS keeps the keystore even when the app is reinstalled. */
+  async function eraseUnreadableData() {
+    await eraseDeviceData(services.storage, new Vault(services));
+    reload();
+  }
+
+  return {state, reload, eraseUnreadableData};
 }

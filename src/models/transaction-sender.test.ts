@@ -162,7 +162,7 @@ describe('the path to the broadcast', () => {
   });
 });
 
-describe('an untrusted node', () => {
+describe('control: an untrusted node', () => {
   test('gets no signature for a recipient that it swaps into its replies', async () => {
     const getAccountIdHex = (address: string) =>
       bytesToHex(decodeAddress(address).subarray(1));

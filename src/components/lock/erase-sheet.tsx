@@ -46,17 +46,23 @@ function EraseForm({onErase}: EraseFormProps) {
 }
 
 interface EraseSheetProps extends EraseFormProps {
+  title: string;
+  /** Why erasing is the only way back in. */
+  text: string;
   isVisible: boolean;
   onClose: () => void;
 }
 
-export function EraseSheet({isVisible, onClose, onErase}: EraseSheetProps) {
+export function EraseSheet({
+  title,
+  text,
+  isVisible,
+  onClose,
+  onErase,
+}: EraseSheetProps) {
   return (
-    <Sheet
-      isVisible={isVisible}
-      onClose={onClose}
-      title={t('lock.forgot.title')}>
-      <Text color="textSecondary">{t('lock.forgot.text')}</Text>
+    <Sheet isVisible={isVisible} onClose={onClose} title={title}>
+      <Text color="textSecondary">{text}</Text>
       <Notice tone="warning" text={t('lock.forgot.warning')} />
       <EraseForm onErase={onErase} />
     </Sheet>

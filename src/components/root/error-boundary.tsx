@@ -6,13 +6,17 @@ import {t} from '@app/i18n/i18n';
 
 /** Replaces a crashed tree with a message. Retry mounts the tree again, from its first screen. */
 export class ErrorBoundary extends Component<
-  {children: ReactNode},
+  {children: ReactNode; onCrash?: () => void},
   {hasCrashed: boolean}
 > {
   override state = {hasCrashed: false};
 
   static getDerivedStateFromError() {
     return {hasCrashed: true};
+  }
+
+  override componentDidCatch() {
+    this.props.onCrash?.();
   }
 
   override render() {

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
   type FakeEnvironment,
@@ -152,6 +152,18 @@ test('Save contact opens the form with the counterparty', async () => {
   await pressButton('Save contact');
 
   expect(await screen.findByDisplayValue(LANDLORD_ADDRESS)).toBeOnTheScreen();
+});
+
+test('a saved contact labels the transaction that it was saved from', async () => {
+  environment.node.addPastTransaction({operation: createTrxTransfer()});
+  await openTransaction(/^Sent/);
+  await pressButton('Save contact');
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'My landlord');
+  await pressButton('Save');
+
+  expect(await screen.findByText('My landlord')).toBeOnTheScreen();
+  expect(screen.getByText('Open in explorer')).toBeOnTheScreen();
 });
 
 test('a suspicious transfer has a warning instead of Save contact', async () => {

@@ -42,6 +42,8 @@ export const LockScreen = observer(() => {
         onAuthenticated={authorization => session.unlock(authorization)}
       />
       <EraseSheet
+        title={t('lock.forgot.title')}
+        text={t('lock.forgot.text')}
         isVisible={isEraseSheetVisible}
         onClose={() => setIsEraseSheetVisible(false)}
         onErase={() => session.eraseAllData()}

@@ -13,9 +13,17 @@ export const RecoverySheet = observer(() => {
   const {recovery, session} = useStores();
   const {showToast} = useToast();
   const [isDismissed, setIsDismissed] = useState(false);
-  const {damagedWalletCount, hasDamagedData, wereWalletsRebuilt, lostWalletNames} = recovery;
+  const {
+    damagedWalletCount,
+    hasDamagedData,
+    wereWalletsRebuilt,
+    lostWalletNames,
+  } = recovery;
   const hasReport =
-    hasDamagedData || wereWalletsRebuilt || lostWalletNames.length > 0 || damagedWalletCount > 0;
+    hasDamagedData ||
+    wereWalletsRebuilt ||
+    lostWalletNames.length > 0 ||
+    damagedWalletCount > 0;
 
   function dismissReport() {
     setIsDismissed(true);
@@ -44,7 +52,9 @@ export const RecoverySheet = observer(() => {
       {damagedWalletCount > 0 && (
         <Notice
           tone="error"
-          title={t('lock.recovery.damagedWalletTitle', {count: damagedWalletCount})}
+          title={t('lock.recovery.damagedWalletTitle', {
+            count: damagedWalletCount,
+          })}
           text={t('lock.recovery.damagedWalletText')}
         />
       )}

@@ -3,20 +3,18 @@ import {useEffect} from 'react';
 
 import {ErrorBoundary} from '@app/components/root/error-boundary';
 import {ThemedRoot} from '@app/components/root/themed-root';
-import {ErrorState} from '@app/components/ui/error-state';
-import {Screen} from '@app/components/ui/screen';
 import {useServices} from '@app/hooks/use-services';
 import {useStoreLoader} from '@app/hooks/use-store-loader';
 import {StoresContext} from '@app/hooks/use-stores';
-import {t} from '@app/i18n/i18n';
 import {ThemeProvider} from '@app/theme/theme';
 
 import {SessionScreen} from './session-screen';
+import {StartupFailureScreen} from './startup-failure-screen';
 
 /** Keeps the splash up until the stores load. A failed read is an error, never "no wallets". */
 export const StartupScreen = observer(() => {
   const services = useServices();
-  const {state, reload} = useStoreLoader();
+  const {state, reload, eraseUnreadableData} = useStoreLoader();
 
   useEffect(() => {
     if (state.status !== 'loading') {
@@ -37,17 +35,15 @@ export const StartupScreen = observer(() => {
     <ThemeProvider appearance={appearance}>
       <ThemedRoot>
         {state.status === 'failed' && (
-          <Screen>
-            <ErrorState
-              title={t('common.startupFailure.title')}
-              text={t('common.startupFailure.text')}
-              onRetry={reload}
-            />
-          </Screen>
+          <StartupFailureScreen
+            onRetry={reload}
+            onErase={eraseUnreadableData}
+          />
         )}
         {state.status === 'loaded' && (
           <StoresContext value={state.stores}>
-            <ErrorBoundary>
+            {/* A crash unmounts auto-lock and any open prompt, so it locks the app. */}
+            <ErrorBoundary onCrash={() => state.stores.session.lock()}>
               <SessionScreen />
             </ErrorBoundary>
           </StoresContext>

@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
+import {ErrorBoundary} from '@app/components/root/error-boundary';
 import {TabBar} from '@app/components/ui/tab-bar';
 import {useAndroidBack} from '@app/components/ui/use-android-back';
 import {t} from '@app/i18n/i18n';
@@ -9,7 +10,7 @@ import {ScanOfferSheet} from '@app/screens/wallets/scan-offer-sheet';
 
 import {TABS} from './tabs';
 
-/** Only the selected tab is mounted, so the others make no requests. */
+/** Only the selected tab is mounted, so the others make no requests. One that crashes leaves the tab bar usable. */
 export function TabsScreen({navigation, route}: RootScreenProps<'Tabs'>) {
   const selectedTab = route.params?.tab ?? 'home';
   const selectTab = (tab: TabName) => navigation.setParams({tab});
@@ -21,7 +22,12 @@ export function TabsScreen({navigation, route}: RootScreenProps<'Tabs'>) {
   return (
     <View style={styles.fill}>
       {TABS.map(
-        ({name, TabScreen}) => name === selectedTab && <TabScreen key={name} />,
+        ({name, TabScreen}) =>
+          name === selectedTab && (
+            <ErrorBoundary key={name}>
+              <TabScreen />
+            </ErrorBoundary>
+          ),
       )}
       <TabBar tabs={tabs} selectedTab={selectedTab} onSelect={selectTab} />
       <ScanOfferSheet />

@@ -41,7 +41,11 @@ export class AttemptCounter {
   async load(): Promise<void> {
     const {keystore} = this.services;
     try {
-      const attempts = await readRecord(keystore, ATTEMPTS_ITEM, attemptsSchema);
+      const attempts = await readRecord(
+        keystore,
+        ATTEMPTS_ITEM,
+        attemptsSchema,
+      );
       this.setAttempts(attempts ?? NO_ATTEMPTS);
     } catch (error) {
       if (!(error instanceof DamagedRecordError)) {

@@ -7,7 +7,7 @@ const HEADER_PREFIX = 'parts\n';
 
 function splitText(text: string): string[] {
   const parts: string[] = [];
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     const maxEnd = start + MAX_VALUE_LENGTH;
     // The database stores UTF-8, which cannot hold half of a surrogate pair.
     const isInsidePair = (text.codePointAt(maxEnd - 1) ?? 0) > 0xffff;

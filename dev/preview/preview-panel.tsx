@@ -27,7 +27,7 @@ export function PreviewPanel({controller}: {controller: PreviewController}) {
     }
     await controller.applyScenarios('funded-wallet');
     setReport(
-      'Sent 1,000 TRX and 500 USDT. They show when the app next refreshes.',
+      'Sent 1,000 TRX and 500 USDT. Home shows them within a minute, or at once after Restart app.',
     );
   }
 

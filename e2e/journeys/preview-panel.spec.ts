@@ -1,7 +1,7 @@
 import {TEST_ADDRESS} from '@dev/test-credentials';
 
 import {expect, test} from '../support/fixtures';
-import {openPreview, pressButton} from '../support/open-preview';
+import {openPreview, openUnlockedPreview, pressButton} from '../support/open-preview';
 
 test.use({viewport: {width: 1280, height: 900}});
 
@@ -36,4 +36,23 @@ test('a restart keeps the wallet and a reset removes it', async ({page}) => {
   expect(await countKeystoreItems()).toBeGreaterThan(0);
   await pressButton(page, 'Reset');
   expect(await countKeystoreItems()).toBe(0);
+});
+
+test('the panel denies the camera', async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet');
+
+  await page.getByRole('switch', {name: 'Camera denied'}).check();
+  await pressButton(page, /^Scan/);
+
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+});
+
+test("the scanner reads the panel's QR code", async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet');
+
+  await pressButton(page, /^Scan/);
+  await pressButton(page, 'Show to camera');
+  await pressButton(page, 'Continue');
+
+  await expect(page.getByLabel('Amount: 25 USDT')).toBeVisible();
 });

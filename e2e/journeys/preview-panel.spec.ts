@@ -1,7 +1,11 @@
 import {TEST_ADDRESS} from '@dev/test-credentials';
 
 import {expect, test} from '../support/fixtures';
-import {openPreview, openUnlockedPreview, pressButton} from '../support/open-preview';
+import {
+  openPreview,
+  openUnlockedPreview,
+  pressButton,
+} from '../support/open-preview';
 
 test.use({viewport: {width: 1280, height: 900}});
 

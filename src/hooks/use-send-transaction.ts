@@ -22,6 +22,7 @@ interface SendOptions {
   /** User text for the authentication prompt. */
   reason: string;
   reviewedFeeSun: bigint;
+  reviewedFeeLimitSun: bigint;
   isDuplicateAccepted: boolean;
 }
 
@@ -82,8 +83,9 @@ export function useSendTransaction(
     if (result.status === 'submitted' || result.status === 'duplicate') {
       return result;
     }
-    const isReviewOutdated =
-      result.status === 'feeRose' || result.status === 'invalid';
+    const isReviewOutdated = ['feeRose', 'energyRose', 'invalid'].includes(
+      result.status,
+    );
     // Offline, the refetch would wait for the connection while Back is blocked.
     if (isReviewOutdated && connectivity.getValue()) {
       await refetchReview();

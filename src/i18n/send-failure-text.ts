@@ -24,6 +24,7 @@ export function describeSendFailure(failure: SendFailure): IssueText {
           reviewedFee: formatTrx(failure.reviewedFeeSun),
         }),
       };
+    case 'energyRose':
     case 'invalid':
     case 'notSaved':
       return {

@@ -104,6 +104,22 @@ describe('the path to the broadcast', () => {
     expect(models.signedTxIds).toEqual([]);
   });
 
+  test('signs nothing when the energy rose and staked energy keeps the fee at 0', async () => {
+    models.node.setStake(TEST_ADDRESS, 'energy', 100_000_000_000n);
+    const {estimate} = await models.reviewIntent(createUsdtTransfer());
+    models.node
+      .getToken(USDT_CONTRACT_ADDRESS)
+      .addBalance(LANDLORD_ADDRESS, -100_000_000n);
+
+    const result = await models.sendIntent(createUsdtTransfer(), {
+      reviewedFeeSun: 0n,
+      reviewedFeeLimitSun: estimate!.feeLimitSun,
+    });
+
+    expect(result).toEqual({status: 'energyRose'});
+    expect(models.signedTxIds).toEqual([]);
+  });
+
   test('signs nothing when the intent is no longer valid', async () => {
     models.node.updateAccount(TEST_ADDRESS, {balanceSun: 1n});
 

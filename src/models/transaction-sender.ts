@@ -34,6 +34,8 @@ export interface SendRequest {
   intent: TransactionIntent;
   /** The fee that the user saw when they confirmed. */
   reviewedFeeSun: bigint;
+  /** The fee limit of that estimate, which bounds what a contract can burn. */
+  reviewedFeeLimitSun: bigint;
   /** True when the user chose to repeat a pending or recent payment. */
   isDuplicateAccepted: boolean;
   /** Returns the signature of the sender's key over a txID. */
@@ -63,7 +65,13 @@ export class TransactionSender {
 
   private async runSend(
     chainClient: ChainClient,
-    {intent, reviewedFeeSun, isDuplicateAccepted, signTxId}: SendRequest,
+    {
+      intent,
+      reviewedFeeSun,
+      reviewedFeeLimitSun,
+      isDuplicateAccepted,
+      signTxId,
+    }: SendRequest,
   ): Promise<SendResult> {
     const {networkId} = chainClient;
     // Read before the facts, which may predate a block that the tracker sees meanwhile.
@@ -102,6 +110,10 @@ export class TransactionSender {
     const feeSun = estimate.totalFeeSun;
     if (feeSun > reviewedFeeSun) {
       return {status: 'feeRose', reviewedFeeSun, currentFeeSun: feeSun};
+    }
+    // Staked energy can absorb a costlier dry run, so the fee alone does not show it.
+    if (estimate.feeLimitSun > reviewedFeeLimitSun) {
+      return {status: 'energyRose'};
     }
 
     const {txId, rawBytes, expirationTimeMs} = buildTransaction(intent, {

@@ -101,7 +101,7 @@ export async function launchTransactionModels(
   const fetchFacts = (intent: TransactionIntent) =>
     fetchTransactionFacts(network.chainClient, intent, {});
 
-  /** Accepts any fee unless `request` sets `reviewedFeeSun`. */
+  /** Accepts any fee unless `request` sets `reviewedFeeSun` or `reviewedFeeLimitSun`. */
   const sendIntent = (
     intent: TransactionIntent,
     request: Partial<SendRequest> = {},
@@ -109,6 +109,7 @@ export async function launchTransactionModels(
     sender.sendTransaction({
       intent,
       reviewedFeeSun: 1_000_000_000n,
+      reviewedFeeLimitSun: 15_000_000_000n,
       isDuplicateAccepted: false,
       signTxId: async txId => {
         signedTxIds.push(txId);

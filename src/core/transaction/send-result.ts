@@ -6,6 +6,7 @@ export type SendFailure =
   /** `message` is the node's untrusted text. */
   | {status: 'refused'; code: string; message: string}
   | {status: 'feeRose'; reviewedFeeSun: bigint; currentFeeSun: bigint}
+  | {status: 'energyRose'}
   | {status: 'invalid'; issue: IntentIssue}
   | {status: 'notSaved'}
   /** A node read or the signature failed. */

@@ -91,6 +91,7 @@ export const ReviewScreen = observer(
           ? t('review.sendReason', {amount: amountText})
           : t('review.signReason'),
         reviewedFeeSun: estimate.totalFeeSun,
+        reviewedFeeLimitSun: estimate.feeLimitSun,
         isDuplicateAccepted,
       });
     };

@@ -73,7 +73,7 @@ function parseJsonReply(text: string): unknown {
 }
 
 /** Throws `ChainError` unless `text` is a JSON object that reports no error and matches `schema`. */
-function parseReply<Value>(
+export function parseReply<Value>(
   text: string,
   schema: v.GenericSchema<unknown, Value>,
 ): Value {

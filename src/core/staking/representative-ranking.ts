@@ -1,4 +1,5 @@
 import type {Vote} from '@app/core/account';
+import {shortenAddress} from '@app/core/address';
 import type {ChainParameters} from '@app/core/chain-parameters';
 import {searchAddresses} from '@app/core/labeled-address';
 import type {Representative} from '@app/core/representative';
@@ -55,6 +56,28 @@ export function rankRepresentatives(
       representative.voteCount,
     ),
   }));
+}
+
+/**
+ * Adds a row for each vote whose representative is missing, so that the vote
+ * can be changed. One that registered after the list was fetched ranks last.
+ */
+export function appendUnlistedRepresentatives(
+  representatives: readonly RankedRepresentative[],
+  votes: readonly Vote[],
+): RankedRepresentative[] {
+  const unlisted = votes
+    .filter(
+      vote => !representatives.some(({address}) => address === vote.address),
+    )
+    .map(({address}, index) => ({
+      address,
+      name: shortenAddress(address),
+      rank: representatives.length + index + 1,
+      voteCount: 0n,
+      grossRewardPerVoteSun: 0n,
+    }));
+  return [...representatives, ...unlisted];
 }
 
 /** The commission of a representative that earns nothing is never needed. */

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {type ReactNode, useState} from 'react';
+import {type ReactNode, useMemo, useState} from 'react';
 
 import {VotePowerPanel} from '@app/components/staking/vote-power-panel';
 import {Button} from '@app/components/ui/button';
@@ -7,7 +7,10 @@ import {Screen} from '@app/components/ui/screen';
 import {useToast} from '@app/components/ui/use-toast';
 import type {Account, Vote} from '@app/core/account';
 import {maxBigInt} from '@app/core/bigint-math';
-import type {RankedRepresentative} from '@app/core/staking/representative-ranking';
+import {
+  type RankedRepresentative,
+  appendUnlistedRepresentatives,
+} from '@app/core/staking/representative-ranking';
 import {
   omitZeroVotes,
   splitVotesEvenly,
@@ -54,6 +57,10 @@ export const VoteForm = observer(
 
     // A vote replaces all earlier ones, so the form starts from them.
     const votes = editedVotes ?? account.votes;
+    const rows = useMemo(
+      () => appendUnlistedRepresentatives(representatives, account.votes),
+      [representatives, account.votes],
+    );
     const votePower = getVotePower(account);
     const givenCount = sumVotes(votes);
 
@@ -105,7 +112,7 @@ export const VoteForm = observer(
               }
             />
           }
-          representatives={representatives}
+          representatives={rows}
           votes={votes}
           initialView={initialView}
           areBalancesHidden={areBalancesHidden}

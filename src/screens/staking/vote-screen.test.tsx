@@ -1,6 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
+import {shortenAddress} from '@app/core/address';
 import type {FakeNode} from '@dev/node/fake-node';
+import {generateAddress} from '@dev/node/generated-values';
 import {createRepresentatives} from '@dev/node/representatives';
 import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
 import {
@@ -50,6 +52,19 @@ test('fault 28: a vote keeps the prefilled counts and omits a count of 0', async
   expect(node.state.accounts.get(TEST_ADDRESS)!.votes).toEqual(
     createVotes(node, [600n, 300n]),
   );
+});
+
+test('a vote for a representative that is missing from the list can be removed', async () => {
+  const address = generateAddress('unlisted representative');
+  await renderStaker(node =>
+    node.updateAccount(TEST_ADDRESS, {votes: [{address, count: 400n}]}),
+  );
+  await pressButton(/^Your votes/);
+  await pressButton(`400 votes for ${shortenAddress(address)}. Edit`);
+
+  await pressButton('Remove');
+
+  expect(screen.getByText('1,000 left')).toBeOnTheScreen();
 });
 
 test('Split evenly shares all votes among the chosen representatives', async () => {

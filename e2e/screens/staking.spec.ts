@@ -98,6 +98,28 @@ test('large stake', async ({page}) => {
   await captureState(page, '501 TRX', 'delegations-large');
 });
 
+test('offline with nothing cached', async ({page}) => {
+  await openStaking(page, 'demo', 'offline');
+  await captureState(page, /load your stake/, 'offline-empty');
+});
+
+test('hard content', async ({page}) => {
+  await openStaking(page, 'hard-content');
+  await captureState(page, /Unused votes/, 'hard');
+  await pressButton(page, 'Stake');
+  await pressButton(page, 'Max');
+  await captureState(page, /Max leaves/, 'hard-stake');
+  await pressButton(page, 'Review');
+  await captureState(page, 'TRX burned', 'hard-review-stake');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Vote');
+  await pressButton(page, /^Add cedar/);
+  await captureState(page, 'All votes given', 'hard-vote');
+  await pressButton(page, 'Review votes');
+  await captureState(page, 'TRX burned', 'hard-review-vote');
+});
+
 test('planner and stake', async ({page}) => {
   await openStaking(page, 'demo');
   await pressButton(page, /^Stake planner/);
@@ -150,7 +172,7 @@ test('delegate', async ({page}) => {
   await pressButton(page, 'Continue');
   await pressButton(page, /Switch unit/);
   await pressKeys(page, '65000');
-  await captureState(page, /of your stake/, 'delegate');
+  await captureState(page, /TRX staked/, 'delegate');
   await pressButton(page, /^Lock/);
   await captureState(page, 'Lock the delegation', 'delegate-lock');
   await page.getByRole('radio', {name: '7 days'}).click();

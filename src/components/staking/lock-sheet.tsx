@@ -1,6 +1,8 @@
 import {View} from 'react-native';
 
+import {DAY_MS} from '@app/core/block';
 import {t} from '@app/i18n/i18n';
+import {formatDeadline} from '@app/i18n/time-format';
 
 import {OptionRow} from '../ui/option-row';
 import {Sheet} from '../ui/sheet';
@@ -11,6 +13,8 @@ interface LockSheetProps {
   optionDays: readonly number[];
   /** `null` is no lock. */
   lockDays: number | null;
+  /** While it is `undefined`, the options show no expiry time. */
+  headTimeMs: number | undefined;
   onChange: (lockDays: number | null) => void;
   onClose: () => void;
 }
@@ -25,10 +29,23 @@ export function LockSheet({
   isVisible,
   optionDays,
   lockDays,
+  headTimeMs,
   onChange,
   onClose,
 }: LockSheetProps) {
   const title = t('staking.delegate.lockTitle');
+
+  function describeOption(days: number | null): string | undefined {
+    if (days === null) {
+      return t('staking.delegate.noLockText');
+    }
+    return headTimeMs === undefined
+      ? undefined
+      : t('staking.delegate.lockEnd', {
+          time: formatDeadline(headTimeMs + days * DAY_MS),
+        });
+  }
+
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
       <Text color="textSecondary">{t('staking.delegate.lockText')}</Text>
@@ -37,9 +54,7 @@ export function LockSheet({
           <OptionRow
             key={days ?? 'none'}
             title={formatLockPeriod(days)}
-            description={
-              days === null ? t('staking.delegate.noLockText') : undefined
-            }
+            description={describeOption(days)}
             isSelected={days === lockDays}
             onPress={() => {
               onChange(days);

@@ -27,15 +27,6 @@ export function PlanResult({
   const formatBalance = (amountSun: bigint) =>
     maskAmount(formatShortTrx(amountSun), areBalancesHidden);
 
-  if (totalSun === 0n) {
-    return (
-      <Notice
-        tone="success"
-        title={t('staking.planner.covered')}
-        text={t('staking.planner.coveredText')}
-      />
-    );
-  }
   return (
     <>
       <Panel style={styles.saving}>

@@ -26,18 +26,30 @@ interface Segment {
   amountSun: bigint;
 }
 
-function listSegments(account: Account): Segment[] {
+function listStakedSegments(account: Account): Segment[] {
+  return (['energy', 'bandwidth'] as const).map(resource => ({
+    label: t(`staking.resources.${resource}`),
+    color: RESOURCE_APPEARANCE[resource].color,
+    amountSun: getStakedSun(account, resource),
+  }));
+}
+
+function listUnstakedSegments(
+  account: Account,
+  withdrawableSun: bigint,
+): Segment[] {
+  const withdrawable: Segment = {
+    label: t('staking.summary.withdrawable'),
+    color: 'textSecondary',
+    amountSun: withdrawableSun,
+  };
   return [
-    ...(['energy', 'bandwidth'] as const).map(resource => ({
-      label: t(`staking.resources.${resource}`),
-      color: RESOURCE_APPEARANCE[resource].color,
-      amountSun: getStakedSun(account, resource),
-    })),
     {
       label: t('staking.summary.unfreezing'),
       color: 'chartTertiary',
-      amountSun: sumUnstakes(account.unstakes),
+      amountSun: sumUnstakes(account.unstakes) - withdrawableSun,
     },
+    ...(withdrawableSun > 0n ? [withdrawable] : []),
     {
       label: t('staking.summary.available'),
       color: 'textDisabled',
@@ -48,16 +60,21 @@ function listSegments(account: Account): Segment[] {
 
 interface StakeSummaryPanelProps {
   account: Account;
+  withdrawableSun: bigint;
   areBalancesHidden: boolean;
 }
 
 /** The total stake, and a bar of where all of the account's TRX is. */
 export function StakeSummaryPanel({
   account,
+  withdrawableSun,
   areBalancesHidden,
 }: StakeSummaryPanelProps) {
   const {colors} = useTheme();
-  const segments = listSegments(account);
+  const columns = [
+    listStakedSegments(account),
+    listUnstakedSegments(account, withdrawableSun),
+  ];
   const legacySun =
     account.stake.energy.legacySun + account.stake.bandwidth.legacySun;
 
@@ -75,7 +92,8 @@ export function StakeSummaryPanel({
         </Text>
       </View>
       <View aria-hidden style={styles.bar}>
-        {segments
+        {columns
+          .flat()
           .filter(({amountSun}) => amountSun > 0n)
           .map(({label, color, amountSun}) => (
             <View
@@ -88,18 +106,22 @@ export function StakeSummaryPanel({
           ))}
       </View>
       <View style={styles.legend}>
-        {segments.map(({label, color, amountSun}) => (
-          <View key={label} style={styles.legendEntry}>
-            <View style={[styles.dot, {backgroundColor: colors[color]}]} />
-            <Text
-              variant="secondary"
-              color="textSecondary"
-              style={styles.legendLabel}>
-              {label}
-            </Text>
-            <Text variant="secondary" weight="semibold">
-              {maskAmount(formatShortAmount(amountSun), areBalancesHidden)}
-            </Text>
+        {columns.map((segments, index) => (
+          <View key={index} style={styles.legendColumn}>
+            {segments.map(({label, color, amountSun}) => (
+              <View key={label} style={styles.legendEntry}>
+                <View style={[styles.dot, {backgroundColor: colors[color]}]} />
+                <Text
+                  variant="secondary"
+                  color="textSecondary"
+                  style={styles.legendLabel}>
+                  {label}
+                </Text>
+                <Text variant="secondary" weight="semibold">
+                  {maskAmount(formatShortAmount(amountSun), areBalancesHidden)}
+                </Text>
+              </View>
+            ))}
           </View>
         ))}
       </View>
@@ -124,14 +146,9 @@ const styles = StyleSheet.create({
     columnGap: SPACING.lg,
     rowGap: 6,
   },
-  // Two entries share a line unless the phone is narrow or an amount is long.
-  legendEntry: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexGrow: 1,
-    gap: 6,
-    minWidth: 148,
-  },
+  // The columns are side by side unless the phone is narrow or an amount is long.
+  legendColumn: {flexGrow: 1, gap: 6, minWidth: 136},
+  legendEntry: {flexDirection: 'row', alignItems: 'center', gap: 6},
   legendLabel: {flexGrow: 1},
   dot: {width: 8, height: 8, borderRadius: 4},
 });

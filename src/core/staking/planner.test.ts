@@ -3,7 +3,7 @@ import {
   createResources,
 } from '@test/support/staking-fixtures';
 
-import {planStake} from './planner';
+import {countDailyFreeTransfers, planStake} from './planner';
 
 function planTransfers(
   dailyTransferCount: bigint,
@@ -54,3 +54,32 @@ test('a covered account needs no stake and saves nothing more', () => {
     monthlySavingSun: 0n,
   });
 });
+
+test('the daily count of free transfers ignores current usage', () => {
+  const resources = createResources({
+    energy: {limit: 130_000n, used: 130_000n},
+    stakedBandwidth: {limit: 400n, used: 400n},
+  });
+
+  expect(countDailyFreeTransfers(USDT_TRANSFER_COST, resources)).toBe(2n);
+});
+
+test.each([1n, 2n, 7n, 9999n])(
+  'the planned stake covers %d transfers a day',
+  dailyTransferCount => {
+    const {stakeSun} = planTransfers(dailyTransferCount);
+
+    // 19 TRX give 180 energy, and 26.8 TRX give 43.2 bandwidth.
+    const resources = createResources({
+      energy: {limit: (stakeSun.energy * 180n) / 19_000_000n, used: 0n},
+      stakedBandwidth: {
+        limit: (stakeSun.bandwidth * 432n) / 268_000_000n,
+        used: 0n,
+      },
+    });
+
+    expect(
+      countDailyFreeTransfers(USDT_TRANSFER_COST, resources),
+    ).toBeGreaterThanOrEqual(dailyTransferCount);
+  },
+);

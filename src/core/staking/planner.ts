@@ -4,7 +4,7 @@ import type {ChainParameters} from '@app/core/chain-parameters';
 import type {AccountResources} from '@app/core/resources';
 
 import {convertUnitsToStakeSun} from './resource-conversion';
-import type {ResourceCost} from './resource-recovery';
+import {type ResourceCost, countFreeTransactions} from './resource-recovery';
 
 const DAYS_PER_MONTH = 30n;
 /** A stake gives fewer units as the network's total stake grows. */
@@ -22,6 +22,19 @@ export interface StakePlan {
   stakeSun: Record<Resource, bigint>;
   /** What the transfers burn in 30 days without that stake. */
   monthlySavingSun: bigint;
+}
+
+/** The transfers a day that the account's limits cover, whatever it has used today. */
+export function countDailyFreeTransfers(
+  transferCost: ResourceCost,
+  resources: AccountResources,
+): bigint {
+  return countFreeTransactions(transferCost, {
+    ...resources,
+    energy: {...resources.energy, used: 0n},
+    freeBandwidth: {...resources.freeBandwidth, used: 0n},
+    stakedBandwidth: {...resources.stakedBandwidth, used: 0n},
+  });
 }
 
 /** The stake that makes `dailyTransferCount` transfers a day free. */

@@ -52,14 +52,19 @@ export const VoteSummary = observer(({intent, facts}: SummaryProps<'vote'>) => {
             trailing={isLoading && <Skeleton width={96} height={16} />}
           />
         ) : (
-          <DetailRow
-            label={rewardLabel}
-            value={t('staking.review.yearlyRewardValue', {
-              amount: formatShortTrx(yearlyRewardSun),
-              apr: formatApr(yearlyRewardSun, totalCount),
-            })}
-            valueColor="accent"
-          />
+          <>
+            <DetailRow
+              label={rewardLabel}
+              value={t('staking.review.yearlyRewardValue', {
+                amount: formatShortTrx(yearlyRewardSun),
+              })}
+              valueColor="accent"
+            />
+            <DetailRow
+              label={t('staking.vote.sheet.apr')}
+              value={formatApr(yearlyRewardSun, totalCount)}
+            />
+          </>
         )}
         {unusedCount > 0n && (
           <DetailRow

@@ -142,6 +142,7 @@ export const DelegateAmountScreen = observer(
           isVisible={isChoosingLock}
           optionDays={listLockOptionDays(maxLockPeriodBlocks)}
           lockDays={lockDays}
+          headTimeMs={fee.facts?.headTimeMs}
           onChange={setLockDays}
           onClose={() => setIsChoosingLock(false)}
         />

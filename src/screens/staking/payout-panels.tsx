@@ -15,7 +15,7 @@ interface PayoutPanelsProps {
   canTransact: boolean;
 }
 
-/** Rewards and unstakes. Only this part of the tab renders again at each tick of the block time. */
+/** Rewards and unstakes. It reads the block time itself, so a tick does not render the whole tab again. */
 export const PayoutPanels = observer(
   ({account, rewardQuery, canTransact}: PayoutPanelsProps) => {
     const ownerAddress = account.address;

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react-lite';
@@ -14,7 +15,7 @@ import {Text} from '@app/components/ui/text';
 import {TextField} from '@app/components/ui/text-field';
 import {formatInteger, formatPlainAmount} from '@app/core/amount-format';
 import {parseCount} from '@app/core/staking/count-input';
-import {planStake} from '@app/core/staking/planner';
+import {countDailyFreeTransfers, planStake} from '@app/core/staking/planner';
 import {TRX} from '@app/core/token';
 import {useAvailableBalance} from '@app/hooks/use-available-balance';
 import {useChainParameters} from '@app/hooks/use-chain-parameters';
@@ -26,7 +27,11 @@ import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useStores} from '@app/hooks/use-stores';
 import {useUsdtTransferCost} from '@app/hooks/use-usdt-transfer-cost';
 import {t} from '@app/i18n/i18n';
-import {formatResourceUnits, formatShortTrx} from '@app/i18n/staking-text';
+import {
+  createCountOptions,
+  formatResourceUnits,
+  formatShortTrx,
+} from '@app/i18n/staking-text';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
 
 import {FlowHeader} from './flow-header';
@@ -84,8 +89,9 @@ export const StakePlannerScreen = observer(
     }
 
     const count = parseCount(countText) ?? 0n;
+    const coveredCount = countDailyFreeTransfers(transferCost, resources);
     const plan =
-      count > 0n
+      count > coveredCount
         ? planStake({
             dailyTransferCount: count,
             transferCost,
@@ -131,7 +137,7 @@ export const StakePlannerScreen = observer(
           maxLength={MAX_TRANSFER_COUNT.toString().length}
           selectTextOnFocus
           error={
-            plan
+            count > 0n
               ? null
               : t('staking.planner.invalid', {
                   limit: formatInteger(MAX_TRANSFER_COUNT),
@@ -156,6 +162,24 @@ export const StakePlannerScreen = observer(
             </>
           }
         />
+        {count > 0n && plan === null && (
+          <EmptyState
+            icon={Check}
+            title={t('staking.planner.covered')}
+            text={t(
+              'staking.planner.coveredText',
+              createCountOptions(coveredCount),
+            )}
+            action={
+              coveredCount < MAX_TRANSFER_COUNT
+                ? {
+                    label: t('staking.planner.planMore'),
+                    onPress: () => setCountText((coveredCount + 1n).toString()),
+                  }
+                : undefined
+            }
+          />
+        )}
         {plan && (
           <PlanResult
             plan={plan}

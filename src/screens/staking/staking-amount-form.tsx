@@ -82,6 +82,7 @@ export const StakingAmountForm = observer(
       issue && !isMissingTrxIssue(issue)
         ? describeIntentIssue(issue, TRX)
         : null;
+    const hasCaption = hasAmount || blockingText !== null;
     const isUnavailable = !isOnline || error !== null;
 
     function renderNotice() {
@@ -119,7 +120,7 @@ export const StakingAmountForm = observer(
         {...formProps}
         header={<FlowHeader title={t(`staking.actions.${intent.type}`)} />}
         token={unit}
-        chip={chip ?? (!(isCompact && hasAmount) && <TrxLabel />)}
+        chip={chip ?? (!(isCompact && hasCaption) && <TrxLabel />)}
         caption={hasAmount ? caption : null}
         error={blockingText?.title ?? null}
         availableText={getAvailableText()}

@@ -63,7 +63,7 @@ export const StakingIntroduction = observer(
 
     return (
       <>
-        <View style={styles.hero}>
+        <View style={[styles.hero, !isCompact && styles.tallHero]}>
           {!isCompact && (
             <Illustration name="empty" icon={Layers} width={180} />
           )}
@@ -131,5 +131,6 @@ export const StakingIntroduction = observer(
 
 const styles = StyleSheet.create({
   hero: {alignItems: 'center', gap: SPACING.xs},
+  tallHero: {paddingBottom: SPACING.md},
   actions: {flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.xs},
 });

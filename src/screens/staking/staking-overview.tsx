@@ -7,7 +7,6 @@ import {observer} from 'mobx-react-lite';
 
 import {LinkRow} from '@app/components/staking/link-row';
 import {NonPayingNotice} from '@app/components/staking/non-paying-notice';
-import {StakeSummaryPanel} from '@app/components/staking/stake-summary-panel';
 import {ActionTile} from '@app/components/ui/action-tile';
 import {ButtonRow} from '@app/components/ui/button-row';
 import {Notice} from '@app/components/ui/notice';
@@ -24,6 +23,7 @@ import {t} from '@app/i18n/i18n';
 import {formatApr, formatShortTrx, maskAmount} from '@app/i18n/staking-text';
 
 import {AccountMeters} from './account-meters';
+import {AccountStakeSummary} from './account-stake-summary';
 import {PayoutPanels} from './payout-panels';
 
 interface StakingOverviewProps {
@@ -79,10 +79,7 @@ export const StakingOverview = observer(
 
     return (
       <>
-        <StakeSummaryPanel
-          account={account}
-          areBalancesHidden={areBalancesHidden}
-        />
+        <AccountStakeSummary account={account} />
         <ButtonRow>
           <ActionTile
             icon={Plus}

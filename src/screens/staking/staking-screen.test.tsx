@@ -79,6 +79,30 @@ test('Claim is disabled and counts down within 24 hours of the last claim', asyn
   expect(getButton('Claim')).toBeDisabled();
 });
 
+test('a matured unstake counts as withdrawable, not as unfreezing', async () => {
+  await renderStaker(node => {
+    const headTimeMs = node.blocks.getHeadTimeMs();
+    node.updateAccount(TEST_ADDRESS, {
+      unstakes: [
+        {
+          resource: 'energy',
+          amountSun: 250_000_000n,
+          unlockTimeMs: headTimeMs - DAY_MS,
+        },
+        {
+          resource: 'energy',
+          amountSun: 70_000_000n,
+          unlockTimeMs: headTimeMs + DAY_MS,
+        },
+      ],
+    });
+  });
+  await screen.findByText('Withdrawable');
+
+  expect(screen.getByText('250')).toBeOnTheScreen();
+  expect(screen.getByText('70')).toBeOnTheScreen();
+});
+
 test('unused votes get a notice', async () => {
   await renderStaker();
 
@@ -105,6 +129,17 @@ test('the planner prefills Stake for a user who holds no USDT', async () => {
   await pressButton('Stake 6,854 TRX for Energy');
 
   expect(await screen.findByText('6,854')).toBeOnTheScreen();
+});
+
+test('Plan for more plans the first count that is not covered', async () => {
+  await renderScenarios('demo');
+  await selectTab('Staking');
+  await pressButton(/^Stake planner/);
+  await screen.findByText(/already pay for 2 transfers a day/);
+
+  await pressButton('Plan for more');
+
+  expect(screen.getByLabelText('USDT transfers a day')).toHaveDisplayValue('3');
 });
 
 test('Home counts free USDT transfers from the dry run’s energy', async () => {

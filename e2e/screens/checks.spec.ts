@@ -51,6 +51,11 @@ test('lookalike contact', async ({page}) => {
 
 test('lookalike delegation', async ({page}) => {
   await openUnlockedPreview(page, 'demo');
+  // Only an activated address can receive a delegation.
+  await page.evaluate(
+    address => window.preview.environment.node.updateAccount(address),
+    landlordLookalike,
+  );
   await selectTab(page, 'Staking');
   await pressButton(page, 'Delegate');
   await page.getByRole('textbox', {name: 'Recipient'}).fill(landlordLookalike);
@@ -88,9 +93,6 @@ test('contract and free later', async ({page}) => {
   await fillRecipient(page, swapContract);
   await openReview(page);
   await page.getByRole('checkbox').click();
-  await page
-    .getByText('No fee if you wait')
-    .evaluate(element => element.scrollIntoView());
   await captureScreenWithText(
     page,
     'No fee if you wait',

@@ -46,6 +46,15 @@ test.each([decodeString, decodeArray])(
   },
 );
 
+test.each([decodeString, decodeArray])(
+  '%p refuses data above 64 KiB',
+  decode => {
+    const dataHex = encodeUintWord(32) + '00'.repeat(64 * 1024);
+
+    expect(() => decode(dataHex)).toThrow('expected at most');
+  },
+);
+
 test('decodeRevertReason reads Error(string)', () => {
   const dataHex = `08c379a0${encodeWithTronWeb('string', 'paused')}`;
 

@@ -10,6 +10,9 @@ export const WORD_HEX_LENGTH = 2 * WORD_BYTE_COUNT;
 export const SELECTOR_HEX_LENGTH = 8;
 export const MAX_UINT256 = (1n << 256n) - 1n;
 
+/** 64 KiB, four times a full batch of oracle rounds. Each offset costs a copy of the data. */
+const MAX_DYNAMIC_HEX_LENGTH = 131_072;
+
 /** `Error(string)` */
 const ERROR_SELECTOR = '08c379a0';
 
@@ -80,6 +83,11 @@ export function decodeAddressWord(dataHex: string, wordIndex = 0): string {
 
 /** Returns the data from the byte offset that the word at `wordIndex` holds. */
 function followOffset(dataHex: string, wordIndex: number): string {
+  if (dataHex.length > MAX_DYNAMIC_HEX_LENGTH) {
+    throw new Error(
+      `dataHex has length ${dataHex.length}, expected at most ${MAX_DYNAMIC_HEX_LENGTH}`,
+    );
+  }
   return dataHex.slice(2 * Number(decodeUint(dataHex, wordIndex)));
 }
 

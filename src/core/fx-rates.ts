@@ -1,3 +1,5 @@
+import {isValid} from 'date-fns/isValid';
+import {parseISO} from 'date-fns/parseISO';
 import Decimal from 'decimal.js';
 import * as v from 'valibot';
 
@@ -14,7 +16,11 @@ const rateSchema = v.pipe(
 
 /** The format of the bundled table and of the rates URL. Rates are units per US dollar. */
 export const rateTableSchema = v.object({
-  date: v.pipe(v.string(), v.isoDate()),
+  date: v.pipe(
+    v.string(),
+    v.isoDate(),
+    v.check(date => isValid(parseISO(date)), 'date is not in the calendar'),
+  ),
   rates: v.object({
     EUR: rateSchema,
     GBP: rateSchema,

@@ -2,6 +2,7 @@ import {bytesToHex} from '@noble/hashes/utils.js';
 import fc from 'fast-check';
 import {utils} from 'tronweb';
 
+import {MAX_UINT256, encodeUintWord} from './abi';
 import {encodeHexAddress} from './address';
 import {decodeAggregate3Result, encodeAggregate3Call} from './multicall';
 
@@ -59,5 +60,36 @@ test('results that tronweb encodes are decoded in order', () => {
       expect(decodeAggregate3Result(dataHex)).toEqual(expectedResults);
     }),
     {seed: SEED, numRuns: 30},
+  );
+});
+
+test('a reply with one word replaced is decoded, or refused for its length', () => {
+  const validHex = multicall
+    .encodeFunctionResult('aggregate3', [
+      [
+        [true, '0x01'],
+        [false, '0x'],
+      ],
+    ])
+    .slice(2);
+  const wordIndex = fc.nat(validHex.length / 64 - 1);
+  const word = fc.oneof(fc.bigInt(0n, 400n), fc.bigInt(0n, MAX_UINT256));
+  const decodeOutcome = (dataHex: string) => {
+    try {
+      return `${decodeAggregate3Result(dataHex).length} results`;
+    } catch (error) {
+      return String(error);
+    }
+  };
+  fc.assert(
+    fc.property(wordIndex, word, (index, value) => {
+      const dataHex =
+        validHex.slice(0, 64 * index) +
+        encodeUintWord(value) +
+        validHex.slice(64 * (index + 1));
+
+      expect(decodeOutcome(dataHex)).toMatch(/^\d+ results$|expected at least/);
+    }),
+    {seed: SEED, numRuns: 300},
   );
 });

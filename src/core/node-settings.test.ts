@@ -78,3 +78,15 @@ test.each<[string, object]>([
 ])('parseApiKey(%j) is %j', (text, expected) => {
   expect(parseApiKey(text)).toEqual(expected);
 });
+
+test('an accepted API key is a valid header value', () => {
+  fc.assert(
+    fc.property(fc.oneof(fc.string(), fc.string({unit: 'binary'})), text => {
+      const result = parseApiKey(text);
+      const key = (result.ok && result.value) || 'none';
+
+      expect(new Headers({key}).get('key')).toBe(key);
+    }),
+    {seed: 195, numRuns: 200},
+  );
+});

@@ -15,6 +15,10 @@ export const FEED_SELECTORS = {
 const MAX_ROUND_AGE_MS = 26 * millisecondsInHour;
 const ROUND_WORD_COUNT = 5;
 const INDEX_BIT_COUNT = 64;
+/** The id is a uint80. */
+const MAX_PHASE_ID = 2 ** 16 - 1;
+/** Aggregators store the index, and the time in seconds, as a uint32. */
+const MAX_UINT32 = 2 ** 32 - 1;
 
 /** A proxy starts a new phase when it changes its aggregator. `index` counts from 1 in each phase. */
 export interface RoundId {
@@ -38,7 +42,8 @@ export function isValidRound(round: Round): boolean {
 /** Whether the round's answer can stand for the price at `timeMs`. */
 export function isUsableRound(round: Round, timeMs: number): boolean {
   return (
-    isValidRound(round) && timeMs - round.updatedTimeMs <= MAX_ROUND_AGE_MS
+    isValidRound(round) &&
+    Math.abs(timeMs - round.updatedTimeMs) <= MAX_ROUND_AGE_MS
   );
 }
 
@@ -47,16 +52,26 @@ export function encodeGetRoundDataCall({phaseId, index}: RoundId): string {
   return FEED_SELECTORS.getRoundData + encodeUintWord(id);
 }
 
-/** Decodes `(roundId, answer, startedAt, updatedAt, answeredInRound)`. Returns `null` for shorter data. */
+/** Decodes `(roundId, answer, startedAt, updatedAt, answeredInRound)`. Returns `null` for shorter data, or an id or time out of range. */
 export function decodeRound(returnDataHex: string): Round | null {
   if (returnDataHex.length < ROUND_WORD_COUNT * WORD_HEX_LENGTH) {
     return null;
   }
   const id = decodeUint(returnDataHex, 0);
+  const phaseId = Number(id >> BigInt(INDEX_BIT_COUNT));
+  const index = Number(BigInt.asUintN(INDEX_BIT_COUNT, id));
+  const updatedSeconds = Number(decodeUint(returnDataHex, 3));
+  if (
+    phaseId > MAX_PHASE_ID ||
+    index > MAX_UINT32 ||
+    updatedSeconds > MAX_UINT32
+  ) {
+    return null;
+  }
   return {
-    phaseId: Number(id >> BigInt(INDEX_BIT_COUNT)),
-    index: Number(BigInt.asUintN(INDEX_BIT_COUNT, id)),
+    phaseId,
+    index,
     answer: decodeInt(returnDataHex, 1),
-    updatedTimeMs: Number(decodeUint(returnDataHex, 3)) * 1000,
+    updatedTimeMs: updatedSeconds * 1000,
   };
 }

@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+import {TronWeb} from 'tronweb';
+
 import {SECOND_TEST_MNEMONIC} from '@dev/test-credentials';
 import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
 
@@ -34,4 +37,21 @@ test.each([
   ['pasted', 'empty'],
 ] as const)('empty %s text has the error %s', (source, error) => {
   expect(parseRecipientInput('', source).error).toBe(error);
+});
+
+test('an address with any text spliced in gives an error or a valid address', () => {
+  const insertions = fc.string({unit: 'binary', maxLength: 3});
+  fc.assert(
+    fc.property(fc.nat(34), fc.nat(2), insertions, (index, count, text) => {
+      const {request, error} = parseRecipientInput(
+        LANDLORD_ADDRESS.slice(0, index) +
+          text +
+          LANDLORD_ADDRESS.slice(index + count),
+        'pasted',
+      );
+
+      expect(TronWeb.isAddress(request?.address)).toBe(error === null);
+    }),
+    {seed: 8, numRuns: 300},
+  );
 });

@@ -161,6 +161,31 @@ test.each<[string, object, (client: ChainClient) => Promise<unknown>]>([
     client => client.getDelegations(TEST_ADDRESS, USDT_CONTRACT_ADDRESS),
   ],
   [
+    'token metadata',
+    {
+      data: [
+        {contract_address: USDT_CONTRACT_ADDRESS, symbol: 'A', decimals: '6'},
+      ],
+    },
+    client => client.getTokenMetadata([USDT_CONTRACT_ADDRESS]),
+  ],
+  ['reward', {reward: 1}, client => client.getRewardSun(TEST_ADDRESS)],
+  [
+    'commission',
+    {brokerage: 20},
+    client => client.getCommissionPercent(TEST_ADDRESS),
+  ],
+  [
+    'delegatable amount',
+    {max_size: 1},
+    client => client.getDelegatableSun(TEST_ADDRESS, 'energy'),
+  ],
+  [
+    'delegation index',
+    {account: TEST_ADDRESS, toAccounts: [USDT_CONTRACT_ADDRESS]},
+    client => client.getDelegationCounterparties(TEST_ADDRESS),
+  ],
+  [
     'token balance',
     {data: [{address: TEST_ADDRESS, trc20: [{[USDT_CONTRACT_ADDRESS]: '1'}]}]},
     client => client.getTokenBalances(TEST_ADDRESS),

@@ -17,6 +17,8 @@ import type {CacheStorage} from '../storage/cache-storage';
 
 /** Enough for the four charts and their searches. */
 const MAX_ROUND_COUNT = 1000;
+/** Twice the most that a bundled feed has. */
+const MAX_DECIMALS = 36n;
 
 const entrySchema = v.object({
   decimals: v.nullable(v.number()),
@@ -91,7 +93,10 @@ export class OracleFeed {
 
   readLatestRound(results: SubcallResults): Round | null {
     const decimalsHex = getReturnData(results, this.decimalsCall);
-    if (decimalsHex.length === WORD_HEX_LENGTH) {
+    if (
+      decimalsHex.length === WORD_HEX_LENGTH &&
+      decodeUint(decimalsHex) <= MAX_DECIMALS
+    ) {
       this.decimals = Number(decodeUint(decimalsHex));
     }
     return decodeRound(getReturnData(results, this.latestRoundCall));

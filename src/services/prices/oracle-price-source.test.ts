@@ -86,11 +86,20 @@ describe('getPrices', () => {
 
   test.each([
     ['is older than 26 hours', 1n, 26 * HOUR_MS + 1000],
+    ['is dated a year ahead', 1n, -365 * DAY_MS],
     ['is zero', 0n, 0],
     ['is negative', -1n, 0],
   ])('uses WINkLink when the Chainlink answer %s', async (_, answer, ageMs) => {
     setFallbackPrice();
     getChainlinkFeed().phases = [[oracle.createRound(answer, ageMs)]];
+
+    expect((await getTrxPrice())?.usd).toBe('0.33');
+  });
+
+  test('uses WINkLink when the Chainlink feed reports 255 decimals', async () => {
+    setFallbackPrice();
+    getChainlinkFeed().decimals = 255;
+    getChainlinkFeed().phases = [createHourlyRounds(1)];
 
     expect((await getTrxPrice())?.usd).toBe('0.33');
   });
@@ -280,6 +289,18 @@ describe('getChart', () => {
     const points = await createSource().getChart('TRX', '1D');
 
     expect(points.map(({usd}) => usd)).toEqual(['1.02', '1']);
+  });
+
+  test('includes the rounds that follow a day with no round', async () => {
+    const rounds = createHourlyRounds(25, 25);
+    getChainlinkFeed().phases = [rounds];
+    const source = createSource();
+    await getTrxPrice(source);
+    rounds.push(...createHourlyRounds(1));
+
+    const points = await source.getChart('TRX', '1D');
+
+    expect(points.map(({usd}) => usd)).toEqual(['1.25', '1.01', '1']);
   });
 
   test('samples a year of hourly rounds in at most six requests', async () => {

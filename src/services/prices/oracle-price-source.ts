@@ -44,12 +44,13 @@ async function findStartRounds(
   quotes: Iterable<Quote>,
   timeMs: number,
 ): Promise<Map<OracleFeed, Round>> {
-  const phaseIds = new Map(
-    [...quotes].map(({feed, latestRound}) => [feed, latestRound.phaseId]),
+  const latestRounds = new Map(
+    [...quotes].map(({feed, latestRound}) => [feed, latestRound]),
   );
-  const searches = [...phaseIds].map(([feed, phaseId]) => ({
+  const searches = [...latestRounds].map(([feed, latestRound]) => ({
     feed,
-    phaseId,
+    latestRound,
+    phaseId: latestRound.phaseId,
     timeMs,
   }));
   try {
@@ -84,7 +85,12 @@ async function findRoundRanges(
     }
     ranges.unshift({phaseId, firstIndex: 1, lastIndex});
     [lastRound] = await reader.findRounds([
-      {feed, phaseId: phaseId - 1, timeMs: latestRound.updatedTimeMs},
+      {
+        feed,
+        latestRound,
+        phaseId: phaseId - 1,
+        timeMs: latestRound.updatedTimeMs,
+      },
     ]);
   }
   return ranges;
@@ -98,7 +104,7 @@ async function readChart(
 ): Promise<ChartPoint[]> {
   const {feed, latestRound} = quote;
   const [startRound = null] = await reader.findRounds([
-    {feed, phaseId: latestRound.phaseId, timeMs: startTimeMs},
+    {feed, latestRound, phaseId: latestRound.phaseId, timeMs: startTimeMs},
   ]);
   const roundIds = sampleRoundIds(
     await findRoundRanges(reader, quote, startRound),

@@ -30,6 +30,7 @@ export interface Quote {
 
 export interface RoundSearch extends SearchTarget {
   feed: OracleFeed;
+  latestRound: Round;
 }
 
 /** Reads current and past rounds, sharing requests between feeds. */
@@ -101,7 +102,14 @@ export class OracleReader {
     let openCount = searches.length;
     for (let stepCount = 0; stepCount < MAX_SEARCH_STEP_COUNT; stepCount++) {
       const batchShare = Math.max(Math.floor(MAX_BATCH_SIZE / openCount), 1);
-      const steps = searches.map(({feed, ...target}) => {
+      const steps = searches.map(({feed, latestRound, ...target}) => {
+        // A search past the latest round would cache future rounds as missing.
+        if (
+          latestRound.phaseId === target.phaseId &&
+          latestRound.updatedTimeMs <= target.timeMs
+        ) {
+          return {feed, round: latestRound, probeIds: []};
+        }
         // Each probe of a direct feed is a request, so a binary search is the cheapest.
         const probeCount = feed.access === 'batch' ? batchShare : 1;
         return {feed, ...planSearchStep(feed.rounds, target, probeCount)};

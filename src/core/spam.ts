@@ -33,9 +33,11 @@ function computeSkeleton(foldedText: string): string {
 const KEYWORD_SKELETONS = ['claim', 'airdrop'].map(computeSkeleton);
 
 /** Mainnet's names are the ones worth imitating, on every network. */
+const VERIFIED_TOKENS = getVerifiedTokens(MAINNET_ID);
 const VERIFIED_SYMBOLS_BY_SKELETON = new Map([
   ['tether', 'USDT'],
-  ...getVerifiedTokens(MAINNET_ID).flatMap(({symbol, name}) =>
+  ['tetherusdt', 'USDT'],
+  ...VERIFIED_TOKENS.flatMap(({symbol, name}) =>
     [symbol, name].map(
       text => [computeSkeleton(foldText(text)), symbol] as const,
     ),
@@ -46,10 +48,25 @@ function findVerifiedSymbol(foldedText: string): string | undefined {
   return VERIFIED_SYMBOLS_BY_SKELETON.get(computeSkeleton(foldedText));
 }
 
+/** No homoglyph table is complete, so one character outside ASCII stands for any letter. */
+function findSymbolByWildcard(foldedSymbol: string): string | undefined {
+  const index = foldedSymbol.search(/[^ -~]/);
+  const omitIndex = (text: string) =>
+    text.slice(0, index) + text.slice(index + 1);
+  return index === -1
+    ? undefined
+    : VERIFIED_TOKENS.find(
+        ({symbol}) =>
+          symbol.length === foldedSymbol.length &&
+          omitIndex(symbol.toLowerCase()) === omitIndex(foldedSymbol),
+      )?.symbol;
+}
+
 /** A suffix does not excuse a symbol (`USDT.a`), but a prefix does (`stUSDT`). */
 function findImitatedSymbol(symbol: string, name: string): string | undefined {
   return (
-    findVerifiedSymbol(symbol) ??
+    findVerifiedSymbol(symbol.replace(/trc-?20/, '')) ??
+    findSymbolByWildcard(symbol) ??
     findVerifiedSymbol(symbol.replace(/[ .(_-].*/, '')) ??
     findVerifiedSymbol(name.replace(/\(.*|trc-?20/, ''))
   );

@@ -87,7 +87,10 @@ describe('classifyToken', () => {
     ['the tugrik sign', 'USD₮', 'Coin'],
     ['a zero-width space', 'US\u200bDT', 'Coin'],
     ['spaces', 'U S D T', 'Coin'],
+    ['a letter outside the homoglyph table', 'US\u15eaT', 'Coin'],
     ['a suffix', 'USDT.a', 'Coin'],
+    ['the standard as a prefix', 'TRC20-USDT', 'Coin'],
+    ['the issuer and the symbol as the name', 'ABC', 'Tether USDt'],
     ['the name alone', 'ABC', 'Tether USD (TRC20)'],
   ])('an imitation of USDT with %s is spam', (_, symbol, name) => {
     expect(classify(symbol, name).spamReason).toEqual({

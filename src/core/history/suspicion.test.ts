@@ -34,6 +34,7 @@ function loadUnsignedOutgoingEntry(fields: Partial<TokenLog>) {
 
 test.each([
   ['zero USDT', {contractAddress: USDT.id, amountBaseUnits: 0n}],
+  ['a zero approval', {type: 'Approval' as const, amountBaseUnits: 0n}],
   ['counterfeit USDT', {contractAddress: FAKE_USDT.id}],
   ['an unverified token', {contractAddress: UNVERIFIED_TOKEN.id}],
 ])(

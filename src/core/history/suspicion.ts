@@ -32,8 +32,10 @@ export function findSuspicion(
   if (origin === 'signed' || token === null || amountBaseUnits === null) {
     return null;
   }
-  const isTransfer = isTransferOperation(operation);
-  const isNegligible = isTransfer && isDustAmount(amountBaseUnits, token);
+  // Anyone can call `transferFrom` for 0, and many tokens then emit an approval of 0 too.
+  const isNegligible = isTransferOperation(operation)
+    ? isDustAmount(amountBaseUnits, token)
+    : operation.type === 'approval' && amountBaseUnits === 0n;
 
   // A verified contract reports only real movements: a larger amount was taken, and must be shown.
   const isUnsignedOutgoing = origin === 'foreign' && direction !== 'in';

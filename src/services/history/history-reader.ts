@@ -29,8 +29,16 @@ export class HistoryReader {
   async refreshHistory(history: IndexHistory | null): Promise<IndexHistory> {
     const [solidBlock, transactions, tokenEvents] = await Promise.all([
       this.chainClient.getLatestBlock('solidity'),
-      refreshSegment(this.readTransactionPage, history?.transactions),
-      refreshSegment(this.readTokenEventPage, history?.tokenEvents),
+      refreshSegment(
+        this.readTransactionPage,
+        history?.transactions,
+        history?.solidTimeMs,
+      ),
+      refreshSegment(
+        this.readTokenEventPage,
+        history?.tokenEvents,
+        history?.solidTimeMs,
+      ),
     ]);
     return {
       transactions,

@@ -25,14 +25,20 @@ async function readSegment<Row extends TimedRow>(
   query: PageQuery,
   rowCount: number,
 ): Promise<ListSegment<Row>> {
+  const {minTimeMs = 0} = query;
+  // The index does not document whether its bounds are inclusive.
+  const paddedQuery = {
+    ...query,
+    minTimeMs: minTimeMs > 0 ? minTimeMs - 1 : undefined,
+  };
   const rows: Row[] = [];
   let cursor: string | undefined;
   let receivedRowCount = 0;
   for (let pageCount = 0; pageCount < MAX_PAGE_COUNT; pageCount++) {
-    const page = await readPage({...query, cursor});
-    rows.push(...page.rows);
+    const page = await readPage({...paddedQuery, cursor});
+    rows.push(...page.rows.filter(row => row.blockTimeMs >= minTimeMs));
     if (page.nextCursor === null) {
-      return {rows, startTimeMs: query.minTimeMs ?? 0};
+      return {rows, startTimeMs: minTimeMs};
     }
     // A page with a cursor was full, including the rows that the client left out.
     receivedRowCount += query.limit;
@@ -56,18 +62,21 @@ async function readSegment<Row extends TimedRow>(
 export async function refreshSegment<Row extends TimedRow>(
   readPage: PageReader<Row>,
   segment: ListSegment<Row> | undefined,
+  solidTimeMs = Infinity,
 ): Promise<ListSegment<Row>> {
   const newestRow = segment?.rows[0];
   if (!segment || !newestRow) {
     return readSegment(readPage, {limit: FIRST_PAGE_SIZE}, FIRST_PAGE_SIZE);
   }
-  const minTimeMs = newestRow.blockTimeMs - REFRESH_OVERLAP_MS;
+  // A row after the previous solid block may have vanished, or have a wrong time.
+  const settledTimeMs = Math.min(newestRow.blockTimeMs, solidTimeMs);
+  const minTimeMs = settledTimeMs - REFRESH_OVERLAP_MS;
   const newer = await readSegment(
     readPage,
     {limit: PAGE_SIZE, minTimeMs},
     MAX_REFRESH_ROW_COUNT,
   );
-  const hasGap = newer.startTimeMs > newestRow.blockTimeMs;
+  const hasGap = newer.startTimeMs > settledTimeMs;
   return hasGap ? newer : joinSegments(newer, segment);
 }
 
@@ -80,11 +89,8 @@ export async function extendSegment<Row extends TimedRow>(
   if (segment.startTimeMs <= (minTimeMs ?? 0)) {
     return segment;
   }
-  const query = {
-    limit: PAGE_SIZE,
-    minTimeMs,
-    maxTimeMs: segment.startTimeMs - 1,
-  };
+  // If `maxTimeMs` is inclusive, `joinSegments` drops the repeated rows.
+  const query = {limit: PAGE_SIZE, minTimeMs, maxTimeMs: segment.startTimeMs};
   const older = await readSegment(readPage, query, rowCount);
   if (older.startTimeMs >= segment.startTimeMs) {
     throw new ChainError(

@@ -77,6 +77,10 @@ const SCENARIOS = {
   unreachable: createFaultScenario({outage: 'unreachable'}),
   'rate-limited': createFaultScenario({outage: 'rateLimited'}),
   'node-error': createFaultScenario({outage: 'errorReply'}),
+  'index-down': createFaultScenario({
+    interceptor: ({path}, respond) =>
+      path.startsWith('/v1/') ? new Response('', {status: 503}) : respond(),
+  }),
   'node-behind': ({node}) => {
     node.blocks.headLagMs = HOUR_MS;
   },

@@ -1,8 +1,16 @@
 import type {Page} from '@playwright/test';
 
+import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
+
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
-import {openUnlockedPreview, pressButton} from '../support/open-preview';
+import {
+  openPreview,
+  openUnlockedPreview,
+  pressButton,
+  pressKeys,
+  selectTab,
+} from '../support/open-preview';
 
 async function openAsset(page: Page, symbol: string) {
   await page
@@ -81,4 +89,49 @@ test('hard content', async ({page}) => {
   await pressButton(page, 'Back');
   await openAsset(page, 'VERYLONG');
   await captureScreen(page, 'asset-long-name');
+});
+
+test('a converted balance and its history', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await selectTab(page, 'Settings');
+  await page.getByRole('button', {name: /^Currency/}).click();
+  await page.getByRole('radio', {name: /JPY/}).click();
+  await selectTab(page, 'Home');
+  await openAsset(page, 'TRX');
+  await page.getByText('Unfreezing', {exact: true}).hover();
+  await page.mouse.wheel(0, 380);
+  await captureScreen(page, 'asset-converted-history');
+});
+
+test('no price', async ({page}) => {
+  await openPreview(page, 'funded-wallet');
+  await page.getByRole('button', {name: '1', exact: true}).waitFor();
+  await page.evaluate(() =>
+    window.preview.environment.priceSource.removePrice('USDT'),
+  );
+  await pressKeys(page, TEST_PASSCODE);
+  await openAsset(page, 'USDT');
+  await captureScreen(page, 'asset-no-price');
+});
+
+test('the testnet', async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet');
+  await page.evaluate(address => {
+    window.preview.environment.nileNode.fundTrx(address, 2_000_000_000n);
+  }, TEST_ADDRESS);
+  await selectTab(page, 'Settings');
+  await page.getByRole('button', {name: /^Network/}).click();
+  await page.getByRole('radio', {name: /Nile/}).click();
+  await page.evaluate(() => window.preview.restartApp());
+  await pressKeys(page, TEST_PASSCODE);
+  await openAsset(page, 'TRX');
+  await captureScreen(page, 'asset-testnet');
+});
+
+test('a failing index', async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet', 'index-down');
+  await page.getByText('Tokens not loaded').first().waitFor();
+  await captureScreen(page, 'home-index-down');
+  await openAsset(page, 'TRX');
+  await captureScreen(page, 'asset-index-down');
 });

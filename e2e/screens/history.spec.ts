@@ -1,5 +1,8 @@
 import type {Page} from '@playwright/test';
 
+import {JST} from '@dev/node/default-tokens';
+import {TEST_ADDRESS} from '@dev/test-credentials';
+
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
 import {
@@ -102,4 +105,21 @@ test('error', async ({page}) => {
   await openHistory(page, 'demo', 'unreachable');
   await page.getByText("Couldn't load your history").waitFor();
   await captureScreen(page, 'history-error');
+});
+
+test('paused search', async ({page}) => {
+  await openUnlockedPreview(page, 'long-history');
+  await page.evaluate(
+    ({address, contractAddress}) =>
+      window.preview.environment.node.fundToken(
+        address,
+        contractAddress,
+        10n ** 20n,
+      ),
+    {address: TEST_ADDRESS, contractAddress: JST.id},
+  );
+  await selectTab(page, 'History');
+  await page.getByRole('radio', {name: 'JST'}).click();
+  await page.getByRole('button', {name: 'Search older'}).waitFor();
+  await captureScreen(page, 'history-search-paused');
 });

@@ -1,12 +1,18 @@
 import type {Page} from '@playwright/test';
 
+import verifiedTokens from '@assets/tokens/verified-tokens.json' with {type: 'json'};
 import {USDT} from '@dev/node/default-tokens';
 import {FAKE_USDT, UNVERIFIED_TOKEN} from '@dev/scenarios/demo-tokens';
-import {TEST_ADDRESS} from '@dev/test-credentials';
+import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
 
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
-import {openUnlockedPreview, pressButton} from '../support/open-preview';
+import {
+  openPreview,
+  openUnlockedPreview,
+  pressButton,
+  pressKeys,
+} from '../support/open-preview';
 
 async function openTokens(page: Page, ...scenarios: string[]) {
   await openUnlockedPreview(page, ...scenarios);
@@ -34,6 +40,7 @@ test('no hidden tokens', async ({page}) => {
 test('2,000 tokens', async ({page}) => {
   await openUnlockedPreview(page, 'funded-wallet', 'many-tokens');
   await page.getByRole('button', {name: /hidden/}).waitFor();
+  await captureScreen(page, 'home-unchecked-tokens');
   await page.evaluate(() => window.preview.applyScenarios('slow'));
   await page.getByRole('button', {name: /hidden/}).click();
   await captureScreen(page, 'tokens-checking');
@@ -68,4 +75,26 @@ test('adding a token', async ({page}) => {
   await field.fill(USDT.id);
   await page.getByRole('button', {name: 'Retry'}).waitFor();
   await captureScreen(page, 'tokens-add-failed');
+});
+
+test('every verified token', async ({page}) => {
+  await openPreview(page, 'funded-wallet');
+  await page.getByRole('button', {name: '1', exact: true}).waitFor();
+  await page.evaluate(
+    ({tokens, address}) => {
+      for (const token of tokens) {
+        window.preview.environment.node
+          .addToken(token)
+          .addBalance(address, 25n * 10n ** BigInt(token.decimals));
+      }
+    },
+    {tokens: verifiedTokens.mainnet, address: TEST_ADDRESS},
+  );
+  await pressKeys(page, TEST_PASSCODE);
+  await pressButton(page, 'Manage');
+  await page.getByRole('radio', {name: /Shown/}).click();
+  await captureScreen(page, 'tokens-verified');
+  await page.mouse.move(195, 420);
+  await page.mouse.wheel(0, 1000);
+  await captureScreen(page, 'tokens-verified-end');
 });

@@ -66,6 +66,12 @@ export function computeTotal(assets: readonly Asset[]): Decimal | null {
     : sumFiatValues(values);
 }
 
+/** The time of the least recently fetched price, or `null` when no asset has one. */
+export function findOldestPriceTimeMs(assets: readonly Asset[]): number | null {
+  const timesMs = assets.flatMap(({price}) => price?.updatedTimeMs ?? []);
+  return timesMs.length > 0 ? Math.min(...timesMs) : null;
+}
+
 /** The effect of the last 24 hours' prices on the current holdings whose change is known. */
 export function computeChange24h(assets: readonly Asset[]): FiatChange | null {
   const startValues: Decimal[] = [];

@@ -27,6 +27,8 @@ export interface CachedQuery<Data> {
   updatedTimeMs: number | undefined;
   /** The failure of the last request. */
   error: Error | null;
+  /** True from the first failure on, also while a retry has cleared `error`. */
+  hasFailedOnce: boolean;
   isFetching: boolean;
   refetch: () => Promise<unknown>;
 }
@@ -91,6 +93,7 @@ export function useCachedQuery<Data>(
     data: entry?.data,
     updatedTimeMs: entry?.updatedTimeMs,
     error: isStoredDataStale ? failure.error : nodeQuery.error,
+    hasFailedOnce: nodeQuery.errorUpdateCount > 0,
     isFetching: nodeQuery.isFetching,
     refetch: nodeQuery.refetch,
   };

@@ -35,6 +35,8 @@ export interface Fiat {
   getValue: (tokenId: string, amountBaseUnits: bigint) => Decimal | null;
   /** `getValue` as text: `$4,250.00`. */
   formatValue: (tokenId: string, amountBaseUnits: bigint) => string | null;
+  /** The time of the last successful request. A price that it left out is older. */
+  updatedTimeMs: number | undefined;
   /** True until the cache or the first request has answered. */
   isLoading: boolean;
   /** The failure of the last price request. The earlier prices stay. */
@@ -63,6 +65,7 @@ export function useFiat(options?: {isCacheOnly?: boolean}): Fiat {
 
   const {
     data: prices,
+    updatedTimeMs,
     error,
     refetch,
   } = useCachedQuery({
@@ -119,9 +122,20 @@ export function useFiat(options?: {isCacheOnly?: boolean}): Fiat {
         const value = getValue(tokenId, amountBaseUnits);
         return value && formatFiat(value, currency);
       },
+      updatedTimeMs,
       isLoading: isMainnet && prices === undefined && error === null,
       error,
       refetch,
     };
-  }, [networkId, isMainnet, currency, perUsd, date, prices, error, refetch]);
+  }, [
+    networkId,
+    isMainnet,
+    currency,
+    perUsd,
+    date,
+    prices,
+    updatedTimeMs,
+    error,
+    refetch,
+  ]);
 }

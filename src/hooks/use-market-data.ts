@@ -5,10 +5,10 @@ import {TRX} from '@app/core/token';
 import {readTotalSupply} from '@app/services/chain/token-contract';
 
 import {useCachedQuery} from './use-cached-query';
+import {useIsScreenActive} from './use-is-screen-active';
 import {usePriceSource} from './use-price-source';
 
-const CHART_STALE_TIME_MS = 5 * 60_000;
-const SUPPLY_STALE_TIME_MS = 60 * 60_000;
+const REFRESH_INTERVAL_MS = 5 * 60_000;
 
 /** The node has no call for it. 94.81 billion TRX on 2026-05-27, which changes about 0.1% a quarter. */
 const ESTIMATED_TRX_SUPPLY_SUN = 94_810_000_000_000_000n;
@@ -23,7 +23,9 @@ export function usePriceChart(symbol: string, range: ChartRange) {
     key: ['chart', symbol, range],
     schema: chartSchema,
     fetchData: () => priceSource.getChart(symbol, range),
-    staleTimeMs: CHART_STALE_TIME_MS,
+    staleTimeMs: REFRESH_INTERVAL_MS,
+    refetchIntervalMs: REFRESH_INTERVAL_MS,
+    isCacheOnly: !useIsScreenActive(),
   });
 }
 
@@ -36,6 +38,8 @@ export function useTokenSupply(tokenId: string) {
       tokenId === TRX.id
         ? ESTIMATED_TRX_SUPPLY_SUN
         : readTotalSupply(chainClient, tokenId),
-    staleTimeMs: SUPPLY_STALE_TIME_MS,
+    staleTimeMs: REFRESH_INTERVAL_MS,
+    refetchIntervalMs: REFRESH_INTERVAL_MS,
+    isCacheOnly: !useIsScreenActive(),
   });
 }

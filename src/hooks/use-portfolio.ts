@@ -2,6 +2,7 @@ import type Decimal from 'decimal.js';
 import {useMemo} from 'react';
 
 import {getOwnedSun} from '@app/core/account';
+import {ChainError} from '@app/core/chain-error';
 import type {FiatChange} from '@app/core/fiat';
 import {
   type Asset,
@@ -31,6 +32,10 @@ export interface Portfolio {
   /** Held contracts whose metadata is not known. They are hidden too. */
   unidentifiedTokenIds: string[];
   hiddenCount: number;
+  /** Some of `unidentifiedTokenIds` are not looked up yet, so they may not be spam. */
+  hasUncheckedTokens: boolean;
+  /** False when the index has only failed. `assets` then has only TRX, and there is no total. */
+  areTokensKnown: boolean;
   /** True when no visible asset has a balance. */
   isEmpty: boolean;
   /** Of the visible assets, in the user's currency. `null` when their prices are unknown. */
@@ -39,16 +44,28 @@ export interface Portfolio {
 }
 
 export interface PortfolioQuery {
-  /** `undefined` until the cache or the node has supplied both the account and its tokens. */
+  /** `undefined` until the cache or the node has supplied the account, and its tokens have loaded or failed. */
   data: Portfolio | undefined;
   fiat: Fiat;
   /** The time of the older of the two balance replies. */
   updatedTimeMs: number | undefined;
   /** A failed balance request. A failed price request is `fiat.error`. */
   error: Error | null;
+  /** A failure of the node, which disables sending. A failure of the index alone does not. */
+  nodeError: Error | null;
   isFetching: boolean;
   refetch: () => Promise<unknown>;
 }
+
+/** The TRX balance does not depend on the index. */
+export function getBalanceError(
+  {error, nodeError}: PortfolioQuery,
+  tokenId: string,
+): Error | null {
+  return tokenId === TRX.id ? nodeError : error;
+}
+
+const NO_TOKEN_HOLDINGS = {holdings: [], unidentifiedTokenIds: []};
 
 export function usePortfolio(
   address: string,
@@ -89,16 +106,23 @@ export function usePortfolio(
   }, [balances, addedTokens, findToken]);
 
   // One batch for each refresh keeps an address with thousands of spam tokens within the request budget.
-  useTokenDiscovery(tokenHoldings?.unidentifiedTokenIds ?? [], {
-    batchKey: `${address}/${balancesQuery.updatedTimeMs}`,
-    isEnabled: !options?.isCacheOnly && !balancesQuery.isFetching,
-  });
+  const {pendingCount} = useTokenDiscovery(
+    tokenHoldings?.unidentifiedTokenIds ?? [],
+    {
+      batchKey: `${address}/${balancesQuery.updatedTimeMs}`,
+      isEnabled: !options?.isCacheOnly && !balancesQuery.isFetching,
+    },
+  );
+
+  const hasUncheckedTokens = pendingCount > 0;
+  const areTokensKnown = tokenHoldings !== undefined;
+  const areTokensLoading = !areTokensKnown && !balancesQuery.hasFailedOnce;
 
   const data = useMemo(() => {
-    if (account === undefined || tokenHoldings === undefined) {
+    if (account === undefined || areTokensLoading) {
       return undefined;
     }
-    const {holdings, unidentifiedTokenIds} = tokenHoldings;
+    const {holdings, unidentifiedTokenIds} = tokenHoldings ?? NO_TOKEN_HOLDINGS;
     const trxHolding = {
       token: classifyToken(TRX),
       amountBaseUnits: account ? getOwnedSun(account) : 0n,
@@ -116,20 +140,43 @@ export function usePortfolio(
       hiddenAssets,
       unidentifiedTokenIds,
       hiddenCount: hiddenAssets.length + unidentifiedTokenIds.length,
-      isEmpty: assets.every(({amountBaseUnits}) => amountBaseUnits === 0n),
-      total: computeTotal(assets),
+      hasUncheckedTokens,
+      areTokensKnown,
+      isEmpty:
+        areTokensKnown &&
+        assets.every(({amountBaseUnits}) => amountBaseUnits === 0n),
+      total: areTokensKnown ? computeTotal(assets) : null,
       change24h: computeChange24h(assets),
     };
-  }, [account, tokenHoldings, classifyToken, fiat]);
+  }, [
+    account,
+    tokenHoldings,
+    areTokensKnown,
+    areTokensLoading,
+    hasUncheckedTokens,
+    classifyToken,
+    fiat,
+  ]);
+
+  // An account reply has no time, so the price request is the first to show that the node is behind.
+  const lagError =
+    fiat.error instanceof ChainError && fiat.error.code === 'nodeBehind'
+      ? fiat.error
+      : null;
+  const nodeError = accountQuery.error ?? lagError;
 
   return {
     data,
     fiat,
     updatedTimeMs:
+      data &&
       accountQuery.updatedTimeMs &&
-      balancesQuery.updatedTimeMs &&
-      Math.min(accountQuery.updatedTimeMs, balancesQuery.updatedTimeMs),
-    error: accountQuery.error ?? balancesQuery.error,
+      Math.min(
+        accountQuery.updatedTimeMs,
+        balancesQuery.updatedTimeMs ?? Infinity,
+      ),
+    error: nodeError ?? balancesQuery.error,
+    nodeError,
     isFetching: accountQuery.isFetching || balancesQuery.isFetching,
     refetch: () =>
       Promise.all([

@@ -36,6 +36,7 @@ export function useRepresentatives(): CachedQuery<RankedRepresentative[]> {
     data,
     updatedTimeMs: list.updatedTimeMs,
     error: list.error ?? parameters.error,
+    hasFailedOnce: list.hasFailedOnce || parameters.hasFailedOnce,
     isFetching: list.isFetching || parameters.isFetching,
     refetch: () => Promise.all([list.refetch(), parameters.refetch()]),
   };

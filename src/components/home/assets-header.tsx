@@ -11,10 +11,15 @@ import {SPACING} from '@app/theme/metrics';
 
 interface AssetsHeaderProps {
   hiddenCount: number;
+  hasUncheckedTokens: boolean;
   onOpenTokens: () => void;
 }
 
-export function AssetsHeader({hiddenCount, onOpenTokens}: AssetsHeaderProps) {
+export function AssetsHeader({
+  hiddenCount,
+  hasUncheckedTokens,
+  onOpenTokens,
+}: AssetsHeaderProps) {
   return (
     <SectionHeader
       title={t('home.assets.title')}
@@ -22,9 +27,14 @@ export function AssetsHeader({hiddenCount, onOpenTokens}: AssetsHeaderProps) {
         <Touchable onPress={() => onOpenTokens()} style={styles.link}>
           <Text variant="secondary" color="textSecondary">
             {hiddenCount > 0
-              ? t('home.assets.hidden', {
-                  hiddenCount: formatInteger(hiddenCount),
-                })
+              ? t(
+                  hasUncheckedTokens
+                    ? 'home.assets.hiddenOrUnchecked'
+                    : 'home.assets.hidden',
+                  {
+                    hiddenCount: formatInteger(hiddenCount),
+                  },
+                )
               : t('home.assets.manage')}
           </Text>
           <Icon icon={ChevronRight} color="textSecondary" size={16} />

@@ -9,7 +9,10 @@ import logos from '@assets/tokens/logos.json';
 
 import {Avatar} from '../ui/avatar';
 
-const LOGOS_BY_SYMBOL = new Map(Object.entries(logos));
+/** A wrapped or bridged token has the logo of its original. */
+const LOGOS_BY_SYMBOL = new Map(
+  Object.entries({...logos, WTRX: logos.TRX, ETHB: logos.ETH}),
+);
 
 /** Looked up by contract, because any contract can declare a verified token's symbol. */
 const LOGOS_BY_TOKEN_ID = new Map(
@@ -23,11 +26,19 @@ interface TokenIconProps {
   size?: number;
 }
 
-/** The logo of a verified contract, or a grey monogram. It is decorative. */
+/** The logo or the coloured monogram of a verified contract, or a grey monogram. It is decorative. */
 export function TokenIcon({token, size = SIZES.rowTile}: TokenIconProps) {
   const logo = LOGOS_BY_TOKEN_ID.get(token.id);
   if (logo === undefined) {
-    return <Avatar name={token.symbol} size={size} shape="circle" />;
+    const colorSeed = LOGOS_BY_TOKEN_ID.has(token.id) ? token.id : undefined;
+    return (
+      <Avatar
+        name={token.symbol}
+        colorSeed={colorSeed}
+        size={size}
+        shape="circle"
+      />
+    );
   }
   return (
     <View

@@ -1,4 +1,3 @@
-import {parseISO} from 'date-fns/parseISO';
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 
@@ -18,34 +17,44 @@ import {TRX} from '@app/core/token';
 import type {ClassifiedToken} from '@app/core/token-classification';
 import {useAccount} from '@app/hooks/use-account';
 import {useIsOnline} from '@app/hooks/use-is-online';
-import type {Portfolio, PortfolioQuery} from '@app/hooks/use-portfolio';
+import {
+  type Portfolio,
+  type PortfolioQuery,
+  getBalanceError,
+} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
-import {formatDate} from '@app/i18n/time-format';
+import {getRateDateText} from '@app/i18n/rate-date-text';
 import {TokenContract} from '@app/screens/tokens/token-contract';
 import {SPACING} from '@app/theme/metrics';
 
 import {AssetPrice, MarketCapTile} from './asset-market';
 
-function getAmountBaseUnits(portfolio: Portfolio, tokenId: string): bigint {
+/** Returns `undefined` while the balance is not known. */
+function getAmountBaseUnits(
+  portfolio: Portfolio,
+  tokenId: string,
+): bigint | undefined {
   const asset = [...portfolio.assets, ...portfolio.hiddenAssets].find(
     ({token}) => token.id === tokenId,
   );
-  return asset?.amountBaseUnits ?? 0n;
+  return asset?.amountBaseUnits ?? (portfolio.areTokensKnown ? 0n : undefined);
 }
 
 /** Says why the balance is old or missing. */
-function BalanceNotice({portfolio}: {portfolio: PortfolioQuery}) {
+function BalanceNotice({token, portfolio}: AssetOverviewProps) {
   const {clock} = useServices();
   const isOnline = useIsOnline();
-  const {updatedTimeMs, error, refetch} = portfolio;
+  const {data, updatedTimeMs, refetch} = portfolio;
+  const error = getBalanceError(portfolio, token.id);
   if (isOnline && error === null) {
     return null;
   }
-  if (updatedTimeMs === undefined) {
+  const isKnown = data && getAmountBaseUnits(data, token.id) !== undefined;
+  if (!isKnown || updatedTimeMs === undefined) {
     return (
       <Notice
         tone="error"
@@ -59,7 +68,7 @@ function BalanceNotice({portfolio}: {portfolio: PortfolioQuery}) {
   }
   return (
     <StaleBanner
-      reason={t(isOnline ? 'asset.staleBalance' : 'common.offline')}
+      reason={isOnline ? getChainErrorMessage(error) : t('common.offline')}
       updatedTimeMs={updatedTimeMs}
       nowMs={clock.getWallTimeMs()}
       onRetry={isOnline ? refetch : undefined}
@@ -127,7 +136,7 @@ export const AssetOverview = observer(
 
     return (
       <View style={styles.overview}>
-        <BalanceNotice portfolio={portfolio} />
+        <BalanceNotice token={token} portfolio={portfolio} />
         {isPriced ? (
           <>
             <AssetPrice token={token} fiat={fiat} />
@@ -159,12 +168,7 @@ export const AssetOverview = observer(
         )}
         {isPriced && fiat.rateDate !== null && (
           <Text variant="caption" color="textSecondary">
-            {t('home.card.rateDate', {
-              date: formatDate(
-                parseISO(fiat.rateDate).getTime(),
-                clock.getWallTimeMs(),
-              ),
-            })}
+            {getRateDateText(fiat.rateDate, clock.getWallTimeMs())}
           </Text>
         )}
       </View>

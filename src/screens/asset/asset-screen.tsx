@@ -16,7 +16,7 @@ import {TRX} from '@app/core/token';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
 import {usePermissionCheck} from '@app/hooks/use-permission-check';
-import {usePortfolio} from '@app/hooks/use-portfolio';
+import {getBalanceError, usePortfolio} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {
   type TokenQuery,
@@ -67,6 +67,7 @@ export const AssetScreen = observer(
       isCacheOnly: !useIsScreenActive(),
       refetchIntervalMs: REFRESH_INTERVAL_MS,
     });
+    const isStale = !isOnline || getBalanceError(portfolio, tokenId) !== null;
     const tokenQuery = useToken(tokenId);
     const {findToken} = useTokenClassifier();
     const token = tokenQuery.token ?? findToken(tokenId);
@@ -114,7 +115,7 @@ export const AssetScreen = observer(
             />
             <Button
               label={t('asset.send')}
-              isDisabled={!canSend || !isOnline || portfolio.error !== null}
+              isDisabled={!canSend || isStale}
               onPress={() => navigation.navigate('Send', {tokenId})}
             />
           </ButtonRow>
@@ -122,6 +123,7 @@ export const AssetScreen = observer(
         <HistoryList
           filter={{type: 'asset', tokenId}}
           header={<AssetOverview token={token} portfolio={portfolio} />}
+          isFailureExplained={isStale}
           onRefresh={portfolio.refetch}
         />
         <TokenSheet

@@ -40,8 +40,10 @@ const SCROLL_ANCHORING = {disabled: true};
 
 interface HistoryListProps {
   filter: HistoryFilter;
-  /** Scrolls with the list, inside the gutter. A list with a header leaves the offline banner to it. */
+  /** Scrolls with the list, inside the gutter. */
   header?: ReactNode;
+  /** True while `header` says why the data is stale, so the list does not repeat it. */
+  isFailureExplained?: boolean;
   /** Runs with the history's own refresh, on pull-to-refresh. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -50,6 +52,7 @@ const AddressHistoryList = observer(
   ({
     address,
     header,
+    isFailureExplained,
     onRefresh,
     ...props
   }: HistoryListProps & {address: string}) => {
@@ -143,9 +146,7 @@ const AddressHistoryList = observer(
         ListHeaderComponent={
           <View style={styles.header}>
             {header}
-            {(header === undefined || isOnline) && (
-              <HistoryStaleBanner query={query} />
-            )}
+            {!isFailureExplained && <HistoryStaleBanner query={query} />}
           </View>
         }
         ListFooterComponent={renderFooter()}

@@ -29,7 +29,9 @@ export const AddressPage = observer(
     const {showToast} = useToast();
     const portfolio = usePortfolio(address.base58, {isCacheOnly: true});
     const {canSend, canStake} = usePermissionCheck(address.base58);
-    const isStale = !useIsOnline() || portfolio.error !== null;
+    const isOnline = useIsOnline();
+    const isStale = !isOnline || portfolio.error !== null;
+    const isNodeUsable = isOnline && portfolio.nodeError === null;
 
     // A copied address receives funds, so it needs the same check as on Receive.
     const copyAddress = async () => {
@@ -52,8 +54,8 @@ export const AddressPage = observer(
         address={address}
         colorIndex={colorIndex}
         isEnabled={isInteractive && address.id === wallets.selectedAddress?.id}
-        canSend={canSend && !isStale}
-        canStake={canStake && !isStale}
+        canSend={canSend && isNodeUsable}
+        canStake={canStake && isNodeUsable}
         onCopy={copyAddress}
         onSend={() => navigation.navigate('Send')}
         onReceive={() => navigation.navigate('Receive')}

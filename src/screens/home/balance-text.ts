@@ -1,12 +1,10 @@
-import {parseISO} from 'date-fns/parseISO';
-
 import type {BalanceText} from '@app/components/home/card-balance';
 import {formatRoundedAmount} from '@app/core/amount-format';
 import {formatFiat, formatPercent, formatSignedFiat} from '@app/core/fiat';
 import {TRX} from '@app/core/token';
 import type {PortfolioQuery} from '@app/hooks/use-portfolio';
 import {t} from '@app/i18n/i18n';
-import {formatDate} from '@app/i18n/time-format';
+import {getRateDateText} from '@app/i18n/rate-date-text';
 
 const CHANGE_DECIMALS = 2;
 
@@ -37,6 +35,9 @@ export function getBalanceText(
   const ownedSun =
     data.assets.find(({token}) => token.id === TRX.id)?.amountBaseUnits ?? 0n;
   const trxAmount = `${formatRoundedAmount(ownedSun, TRX.decimals)} ${TRX.symbol}`;
+  if (!data.areTokensKnown) {
+    return {amount: trxAmount, detail: t('home.card.trxOnly')};
+  }
   const {total, change24h} = data;
   if (total === null || !isMainnet) {
     const detail = t(isStale ? 'home.card.lastKnown' : 'home.card.noPrices');
@@ -52,10 +53,6 @@ export function getBalanceText(
   return {
     amount: formatFiat(total, fiat.currency),
     detail: isStale ? t('home.card.lastKnown') : currentDetail,
-    footnote: fiat.rateDate
-      ? t('home.card.rateDate', {
-          date: formatDate(parseISO(fiat.rateDate).getTime(), nowMs),
-        })
-      : undefined,
+    footnote: fiat.rateDate ? getRateDateText(fiat.rateDate, nowMs) : undefined,
   };
 }

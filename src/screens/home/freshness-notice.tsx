@@ -1,11 +1,14 @@
 import {Notice} from '@app/components/ui/notice';
 import {StaleBanner} from '@app/components/ui/stale-banner';
-import {TRX} from '@app/core/token';
+import {findOldestPriceTimeMs} from '@app/core/portfolio';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import type {PortfolioQuery} from '@app/hooks/use-portfolio';
 import {useServices} from '@app/hooks/use-services';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
+
+/** A price that is this much older than the last reply was left out of it. */
+const MAX_PRICE_LAG_MS = 30_000;
 
 interface FreshnessNoticeProps {
   portfolio: PortfolioQuery;
@@ -16,8 +19,8 @@ interface FreshnessNoticeProps {
 export function FreshnessNotice({portfolio, onRetry}: FreshnessNoticeProps) {
   const isOnline = useIsOnline();
   const nowMs = useServices().clock.getWallTimeMs();
-  const {updatedTimeMs, error, fiat} = portfolio;
-  if (updatedTimeMs === undefined) {
+  const {data, updatedTimeMs, error, nodeError, fiat} = portfolio;
+  if (data === undefined || updatedTimeMs === undefined) {
     return null;
   }
   if (!isOnline) {
@@ -26,6 +29,15 @@ export function FreshnessNotice({portfolio, onRetry}: FreshnessNoticeProps) {
         reason={t('common.offline')}
         updatedTimeMs={updatedTimeMs}
         nowMs={nowMs}
+      />
+    );
+  }
+  if (!data.areTokensKnown && !nodeError) {
+    return (
+      <Notice
+        tone="warning"
+        text={t('home.tokensMissing')}
+        action={{label: t('common.retry'), onPress: onRetry}}
       />
     );
   }
@@ -39,14 +51,17 @@ export function FreshnessNotice({portfolio, onRetry}: FreshnessNoticeProps) {
       />
     );
   }
-  if (fiat.error === null) {
+  const priceTimeMs = findOldestPriceTimeMs(data.assets);
+  const isPriceOmitted =
+    priceTimeMs !== null &&
+    (fiat.updatedTimeMs ?? 0) - priceTimeMs > MAX_PRICE_LAG_MS;
+  if (fiat.error === null && !isPriceOmitted) {
     return null;
   }
-  const price = fiat.getPrice(TRX.id);
-  return price ? (
+  return priceTimeMs !== null ? (
     <StaleBanner
       reason={t('home.prices.stale')}
-      updatedTimeMs={price.updatedTimeMs}
+      updatedTimeMs={priceTimeMs}
       nowMs={nowMs}
       onRetry={onRetry}
     />

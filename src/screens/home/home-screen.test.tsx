@@ -214,6 +214,14 @@ test('the hidden count opens the token list', async () => {
   expect(await screen.findByText('GIFT')).toBeOnTheScreen();
 });
 
+test('the hidden count says when it includes tokens that are not checked yet', async () => {
+  await renderScenarios('funded-wallet', 'many-tokens');
+
+  expect(
+    await screen.findByText('2,000 hidden or unchecked'),
+  ).toBeOnTheScreen();
+});
+
 test('an asset row opens that asset', async () => {
   await renderFundedHome();
 

@@ -63,7 +63,7 @@ export const HomeScreen = observer(() => {
           walletName={wallets.selectedWallet?.name ?? ''}
           networkId={network.networkId}
           areBalancesHidden={areBalancesHidden}
-          isScanDisabled={isStale || !canSend}
+          isScanDisabled={!isOnline || portfolio.nodeError !== null || !canSend}
           onToggleBalances={toggleBalances}
           onOpenWallets={() => navigation.navigate('Wallets')}
           onScan={() => navigation.navigate('Send', {shouldScan: true})}
@@ -88,6 +88,7 @@ export const HomeScreen = observer(() => {
             {(isLoading || rows.length > 0 || hiddenCount > 0) && (
               <AssetsHeader
                 hiddenCount={hiddenCount}
+                hasUncheckedTokens={portfolio.data?.hasUncheckedTokens ?? false}
                 onOpenTokens={() => navigation.navigate('Tokens')}
               />
             )}

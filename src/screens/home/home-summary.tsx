@@ -29,9 +29,12 @@ export const HomeSummary = observer(
     const address = useSelectedAddress().base58;
     const account = useAccount(address, {isCacheOnly: true}).data;
     const permissions = usePermissionCheck(address);
-    const hasTokensOnly = account === null && portfolio.data?.isEmpty === false;
+    const hasTokensOnly =
+      account === null &&
+      portfolio.data?.areTokensKnown &&
+      !portfolio.data.isEmpty;
     // Resources recover by the minute, so stale values would mislead.
-    const isCurrent = useIsOnline() && portfolio.error === null;
+    const isCurrent = useIsOnline() && portfolio.nodeError === null;
     const hasMeters =
       isCurrent &&
       permissions.canSend &&

@@ -1,4 +1,3 @@
-import {parseISO} from 'date-fns/parseISO';
 import type Decimal from 'decimal.js';
 import {observer} from 'mobx-react-lite';
 import {View} from 'react-native';
@@ -15,7 +14,8 @@ import type {Fiat} from '@app/hooks/use-fiat';
 import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
-import {formatDate, formatDay} from '@app/i18n/time-format';
+import {getRateDateText} from '@app/i18n/rate-date-text';
+import {formatDay} from '@app/i18n/time-format';
 import {HistoryRow} from '@app/screens/history/history-row';
 
 import {FeesRow} from './fees-row';
@@ -52,9 +52,7 @@ export const InsightsReport = observer(
         )}
         {rateDate !== null && (
           <Text variant="caption" color="textSecondary">
-            {t('home.card.rateDate', {
-              date: formatDate(parseISO(rateDate).getTime(), nowMs),
-            })}
+            {getRateDateText(rateDate, nowMs)}
           </Text>
         )}
         <View>

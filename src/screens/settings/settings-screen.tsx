@@ -74,7 +74,11 @@ export const SettingsScreen = observer(() => {
         <SettingsRow
           icon={EyeOff}
           title={t('settings.hiddenTokens')}
-          value={portfolio && formatInteger(portfolio.hiddenCount)}
+          value={
+            portfolio?.areTokensKnown
+              ? formatInteger(portfolio.hiddenCount)
+              : undefined
+          }
           onPress={() => navigation.navigate('Tokens')}
         />
       </Panel>

@@ -21,6 +21,7 @@ import {StaleBanner} from '@app/components/ui/stale-banner';
 import {formatInteger} from '@app/core/amount-format';
 import type {Asset} from '@app/core/portfolio';
 import {useIsOnline} from '@app/hooks/use-is-online';
+import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
 import {type Portfolio, usePortfolio} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useServices} from '@app/hooks/use-services';
@@ -34,6 +35,7 @@ import {AddTokenForm} from './add-token-form';
 import {TokenSheet} from './token-sheet';
 
 const MIN_SEARCHABLE_COUNT = 12;
+const REFRESH_INTERVAL_MS = 60_000;
 
 type Filter = 'hidden' | 'shown';
 
@@ -84,6 +86,10 @@ export const TokensScreen = observer(
     const isOnline = useIsOnline();
     const {data, updatedTimeMs, error, isFetching, refetch} = usePortfolio(
       useSelectedAddress().base58,
+      {
+        isCacheOnly: !useIsScreenActive(),
+        refetchIntervalMs: REFRESH_INTERVAL_MS,
+      },
     );
     const [filter, setFilter] = useState<Filter>('hidden');
     const [query, setQuery] = useState('');
@@ -125,7 +131,9 @@ export const TokensScreen = observer(
             )}
             {isStale && updatedTimeMs !== undefined ? (
               <StaleBanner
-                reason={t(isOnline ? 'tokens.stale' : 'common.offline')}
+                reason={
+                  isOnline ? getChainErrorMessage(error) : t('common.offline')
+                }
                 updatedTimeMs={updatedTimeMs}
                 nowMs={clock.getWallTimeMs()}
                 onRetry={isOnline ? refetch : undefined}
@@ -181,7 +189,7 @@ export const TokensScreen = observer(
     return (
       <>
         <Screen
-          layout={data ? 'list' : 'scroll'}
+          layout={data?.areTokensKnown ? 'list' : 'scroll'}
           header={
             <Header title={t('tokens.title')} onBack={navigation.goBack} />
           }
@@ -193,7 +201,7 @@ export const TokensScreen = observer(
               onPress={() => setIsAdding(true)}
             />
           }>
-          {data ? renderList(data) : renderPlaceholder()}
+          {data?.areTokensKnown ? renderList(data) : renderPlaceholder()}
         </Screen>
         <TokenSheet
           tokenId={selectedTokenId}

@@ -24,6 +24,7 @@ import type {RootScreenProps} from '@app/navigation/root-routes';
 import {SPACING} from '@app/theme/metrics';
 
 import {CachedAddressRow} from './cached-address-row';
+import {RateDateCaption} from './rate-date-caption';
 import {type WalletListItem, listWalletItems} from './wallet-list-items';
 import {WalletSheet, type WalletSheetPage} from './wallet-sheet';
 
@@ -138,6 +139,7 @@ export const WalletsScreen = observer(
           keyExtractor={({key}) => key}
           getItemType={({kind}) => kind}
           renderItem={renderItem}
+          ListFooterComponent={items.length > 0 ? <RateDateCaption /> : null}
           ListEmptyComponent={
             <EmptyState
               icon={Search}

@@ -15,6 +15,7 @@ import {advanceTime} from '@test/support/render-app';
 
 import {type PortfolioQuery, usePortfolio} from './use-portfolio';
 import {useQueryClientSetup} from './use-query-client-setup';
+import {useQueryFocus} from './use-query-focus';
 import {ServicesContext} from './use-services';
 import {StoresContext} from './use-stores';
 import {type TokenQuery, useToken} from './use-token';
@@ -33,6 +34,7 @@ let portfolio: PortfolioQuery;
 let tokenQuery: TokenQuery;
 
 const Probe = observer(({tokenId}: {tokenId: string}) => {
+  useQueryFocus(true);
   portfolio = usePortfolio(TEST_ADDRESS, {refetchIntervalMs: MINUTE_MS});
   tokenQuery = useToken(tokenId);
   return null;

@@ -13,6 +13,7 @@ export class FakeDevice {
   readonly biometrics = new FakeBiometrics();
   readonly clock = new FakeClock();
   readonly connectivity = new FakeObservableValue(true);
+  readonly fontScale = new FakeObservableValue(1);
   readonly keystore = new FakeItemStore();
   readonly lifecycle = new FakeObservableValue<LifecycleState>('active');
   readonly storage = new FakeItemStore();

@@ -78,10 +78,18 @@ export function createFakeNativeUi(device: FakeDevice): NativeUi {
     return <FakeGradientView colors={['#3C4642', '#101312']} style={style} />;
   }
 
+  function useFontScale(): number {
+    return useSyncExternalStore(
+      device.fontScale.subscribe,
+      device.fontScale.getValue,
+    );
+  }
+
   return {
     GradientView: FakeGradientView,
     QrScannerView: FakeQrScannerView,
     SafeAreaProvider: FakeSafeAreaProvider,
+    useFontScale,
     playHaptic: effect => device.playedHaptics.push(effect),
   };
 }

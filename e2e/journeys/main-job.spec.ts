@@ -2,13 +2,10 @@ import type {Page} from '@playwright/test';
 
 import {USDT} from '@dev/node/default-tokens';
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
-import {
-  TEST_ADDRESS,
-  TEST_MNEMONIC,
-  TEST_PASSCODE,
-} from '@dev/test-credentials';
+import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
 
 import {expect, test} from '../support/fixtures';
+import {restoreWallet} from '../support/onboarding-steps';
 import {openPreview, pressButton, pressKeys} from '../support/open-preview';
 
 const {stranger} = DEMO_ADDRESSES;
@@ -18,15 +15,8 @@ const EXPECTED_FEE_SUN = 13_028_500n;
 const EXPECTED_FEE_TEXT = '13.0285 TRX';
 const SOLIDIFICATION_TIME_MS = 63_000;
 
-async function restoreWallet(page: Page) {
-  await pressButton(page, 'Restore a wallet');
-  await page
-    .getByRole('textbox', {name: 'Recovery phrase'})
-    .fill(TEST_MNEMONIC);
-  await pressButton(page, 'Continue');
-  await page.getByRole('textbox', {name: 'Wallet name'}).waitFor();
-  await pressButton(page, 'Continue');
-  await pressKeys(page, TEST_PASSCODE + TEST_PASSCODE);
+async function completeOnboarding(page: Page) {
+  await restoreWallet(page);
   await pressButton(page, 'Not now');
   await page
     .getByRole('dialog', {name: 'Look for more addresses?'})
@@ -46,7 +36,7 @@ test('a new user restores a wallet, sends USDT and pays the fee that was shown',
   page,
 }) => {
   await openPreview(page, 'funded');
-  await restoreWallet(page);
+  await completeOnboarding(page);
   await expect(
     page.getByRole('button', {name: /^TRX.*1,000\.00/}),
   ).toBeVisible();

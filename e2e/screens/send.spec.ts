@@ -124,3 +124,11 @@ test('hard content', async ({page}) => {
   await pressButton(page, 'Max');
   await captureScreen(page, 'send-amount-hard');
 });
+
+test('asset list loading and error', async ({page}) => {
+  await openUnlockedPreview(page, 'demo', 'stalled');
+  await pressButton(page, 'Send');
+  await captureScreen(page, 'send-asset-skeleton');
+  await applyScenario(page, 'offline');
+  await captureScreen(page, 'send-asset-error');
+});

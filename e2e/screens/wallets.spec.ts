@@ -1,15 +1,14 @@
 import type {Page} from '@playwright/test';
 
 import type {ScenarioName} from '@dev/scenarios/scenarios';
-import {TEST_MNEMONIC, TEST_PASSCODE} from '@dev/test-credentials';
 
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
+import {restoreWallet} from '../support/onboarding-steps';
 import {
   openPreview,
   openUnlockedPreview,
   pressButton,
-  pressKeys,
 } from '../support/open-preview';
 
 async function openWallets(page: Page, ...scenarios: ScenarioName[]) {
@@ -74,14 +73,7 @@ test('the scan', async ({page}) => {
 
 test('the offer to scan after a restore', async ({page}) => {
   await openPreview(page, 'funded', 'no-biometrics');
-  await pressButton(page, 'Restore a wallet');
-  await page
-    .getByRole('textbox', {name: 'Recovery phrase'})
-    .fill(TEST_MNEMONIC);
-  await pressButton(page, 'Continue');
-  await page.getByRole('textbox', {name: 'Wallet name'}).waitFor();
-  await pressButton(page, 'Continue');
-  await pressKeys(page, TEST_PASSCODE + TEST_PASSCODE);
+  await restoreWallet(page);
   await page.getByText('Look for more addresses?').waitFor();
   await captureScreen(page, 'wallets-scan-offer');
 });

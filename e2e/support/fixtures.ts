@@ -1,12 +1,20 @@
 import {test as baseTest, expect} from '@playwright/test';
 
+interface Options {
+  /** Part of a console message that the test provokes on purpose. */
+  expectedLogText: string | null;
+}
+
 /** Fails any test whose page logs an error or a warning, or requests another origin. */
-export const test = baseTest.extend({
-  page: async ({page, baseURL}, runTest) => {
+export const test = baseTest.extend<Options>({
+  expectedLogText: [null, {option: true}],
+  page: async ({page, baseURL, expectedLogText}, runTest) => {
     const problems: string[] = [];
     page.on('pageerror', error => problems.push(`exception: ${error.stack}`));
     page.on('console', message => {
-      if (['error', 'warning'].includes(message.type())) {
+      const isExpected =
+        expectedLogText !== null && message.text().includes(expectedLogText);
+      if (['error', 'warning'].includes(message.type()) && !isExpected) {
         problems.push(`${message.type()}: ${message.text()}`);
       }
     });

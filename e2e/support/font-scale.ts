@@ -16,8 +16,15 @@ interface Fiber {
  * no such setting and react-native-web drops the props that limit it, so they
  * are read from each element's React fiber. `fontScale` 1 restores the text.
  */
-export function setFontScale(page: Page, fontScale: number): Promise<void> {
-  return page.evaluate(scale => {
+export async function setFontScale(
+  page: Page,
+  fontScale: number,
+): Promise<void> {
+  await page.evaluate(
+    scale => window.preview.environment.device.fontScale.setValue(scale),
+    fontScale,
+  );
+  await page.evaluate(scale => {
     function findScalingProps(element: Element): FontScalingProps {
       let fiber: Fiber | null = Object.entries(element).find(([key]) =>
         key.startsWith('__reactFiber$'),

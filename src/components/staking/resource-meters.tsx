@@ -10,6 +10,7 @@ import {createCountOptions} from '@app/i18n/staking-text';
 
 import {ResourceMeter} from './resource-meter';
 import {ButtonRow} from '../ui/button-row';
+import {useIsLargeText} from '../ui/use-is-large-text';
 
 const MINUTE_MS = 60_000;
 
@@ -33,6 +34,8 @@ export function ResourceMeters({
   usdtTransferCost,
   areBalancesHidden,
 }: ResourceMetersProps) {
+  const isLargeText = useIsLargeText();
+
   function describeFreeTransfers(asset: 'Usdt' | 'Trx', cost: ResourceCost) {
     const freeCount = countFreeTransactions(cost, resources);
     if (freeCount > 0n) {
@@ -56,7 +59,7 @@ export function ResourceMeters({
   }
 
   return (
-    <ButtonRow>
+    <ButtonRow isStacked={isLargeText}>
       <ResourceMeter
         resource="energy"
         pools={[resources.energy]}

@@ -3,8 +3,17 @@ import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '@app/theme/metrics';
 
+interface ButtonRowProps {
+  /** Puts the children below each other, for large text. */
+  isStacked?: boolean;
+  children: ReactNode;
+}
+
 /** Lays out buttons or action tiles side by side with equal widths. */
-export function ButtonRow({children}: {children: ReactNode}) {
+export function ButtonRow({isStacked = false, children}: ButtonRowProps) {
+  if (isStacked) {
+    return <View style={styles.column}>{children}</View>;
+  }
   return (
     <View style={styles.row}>
       {Children.map(
@@ -16,6 +25,7 @@ export function ButtonRow({children}: {children: ReactNode}) {
 }
 
 const styles = StyleSheet.create({
+  column: {gap: SPACING.sm},
   row: {flexDirection: 'row', gap: SPACING.sm},
   cell: {flex: 1},
 });

@@ -5,6 +5,7 @@ import type {ColorToken} from '@app/theme/colors';
 import {SPACING} from '@app/theme/metrics';
 
 import {Text} from './text';
+import {useIsLargeText} from './use-is-large-text';
 
 interface DetailRowProps {
   label: string;
@@ -28,16 +29,19 @@ export function DetailRow({
   trailing,
   children,
 }: DetailRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.block}>
-      <View style={styles.row}>
-        <Text color="textSecondary" style={styles.label}>
+      <View style={[styles.row, isLargeText && styles.wrapped]}>
+        <Text
+          color="textSecondary"
+          style={isLargeText ? styles.fullLine : styles.label}>
           {label}
         </Text>
         <Text
           weight={isEmphasized ? 'bold' : 'medium'}
           color={valueColor}
-          align="right"
+          align={isLargeText ? 'left' : 'right'}
           style={styles.value}>
           {value}
         </Text>
@@ -50,7 +54,9 @@ export function DetailRow({
 
 const styles = StyleSheet.create({
   block: {gap: 6, paddingVertical: SPACING.sm},
-  row: {flexDirection: 'row', gap: SPACING.sm},
+  row: {flexDirection: 'row', columnGap: SPACING.sm},
+  wrapped: {flexWrap: 'wrap'},
+  fullLine: {width: '100%'},
   label: {maxWidth: '55%'},
   value: {flex: 1, minWidth: 0},
   trailing: {alignSelf: 'center'},

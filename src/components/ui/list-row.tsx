@@ -6,6 +6,7 @@ import {SIZES, SPACING} from '@app/theme/metrics';
 
 import {Text} from './text';
 import {Touchable} from './touchable';
+import {useIsLargeText} from './use-is-large-text';
 
 /** A longer value is set smaller, so that a 12-digit amount stays on one line. */
 const MAX_FULL_SIZE_VALUE_LENGTH = 16;
@@ -41,47 +42,63 @@ export function ListRow({
   onPress,
   'aria-label': ariaLabel,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 2 : 1;
+  const valueAlign = isLargeText ? 'left' : 'right';
   const isValueLong =
     typeof value === 'string' && value.length > MAX_FULL_SIZE_VALUE_LENGTH;
   const content = (
     <>
       {tile}
-      <View style={styles.labels}>
-        <View style={styles.titleLine}>
-          <Text weight="semibold" numberOfLines={1} style={styles.title}>
-            {title}
-          </Text>
-          {titleBadge}
-        </View>
-        {subtitle ? (
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
-      {value || subvalue ? (
-        <View style={styles.values}>
-          {value ? (
+      <View style={styles.texts}>
+        <View
+          style={[
+            styles.labels,
+            Boolean(titleBadge) && styles.badgedLabels,
+            isLargeText && styles.fullLine,
+          ]}>
+          <View style={[styles.titleLine, isLargeText && styles.wrapped]}>
             <Text
-              variant={isValueLong ? 'secondary' : 'body'}
               weight="semibold"
-              color={valueColor}
-              align="right"
-              isTabular>
-              {value}
+              numberOfLines={lineCount}
+              style={styles.title}>
+              {title}
             </Text>
-          ) : null}
-          {subvalue ? (
+            {titleBadge}
+          </View>
+          {subtitle ? (
             <Text
               variant="secondary"
               color="textSecondary"
-              align="right"
-              isTabular>
-              {subvalue}
+              numberOfLines={lineCount}>
+              {subtitle}
             </Text>
           ) : null}
         </View>
-      ) : null}
+        {value || subvalue ? (
+          <View style={[styles.values, isLargeText && styles.fullLine]}>
+            {value ? (
+              <Text
+                variant={isValueLong ? 'secondary' : 'body'}
+                weight="semibold"
+                color={valueColor}
+                align={valueAlign}
+                isTabular>
+                {value}
+              </Text>
+            ) : null}
+            {subvalue ? (
+              <Text
+                variant="secondary"
+                color="textSecondary"
+                align={valueAlign}
+                isTabular>
+                {subvalue}
+              </Text>
+            ) : null}
+          </View>
+        ) : null}
+      </View>
       {trailing}
     </>
   );
@@ -105,8 +122,20 @@ const styles = StyleSheet.create({
     minHeight: SIZES.row,
     paddingVertical: SPACING.sm,
   },
-  labels: {flex: 1, gap: 1},
-  titleLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  // Values that leave the labels less than their basis wrap below them, whole.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
+  labels: {flexGrow: 1, flexBasis: 64, gap: 1},
+  badgedLabels: {flexBasis: 128},
+  fullLine: {flexBasis: '100%'},
+  wrapped: {flexWrap: 'wrap'},
+  titleLine: {flexDirection: 'row', alignItems: 'center', columnGap: 6},
   title: {flexShrink: 1},
-  values: {gap: 1, maxWidth: '55%'},
+  values: {gap: 1, maxWidth: '100%'},
 });

@@ -14,6 +14,7 @@ import {Icon} from './icon';
 import {Text} from './text';
 import {Touchable} from './touchable';
 import {useAnnouncement} from './use-announcement';
+import {useIsLargeText} from './use-is-large-text';
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
   neutral: Info,
@@ -45,17 +46,25 @@ export function Notice({
 }: NoticeProps) {
   const {colors} = useTheme();
   const {foreground, background} = TONE_COLORS[tone];
+  const isLargeText = useIsLargeText();
   const isError = tone === 'error';
   useAnnouncement(isError ? [title, text].filter(Boolean).join('. ') : null);
   return (
     <View
       role={isError ? 'alert' : undefined}
-      style={[styles.notice, {backgroundColor: colors[background]}]}>
-      <View style={styles.message}>
+      style={[
+        !isLargeText && styles.inline,
+        styles.notice,
+        {backgroundColor: colors[background]},
+      ]}>
+      <View style={[styles.message, !isLargeText && styles.inlineMessage]}>
         <Icon icon={icon ?? TONE_ICONS[tone]} color={foreground} size={20} />
         <View style={styles.body}>
           {title ? (
-            <Text variant="secondary" weight="semibold" color={foreground}>
+            <Text
+              variant="secondary"
+              weight="semibold"
+              color={tone === 'neutral' ? 'textPrimary' : foreground}>
               {title}
             </Text>
           ) : null}
@@ -68,7 +77,9 @@ export function Notice({
         </View>
       </View>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          onPress={() => action.onPress()}
+          style={isLargeText ? styles.stackedAction : styles.inlineAction}>
           <Text
             variant="secondary"
             weight="semibold"
@@ -83,18 +94,18 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
+  inline: {flexDirection: 'row', gap: SPACING.md},
+  inlineMessage: {flex: 1},
   notice: {
-    flexDirection: 'row',
-    gap: SPACING.md,
     paddingHorizontal: 14,
     borderRadius: RADII.tile,
   },
   message: {
-    flex: 1,
     flexDirection: 'row',
     gap: 10,
     paddingVertical: SPACING.md,
   },
   body: {flex: 1, gap: 2, paddingTop: 1},
-  action: {maxWidth: '35%'},
+  inlineAction: {maxWidth: '35%'},
+  stackedAction: {alignSelf: 'flex-end', paddingBottom: SPACING.sm},
 });

@@ -8,6 +8,7 @@ import {SPACING} from '@app/theme/metrics';
 import {Icon} from './icon';
 import {Text} from './text';
 import {Touchable} from './touchable';
+import {useIsLargeText} from './use-is-large-text';
 
 interface SettingsRowProps {
   icon?: LucideIcon;
@@ -33,6 +34,15 @@ export function SettingsRow({
   isDestructive = false,
 }: SettingsRowProps) {
   const color = isDestructive ? 'error' : 'textPrimary';
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <Text
+      color="textSecondary"
+      numberOfLines={1}
+      style={!isLargeText && styles.value}>
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {icon && <Icon icon={icon} color={color} size={22} />}
@@ -43,12 +53,9 @@ export function SettingsRow({
             {description}
           </Text>
         ) : null}
+        {isLargeText && valueText}
       </View>
-      {value ? (
-        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!isLargeText && valueText}
     </>
   );
   return onPress ? (

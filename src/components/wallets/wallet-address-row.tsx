@@ -6,6 +6,7 @@ import {Icon} from '@app/components/ui/icon';
 import {IconButton} from '@app/components/ui/icon-button';
 import {Text} from '@app/components/ui/text';
 import {Touchable} from '@app/components/ui/touchable';
+import {useIsLargeText} from '@app/components/ui/use-is-large-text';
 import {WalletThumbnail} from '@app/components/ui/wallet-thumbnail';
 import {shortenAddress} from '@app/core/address';
 import type {WalletAddress} from '@app/core/wallet';
@@ -34,6 +35,7 @@ export function WalletAddressRow({
   onRename,
 }: WalletAddressRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.row, isFirst && styles.firstRow]}>
       <Touchable
@@ -50,7 +52,7 @@ export function WalletAddressRow({
           )}
         </View>
         <View style={styles.texts}>
-          <View style={styles.labels}>
+          <View style={[styles.labels, isLargeText && styles.fullLine]}>
             <Text
               weight="semibold"
               align="left"
@@ -117,5 +119,6 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: SPACING.sm,
   },
   labels: {flexGrow: 1, flexBasis: 96, minWidth: 0, gap: 1},
+  fullLine: {flexBasis: '100%'},
   total: {flexShrink: 1},
 }));

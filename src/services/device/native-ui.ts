@@ -24,5 +24,7 @@ export interface NativeUi {
   QrScannerView: ComponentType<QrScannerViewProps>;
   GradientView: ComponentType<GradientViewProps>;
   SafeAreaProvider: ComponentType<{children?: ReactNode}>;
+  /** A hook for the phone's text size setting, where 1 is the default. */
+  useFontScale: () => number;
   playHaptic: (effect: HapticEffect) => void;
 }

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import LinearGradient from 'react-native-linear-gradient';
 import {
@@ -47,11 +47,16 @@ function NativeSafeAreaProvider({children}: {children?: ReactNode}) {
   );
 }
 
+function useFontScale(): number {
+  return useWindowDimensions().fontScale;
+}
+
 export function createNativeUi(): NativeUi {
   return {
     GradientView: NativeGradientView,
     QrScannerView: NativeQrScannerView,
     SafeAreaProvider: NativeSafeAreaProvider,
+    useFontScale,
     playHaptic: effect => trigger(HAPTIC_TYPES[effect]),
   };
 }

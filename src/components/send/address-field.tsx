@@ -68,6 +68,7 @@ export function AddressField({
       onChangeText={onChangeText}
       onSubmitEditing={() => onSubmit()}
       multiline
+      maxFontSizeMultiplier={1.3}
       numberOfLines={text.length <= MAX_SINGLE_LINE_LENGTH ? 1 : undefined}
       submitBehavior="blurAndSubmit"
       enterKeyHint="done"

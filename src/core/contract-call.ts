@@ -7,7 +7,12 @@ export interface ContractCall {
 
 /** The result of a dry run. `energyUsed` includes the dynamic penalty. */
 export type ContractCallResult =
-  | {status: 'succeeded'; returnDataHex: string; energyUsed: bigint}
+  | {
+      status: 'succeeded';
+      returnDataHex: string;
+      energyUsed: bigint;
+      logCount: number;
+    }
   | {status: 'reverted'; returnDataHex: string}
   | {status: 'contractMissing'}
   /** A virtual machine exception, such as the node's CPU time limit. */

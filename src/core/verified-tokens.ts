@@ -37,3 +37,9 @@ export function findVerifiedToken(
 export function findUsdt(networkId: NetworkId): Token | undefined {
   return getVerifiedTokens(networkId).find(token => token.symbol === 'USDT');
 }
+
+export function isVerifiedOnAnyNetwork(tokenId: string): boolean {
+  return [...TOKENS_BY_NETWORK.keys()].some(networkId =>
+    findVerifiedToken(networkId, tokenId),
+  );
+}

@@ -94,6 +94,7 @@ test.each(loadSuccessfulRecordings('triggerconstantcontract'))(
           status: 'succeeded',
           returnDataHex,
           energyUsed: BigInt(reply.energy_used ?? 0),
+          logCount: reply.logs?.length ?? 0,
         },
       ],
     ];

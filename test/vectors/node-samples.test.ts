@@ -82,6 +82,7 @@ describe('node replies', () => {
       status: 'succeeded',
       returnDataHex: '821218a'.padStart(64, '0'),
       energyUsed: 4062n,
+      logCount: 0,
     });
   });
 

@@ -1,6 +1,7 @@
 import {decodeRevertReason} from '@app/core/abi';
 import {isValidAddress} from '@app/core/address';
 import {MAX_MEMO_BYTE_COUNT, isMemoTooLong} from '@app/core/memo';
+import {isVerifiedOnAnyNetwork} from '@app/core/verified-tokens';
 
 import {type TransactionFacts, getBalanceSun, getFact} from './facts';
 import {type IntentOf, getMemo} from './intent';
@@ -44,7 +45,10 @@ export function findTransferIssue(
     : null;
 }
 
-function findDryRunIssue(facts: TransactionFacts): IntentIssue | null {
+function findDryRunIssue(
+  contractAddress: string,
+  facts: TransactionFacts,
+): IntentIssue | null {
   const dryRun = getFact(facts, 'dryRun');
   switch (dryRun.status) {
     case 'contractMissing':
@@ -57,7 +61,11 @@ function findDryRunIssue(facts: TransactionFacts): IntentIssue | null {
         reason: decodeRevertReason(dryRun.returnDataHex),
       };
     case 'succeeded': {
-      // The return value is no evidence: USDT returns false on success.
+      // USDT returns false on success, so the evidence is the Transfer event.
+      // Verified tokens revert on failure, and must work on a node that omits logs.
+      if (dryRun.logCount === 0 && !isVerifiedOnAnyNetwork(contractAddress)) {
+        return {code: 'dryRunReverted', reason: null};
+      }
       const {energyPriceSun, maxFeeLimitSun} = facts.parameters;
       return dryRun.energyUsed * energyPriceSun > maxFeeLimitSun
         ? {code: 'energyAboveLimit'}
@@ -89,10 +97,12 @@ export function findTokenTransferIssue(
   }
   const availableBaseUnits = getFact(facts, 'tokenBalanceBaseUnits');
   if (availableBaseUnits === null) {
-    return findDryRunIssue(facts) ?? {code: 'dryRunAborted'};
+    return (
+      findDryRunIssue(intent.contractAddress, facts) ?? {code: 'dryRunAborted'}
+    );
   }
   if (intent.amountBaseUnits > availableBaseUnits) {
     return {code: 'insufficientTokenBalance', availableBaseUnits};
   }
-  return findDryRunIssue(facts);
+  return findDryRunIssue(intent.contractAddress, facts);
 }

@@ -1,5 +1,6 @@
 import {createSingleKeyPermissions} from '@dev/node/account-state';
 import {USDD, USDT} from '@dev/node/default-tokens';
+import {generateAddress} from '@dev/node/generated-values';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
 import {
@@ -11,6 +12,7 @@ import {
 } from '@test/support/transaction-harness';
 
 import {computeMaxAmountSun} from './max-amount';
+import {validateIntent} from './validation';
 
 let models: TransactionModels;
 
@@ -90,6 +92,26 @@ describe('energy', () => {
       issue: {code: 'dryRunReverted'},
       estimate: null,
     });
+  });
+
+  async function validateWithoutLogs(contractAddress: string) {
+    const facts = await models.fetchFacts(createUsdtTransfer());
+    return validateIntent(
+      {...createUsdtTransfer(), contractAddress},
+      {...facts, dryRun: {...facts.dryRun, logCount: 0}},
+    );
+  }
+
+  test('an unverified token whose dry run emits no event is blocked', async () => {
+    const {issue} = await validateWithoutLogs(generateAddress('silent token'));
+
+    expect(issue).toEqual({code: 'dryRunReverted', reason: null});
+  });
+
+  test('USDT is not blocked by a node that omits dry-run logs', async () => {
+    const {issue} = await validateWithoutLogs(USDT.id);
+
+    expect(issue).toBeNull();
   });
 
   test('the fee limit stays within the maximum', async () => {

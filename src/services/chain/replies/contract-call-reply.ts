@@ -24,6 +24,7 @@ const executedCallSchema = v.pipe(
     result: v.object({result: v.literal(true), message: messageSchema}),
     constant_result: v.tuple([hexSchema]),
     energy_used: amountOrZeroSchema,
+    logs: v.optional(v.array(v.unknown()), []),
     transaction: v.object({
       ret: v.optional(v.array(v.object({ret: v.optional(v.string())})), []),
       raw_data: v.optional(
@@ -47,7 +48,12 @@ const executedCallSchema = v.pipe(
     return {
       result: isReverted
         ? {status: 'reverted', returnDataHex}
-        : {status: 'succeeded', returnDataHex, energyUsed: reply.energy_used},
+        : {
+            status: 'succeeded',
+            returnDataHex,
+            energyUsed: reply.energy_used,
+            logCount: reply.logs.length,
+          },
       headLagMs:
         timestamp && expiration
           ? timestamp - (expiration - TRANSACTION_LIFETIME_MS)

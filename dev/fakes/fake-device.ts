@@ -31,4 +31,9 @@ export class FakeDevice {
   readonly sharedTexts: string[] = [];
   readonly playedHaptics: HapticEffect[] = [];
   settingsOpenCount = 0;
+  readonly pullCount = new FakeObservableValue(0);
+
+  pullToRefresh(): void {
+    this.pullCount.setValue(this.pullCount.getValue() + 1);
+  }
 }

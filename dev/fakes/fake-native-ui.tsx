@@ -5,7 +5,12 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {
+  RefreshControl,
+  type RefreshControlProps,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {
   SafeAreaFrameContext,
   SafeAreaInsetsContext,
@@ -78,6 +83,16 @@ export function createFakeNativeUi(device: FakeDevice): NativeUi {
     return <FakeGradientView colors={['#3C4642', '#101312']} style={style} />;
   }
 
+  /** A browser has no pull gesture, so `device.pullToRefresh` triggers the control. */
+  function FakeRefreshControl(props: RefreshControlProps) {
+    const {onRefresh} = props;
+    useEffect(
+      () => device.pullCount.subscribe(() => onRefresh?.()),
+      [onRefresh],
+    );
+    return <RefreshControl {...props} />;
+  }
+
   function useFontScale(): number {
     return useSyncExternalStore(
       device.fontScale.subscribe,
@@ -88,6 +103,7 @@ export function createFakeNativeUi(device: FakeDevice): NativeUi {
   return {
     GradientView: FakeGradientView,
     QrScannerView: FakeQrScannerView,
+    RefreshControl: FakeRefreshControl,
     SafeAreaProvider: FakeSafeAreaProvider,
     useFontScale,
     playHaptic: effect => device.playedHaptics.push(effect),

@@ -26,13 +26,13 @@ export function PreviewPanel({controller}: {controller: PreviewController}) {
       return;
     }
     await controller.applyScenarios('funded-wallet');
-    setReport(
-      'Sent 1,000 TRX and 500 USDT. Home shows them within a minute, or at once after Restart app.',
-    );
+    device.pullToRefresh();
+    setReport('Sent 1,000 TRX and 500 USDT.');
   }
 
   function advanceClock(durationMs: number) {
     device.clock.advanceTime(durationMs);
+    device.pullToRefresh();
     setReport(
       `It is now ${format(device.clock.getWallTimeMs(), 'd MMM yyyy, H:mm')}.`,
     );
@@ -59,6 +59,7 @@ export function PreviewPanel({controller}: {controller: PreviewController}) {
           Load demo wallet
         </button>
         <button onClick={fundAddress}>Fund address</button>
+        <button onClick={() => device.pullToRefresh()}>Pull to refresh</button>
         <button onClick={() => controller.restartApp()}>Restart app</button>
         <button onClick={() => controller.resetEnvironment()}>Reset</button>
       </PanelSection>

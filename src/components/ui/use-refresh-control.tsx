@@ -1,7 +1,8 @@
 import {useState} from 'react';
-import {RefreshControl} from 'react-native';
 
 import {useTheme} from '@app/theme/theme';
+
+import {useNativeUi} from './native-ui-context';
 
 /**
  * Returns the `refreshControl` of a list. It spins until the promise from
@@ -9,6 +10,7 @@ import {useTheme} from '@app/theme/theme';
  */
 export function useRefreshControl(onRefresh?: () => Promise<unknown>) {
   const {colors} = useTheme();
+  const {RefreshControl} = useNativeUi();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) {
     return undefined;

@@ -1,5 +1,5 @@
 import type {ComponentType, ReactNode} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
+import type {RefreshControlProps, StyleProp, ViewStyle} from 'react-native';
 
 export interface QrScannerViewProps {
   /** The camera runs only while this is true. */
@@ -23,6 +23,7 @@ export type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
 export interface NativeUi {
   QrScannerView: ComponentType<QrScannerViewProps>;
   GradientView: ComponentType<GradientViewProps>;
+  RefreshControl: ComponentType<RefreshControlProps>;
   SafeAreaProvider: ComponentType<{children?: ReactNode}>;
   /** A hook for the phone's text size setting, where 1 is the default. */
   useFontScale: () => number;

@@ -1,5 +1,10 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {
+  RefreshControl,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import LinearGradient from 'react-native-linear-gradient';
 import {
@@ -55,6 +60,7 @@ export function createNativeUi(): NativeUi {
   return {
     GradientView: NativeGradientView,
     QrScannerView: NativeQrScannerView,
+    RefreshControl,
     SafeAreaProvider: NativeSafeAreaProvider,
     useFontScale,
     playHaptic: effect => trigger(HAPTIC_TYPES[effect]),

@@ -46,7 +46,7 @@ test('hard content', async ({page}) => {
 test('50 wallets', async ({page}) => {
   await openWallets(page, 'many-wallets');
   await captureScreen(page, 'wallets-many');
-  await page.getByLabel('Search wallets and addresses').fill('no such name');
+  await page.getByLabel('Search wallets').fill('no such name');
   await captureScreen(page, 'wallets-no-match');
 });
 

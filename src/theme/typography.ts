@@ -33,7 +33,7 @@ export const TEXT_VARIANTS = {
   keypad: defineVariant(30, 38, 'medium', 1.15),
   title: defineVariant(28, 36, 'bold', 1.4, -0.5),
   subtitle: defineVariant(22, 30, 'semibold', 1.5, -0.3),
-  heading: defineVariant(18, 24, 'semibold', 1.6, -0.1),
+  heading: defineVariant(18, 24, 'semibold', 1.8, -0.1),
   body: defineVariant(16, 22, 'regular', 2),
   secondary: defineVariant(14, 18, 'regular', 2),
   /** A grouped address fits one line of a panel on most phones. */

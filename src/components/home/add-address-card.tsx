@@ -23,11 +23,12 @@ export function AddAddressCard({
   return (
     <Panel style={styles.card}>
       <Lattice size={170} opacity={0.4} />
-      <Text variant="heading" align="center">
+      <Text variant="heading" maxFontSizeMultiplier={1.3} align="center">
         {t('home.addAddress.title')}
       </Text>
       <Text
         variant="secondary"
+        maxFontSizeMultiplier={1.3}
         color="textSecondary"
         align="center"
         style={styles.text}>

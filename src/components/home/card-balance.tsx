@@ -41,11 +41,15 @@ export function CardBalance({text}: {text: BalanceText | null}) {
         style={{fontSize}}>
         {text.amount}
       </Text>
-      <Text variant="secondary" color="onCard">
+      <Text variant="secondary" color="onCard" maxFontSizeMultiplier={1.5}>
         {text.detail}
       </Text>
       {text.footnote !== undefined && (
-        <Text variant="caption" color="onCard" style={styles.footnote}>
+        <Text
+          variant="caption"
+          color="onCard"
+          maxFontSizeMultiplier={1.5}
+          style={styles.footnote}>
           {text.footnote}
         </Text>
       )}

@@ -62,7 +62,11 @@ export function HomeHeader({
         onPress={() => onOpenWallets()}
         style={styles.switcher}>
         <View style={styles.nameLine}>
-          <Text variant="heading" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="heading"
+            maxFontSizeMultiplier={1.5}
+            numberOfLines={1}
+            style={styles.name}>
             {walletName}
           </Text>
           <Icon icon={ChevronDown} size={20} />

@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Component, type ReactNode} from 'react';
 
 import {ErrorState} from '@app/components/ui/error-state';
@@ -26,6 +27,7 @@ export class ErrorBoundary extends Component<
     return (
       <Screen>
         <ErrorState
+          icon={TriangleAlert}
           title={t('common.crash.title')}
           text={t('common.crash.text')}
           onRetry={() => this.setState({hasCrashed: false})}

@@ -58,6 +58,7 @@ export function Header({
             <Text
               role="heading"
               variant="heading"
+              maxFontSizeMultiplier={1.5}
               numberOfLines={1}
               style={styles.title}>
               {title}
@@ -66,6 +67,7 @@ export function Header({
               <Text
                 variant="secondary"
                 color="textSecondary"
+                maxFontSizeMultiplier={1.3}
                 numberOfLines={1}
                 style={styles.title}>
                 {subtitle}

@@ -49,7 +49,7 @@ export function ListRow({
     typeof value === 'string' && value.length > MAX_FULL_SIZE_VALUE_LENGTH;
   const content = (
     <>
-      {tile}
+      {tile ? <View style={styles.tile}>{tile}</View> : null}
       <View style={styles.texts}>
         <View
           style={[
@@ -122,6 +122,12 @@ const styles = StyleSheet.create({
     minHeight: SIZES.row,
     paddingVertical: SPACING.sm,
   },
+  // It stays beside the title when the texts take more than two lines.
+  tile: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: SIZES.row - 2 * SPACING.sm,
+  },
   // Values that leave the labels less than their basis wrap below them, whole.
   texts: {
     flex: 1,
@@ -131,7 +137,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACING.md,
   },
-  labels: {flexGrow: 1, flexBasis: 64, gap: 1},
+  labels: {flexGrow: 1, flexBasis: 56, gap: 1},
   badgedLabels: {flexBasis: 128},
   fullLine: {flexBasis: '100%'},
   wrapped: {flexWrap: 'wrap'},

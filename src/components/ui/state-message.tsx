@@ -5,6 +5,7 @@ import {SPACING} from '@app/theme/metrics';
 
 import {Button} from './button';
 import {Text} from './text';
+import {useIsLargeText} from './use-is-large-text';
 
 export interface StateMessageProps {
   illustration: ReactNode;
@@ -20,13 +21,17 @@ export function StateMessage({
   text,
   action,
 }: StateMessageProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.frame}>
       {illustration}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
-      <Text color="textSecondary" align="center" style={styles.text}>
+      <Text
+        color="textSecondary"
+        align="center"
+        style={!isLargeText && styles.text}>
         {text}
       </Text>
       {action && (

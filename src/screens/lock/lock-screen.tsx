@@ -8,6 +8,7 @@ import {Lattice} from '@app/components/ui/lattice';
 import {Logo} from '@app/components/ui/logo';
 import {Screen} from '@app/components/ui/screen';
 import {useAndroidBack} from '@app/components/ui/use-android-back';
+import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
@@ -15,6 +16,7 @@ import {SPACING} from '@app/theme/metrics';
 import {AuthenticationPad} from './authentication-pad';
 
 export const LockScreen = observer(() => {
+  const isCompact = useIsCompactHeight();
   const {session} = useStores();
   const [isEraseSheetVisible, setIsEraseSheetVisible] = useState(false);
   // Back leaves the app, and never reaches the navigator below the lock.
@@ -22,7 +24,7 @@ export const LockScreen = observer(() => {
 
   return (
     <Screen
-      background={<Lattice size={240} opacity={0.4} />}
+      background={<Lattice size={isCompact ? 120 : 240} opacity={0.4} />}
       contentStyle={styles.content}
       footer={
         <Button

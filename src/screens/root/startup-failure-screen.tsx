@@ -1,3 +1,4 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import {useState} from 'react';
 
 import {EraseSheet} from '@app/components/lock/erase-sheet';
@@ -37,6 +38,7 @@ export function StartupFailureScreen({
           )
         }>
         <ErrorState
+          icon={HardDrive}
           title={t('common.startupFailure.title')}
           text={t('common.startupFailure.text')}
           onRetry={() => {

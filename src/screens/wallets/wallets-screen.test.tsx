@@ -82,7 +82,7 @@ describe('the list', () => {
     await seedWallet(environment.services, {addressNames: [...'ABCDEFGHIJKL']});
     await renderUnlockedApp(environment);
     await openWallets();
-    await fillField('Search wallets and addresses', TEST_ADDRESS.slice(10, 20));
+    await fillField('Search wallets', TEST_ADDRESS.slice(10, 20));
     expect(screen.getAllByRole('radio')).toHaveLength(1);
   });
 });

@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {type Account, type Unstake, getTotalStakedSun} from './account';
 import {BLOCK_INTERVAL_MS} from './block';
 import type {Delegation} from './delegation';
@@ -10,7 +11,7 @@ export const MAX_VOTED_REPRESENTATIVE_COUNT = 30;
 /** The lock that the node applies when the period is 0: 3 days. */
 const DEFAULT_LOCK_PERIOD_BLOCKS = 86_400;
 
-const CLAIM_INTERVAL_MS = 24 * 60 * 60_000;
+const CLAIM_INTERVAL_MS = millisecondsInDay;
 
 /** One vote for each whole TRX staked, including delegated and Stake 1.0 TRX. */
 export function getVotePower(account: Account): bigint {

@@ -1,9 +1,10 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {chainParametersSchema} from '@app/core/chain-parameters';
 
 import {useCachedQuery} from './use-cached-query';
 
 /** Parameters change only at a maintenance block, every 6 hours. */
-const STALE_TIME_MS = 10 * 60_000;
+const STALE_TIME_MS = 10 * millisecondsInMinute;
 
 export function useChainParameters() {
   return useCachedQuery({

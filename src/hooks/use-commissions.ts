@@ -1,4 +1,5 @@
 import {useQueries} from '@tanstack/react-query';
+import {millisecondsInHour} from 'date-fns/constants';
 import {useMemo} from 'react';
 import * as v from 'valibot';
 
@@ -12,7 +13,7 @@ import {useServices} from './use-services';
 import {useStores} from './use-stores';
 
 /** A changed commission applies from the next maintenance block, every 6 hours. */
-const MAX_AGE_MS = 6 * 60 * 60_000;
+const MAX_AGE_MS = 6 * millisecondsInHour;
 
 const storedCommissionSchema = v.object({
   percent: v.number(),

@@ -1,3 +1,4 @@
+import {millisecondsInHour} from 'date-fns/constants';
 import Decimal from 'decimal.js';
 import {useMemo} from 'react';
 import * as v from 'valibot';
@@ -20,7 +21,7 @@ import {useStores} from './use-stores';
 
 const PRICE_INTERVAL_MS = 60_000;
 /** Exchange rates are published once a day. */
-const FX_INTERVAL_MS = 60 * 60_000;
+const FX_INTERVAL_MS = millisecondsInHour;
 
 const pricesSchema = v.array(priceSchema);
 const fxRatesSchema = v.array(fxRateSchema);

@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import * as v from 'valibot';
 
 import {type ChartRange, chartPointSchema} from '@app/core/price';
@@ -8,7 +9,7 @@ import {useCachedQuery} from './use-cached-query';
 import {useIsScreenActive} from './use-is-screen-active';
 import {usePriceSource} from './use-price-source';
 
-const REFRESH_INTERVAL_MS = 5 * 60_000;
+const REFRESH_INTERVAL_MS = 5 * millisecondsInMinute;
 
 /** The node has no call for it. 94.81 billion TRX on 2026-05-27, which changes about 0.1% a quarter. */
 const ESTIMATED_TRX_SUPPLY_SUN = 94_810_000_000_000_000n;

@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {useMemo} from 'react';
 import * as v from 'valibot';
 
@@ -13,7 +14,7 @@ import {PAGE_SIZE} from '@app/services/history/segment-reader';
 import {useCachedQuery} from './use-cached-query';
 import {useHistorySources} from './use-history';
 
-const STALE_TIME_MS = 5 * 60_000;
+const STALE_TIME_MS = 5 * millisecondsInMinute;
 
 const paymentPageSchema = v.object({
   payments: v.array(signedPaymentSchema),

@@ -10,6 +10,7 @@ import {
 } from '@dev/fakes/fake-services';
 import {USDT} from '@dev/node/default-tokens';
 import {generateAddress} from '@dev/node/generated-values';
+import {MINUTE_MS} from '@dev/node/time-units';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {advanceTime} from '@test/support/render-app';
 
@@ -20,7 +21,6 @@ import {ServicesContext} from './use-services';
 import {StoresContext} from './use-stores';
 import {type TokenQuery, useToken} from './use-token';
 
-const MINUTE_MS = 60_000;
 const GARDEN: Token = {
   id: generateAddress('garden'),
   symbol: 'GRDN',

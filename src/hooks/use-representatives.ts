@@ -1,3 +1,4 @@
+import {millisecondsInHour} from 'date-fns/constants';
 import {useMemo} from 'react';
 import * as v from 'valibot';
 
@@ -11,7 +12,7 @@ import {type CachedQuery, useCachedQuery} from './use-cached-query';
 import {useChainParameters} from './use-chain-parameters';
 
 /** The node counts votes only at a maintenance block, every 6 hours. */
-const STALE_TIME_MS = 60 * 60_000;
+const STALE_TIME_MS = millisecondsInHour;
 
 const representativesSchema = v.array(representativeSchema);
 

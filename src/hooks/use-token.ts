@@ -1,3 +1,4 @@
+import {millisecondsInHour} from 'date-fns/constants';
 import {useMemo} from 'react';
 import * as v from 'valibot';
 
@@ -13,7 +14,7 @@ import {readTokenContract} from '@app/services/chain/token-contract';
 import {useCachedQuery} from './use-cached-query';
 import {useStores} from './use-stores';
 
-const CONTRACT_STALE_TIME_MS = 60 * 60_000;
+const CONTRACT_STALE_TIME_MS = millisecondsInHour;
 
 const nullableTokenSchema = v.nullable(tokenSchema);
 

@@ -1,3 +1,4 @@
+import {millisecondsInHour} from 'date-fns/constants';
 import {useMemo} from 'react';
 import * as v from 'valibot';
 
@@ -8,7 +9,7 @@ import {fetchUsdtTransferEnergy} from '@app/services/chain/usdt-transfer-energy'
 import {type CachedQuery, useCachedQuery} from './use-cached-query';
 
 /** A contract's energy penalty changes only at a maintenance block, every 6 hours. */
-const STALE_TIME_MS = 3 * 60 * 60_000;
+const STALE_TIME_MS = 3 * millisecondsInHour;
 
 const energySchema = v.nullable(v.bigint());
 

@@ -1,10 +1,10 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {shortenAddress} from '@app/core/address';
 import {
   formatInteger,
   formatTokenAmount,
   formatTrx,
 } from '@app/core/amount-format';
-import {DAY_MS} from '@app/core/block';
 import type {Token} from '@app/core/token';
 import type {IntentIssue} from '@app/core/transaction/issue';
 
@@ -56,7 +56,7 @@ function getMessage(
       });
     case 'lockTooLong':
       return t(`review.issues.${issue.code}.message`, {
-        limit: Math.floor(issue.maxDurationMs / DAY_MS),
+        limit: Math.floor(issue.maxDurationMs / millisecondsInDay),
       });
     case 'lockTooShort':
     case 'delegationLocked':

@@ -1,3 +1,9 @@
+import {
+  millisecondsInSecond,
+  secondsInDay,
+  secondsInHour,
+  secondsInMinute,
+} from 'date-fns/constants';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {isSameYear} from 'date-fns/isSameYear';
 import {lightFormat} from 'date-fns/lightFormat';
@@ -5,11 +11,6 @@ import {lightFormat} from 'date-fns/lightFormat';
 import {t} from './i18n';
 
 // Month and weekday names come from the strings: date-fns' `format` would add its locale data to the bundle.
-
-const SECOND_MS = 1000;
-const MINUTE_SECONDS = 60;
-const HOUR_SECONDS = 60 * MINUTE_SECONDS;
-const DAY_SECONDS = 24 * HOUR_SECONDS;
 
 /** "09:41", in the device's time zone. */
 export function formatTime(timeMs: number): string {
@@ -80,12 +81,15 @@ export function formatUpdatedTime(timeMs: number, nowMs: number): string {
 
 /** "9d 4h 12m", "4h 12m", "12m 5s" or "30s". Seconds round up, so "0s" means that the time has come. */
 export function formatCountdown(remainingMs: number): string {
-  const totalSeconds = Math.max(0, Math.ceil(remainingMs / SECOND_MS));
+  const totalSeconds = Math.max(
+    0,
+    Math.ceil(remainingMs / millisecondsInSecond),
+  );
   const parts = {
-    days: Math.floor(totalSeconds / DAY_SECONDS),
-    hours: Math.floor((totalSeconds % DAY_SECONDS) / HOUR_SECONDS),
-    minutes: Math.floor((totalSeconds % HOUR_SECONDS) / MINUTE_SECONDS),
-    seconds: totalSeconds % MINUTE_SECONDS,
+    days: Math.floor(totalSeconds / secondsInDay),
+    hours: Math.floor((totalSeconds % secondsInDay) / secondsInHour),
+    minutes: Math.floor((totalSeconds % secondsInHour) / secondsInMinute),
+    seconds: totalSeconds % secondsInMinute,
   };
   if (parts.days > 0) {
     return t('common.time.countdownDays', parts);

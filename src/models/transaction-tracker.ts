@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {reaction} from 'mobx';
 
 import {stringifyJson} from '@app/core/json';
@@ -13,7 +14,7 @@ import type {NetworkStore} from './network-store';
 import type {TransactionStore} from './transaction-store';
 
 const POLL_INTERVAL_MS = 5000;
-export const POLL_DURATION_MS = 2 * 60_000;
+export const POLL_DURATION_MS = 2 * millisecondsInMinute;
 
 type TransactionListener = (transaction: TrackedTransaction) => void;
 

@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import type Decimal from 'decimal.js';
 import {StyleSheet, View} from 'react-native';
 
@@ -19,7 +20,7 @@ import {Skeleton} from '../ui/skeleton';
 import {Text} from '../ui/text';
 
 /** Several refreshes have failed or left the symbol out. */
-const STALE_PRICE_AGE_MS = 5 * 60_000;
+const STALE_PRICE_AGE_MS = 5 * millisecondsInMinute;
 
 interface PriceHeadlineProps {
   /** `undefined` while it loads, and `null` when there is none. */

@@ -1,6 +1,6 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {View} from 'react-native';
 
-import {DAY_MS} from '@app/core/block';
 import {t} from '@app/i18n/i18n';
 import {formatDeadline} from '@app/i18n/time-format';
 
@@ -42,7 +42,7 @@ export function LockSheet({
     return headTimeMs === undefined
       ? undefined
       : t('staking.delegate.lockEnd', {
-          time: formatDeadline(headTimeMs + days * DAY_MS),
+          time: formatDeadline(headTimeMs + days * millisecondsInDay),
         });
   }
 

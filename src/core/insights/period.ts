@@ -1,14 +1,14 @@
 import {addDays} from 'date-fns/addDays';
 import {addHours} from 'date-fns/addHours';
+import {millisecondsInDay} from 'date-fns/constants';
 import {startOfDay} from 'date-fns/startOfDay';
 
 export const INSIGHTS_PERIODS = ['24h', '7d'] as const;
 export type InsightsPeriod = (typeof INSIGHTS_PERIODS)[number];
 
-const DAY_MS = 24 * 60 * 60_000;
 const PERIOD_DURATIONS_MS: Record<InsightsPeriod, number> = {
-  '24h': DAY_MS,
-  '7d': 7 * DAY_MS,
+  '24h': millisecondsInDay,
+  '7d': 7 * millisecondsInDay,
 };
 const BUCKET_HOUR_COUNT = 4;
 

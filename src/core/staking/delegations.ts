@@ -1,5 +1,6 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import type {Resource} from '@app/core/account';
-import {BLOCK_INTERVAL_MS, DAY_MS} from '@app/core/block';
+import {BLOCK_INTERVAL_MS} from '@app/core/block';
 import type {Delegation} from '@app/core/delegation';
 import {getLockDurationMs, isDelegationLocked} from '@app/core/staking-limits';
 import {type TransactionFacts, getFact} from '@app/core/transaction/facts';
@@ -8,7 +9,7 @@ import type {IntentOf} from '@app/core/transaction/intent';
 const LOCK_OPTION_DAYS = [1, 3, 7, 14, 30];
 
 export function convertDaysToBlocks(days: number): number {
-  return (days * DAY_MS) / BLOCK_INTERVAL_MS;
+  return (days * millisecondsInDay) / BLOCK_INTERVAL_MS;
 }
 
 /** The lock periods on offer, in days, up to the network's maximum. */

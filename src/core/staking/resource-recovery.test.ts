@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@dev/node/time-units';
 import {
   USDT_TRANSFER_COST,
   createResources,
@@ -12,7 +13,6 @@ import {
   computeTrxTransferCost,
 } from './transfer-cost';
 
-const HOUR_MS = 3_600_000;
 const TRX_TRANSFER_COST = {bandwidthUnits: 268n, energyUnits: 0n};
 
 test('the sample transfers have the sizes that the node charges', () => {

@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {divideRoundingUp, minBigInt} from '@app/core/bigint-math';
 import {
   type AccountResources,
@@ -5,7 +6,7 @@ import {
   getAvailableUnits,
 } from '@app/core/resources';
 
-const RECOVERY_WINDOW_MS = 24n * 60n * 60_000n;
+const RECOVERY_WINDOW_MS = BigInt(millisecondsInDay);
 
 /** The resources that one transaction consumes. */
 export interface ResourceCost {

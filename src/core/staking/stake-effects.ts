@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {
   type Account,
   type Resource,
@@ -6,7 +7,6 @@ import {
   sumUnstakes,
 } from '@app/core/account';
 import {maxBigInt} from '@app/core/bigint-math';
-import {DAY_MS} from '@app/core/block';
 import {isUnstakeMatured} from '@app/core/staking-limits';
 import {SUN_PER_TRX} from '@app/core/token';
 import {type TransactionFacts, getFact} from '@app/core/transaction/facts';
@@ -97,7 +97,7 @@ export function computeUnstakeEffect(
     votePower: stakedSun / SUN_PER_TRX - remainingSun / SUN_PER_TRX,
     revokedVoteCount:
       sumVotes(votes) - sumVotes(scaleVotesToStake(votes, remainingSun)),
-    unlockTimeMs: headTimeMs + parameters.unstakeDelayDays * DAY_MS,
+    unlockTimeMs: headTimeMs + parameters.unstakeDelayDays * millisecondsInDay,
     withdrawnSun: getWithdrawableSun(account, headTimeMs),
   };
 }

@@ -1,9 +1,10 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {TRX} from '@app/core/token';
 
 import type {IntentOf, TransactionIntent} from './intent';
 import {type TrackedTransaction, isPending} from './tracked-transaction';
 
-const DUPLICATE_WINDOW_MS = 10 * 60_000;
+const DUPLICATE_WINDOW_MS = 10 * millisecondsInMinute;
 
 export type PaymentIntent = IntentOf<'transfer' | 'tokenTransfer'>;
 

@@ -2,6 +2,7 @@ import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 
 import {createFakeEnvironment} from '@dev/fakes/fake-services';
+import {MINUTE_MS} from '@dev/node/time-units';
 import {applyScenarios} from '@dev/scenarios/scenarios';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {
@@ -11,7 +12,6 @@ import {
   renderUnlockedApp,
 } from '@test/support/render-app';
 
-const MINUTE_MS = 60_000;
 /** 1,000 TRX at $0.3341 and 500 USDT at $1. */
 const FUNDED_TOTAL = '$834.10';
 

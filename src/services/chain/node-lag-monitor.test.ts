@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@dev/node/time-units';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {USDT_CONTRACT_ADDRESS} from '@test/support/sample-addresses';
 import {
@@ -6,7 +7,6 @@ import {
 } from '@test/support/stub-chain-client';
 
 const NODE_TIME_MS = 1_800_000_000_000;
-const HOUR_MS = 3_600_000;
 const NODE_BEHIND = {code: 'nodeBehind'};
 const CALL = {
   ownerAddress: TEST_ADDRESS,

@@ -1,9 +1,10 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import type {BlockHeader} from '@app/core/block';
 import {ChainError} from '@app/core/chain-error';
 import type {Clock} from '@app/services/device/clock';
 
 /** 100 blocks: far more than a maintenance pause, and than the solidity node's usual minute. */
-export const MAX_NODE_LAG_MS = 5 * 60_000;
+export const MAX_NODE_LAG_MS = 5 * millisecondsInMinute;
 
 /** Decides whether the node is far behind. It never reads the device's wall clock, which can be wrong. */
 export class NodeLagMonitor {

@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import type {Clock} from '@app/services/device/clock';
 
 import type {RequestOptions} from './chain-client';
@@ -16,7 +17,7 @@ const MAX_ACTIVE_COUNT: Record<Priority, number> = {
 /** TronGrid allows about 3 requests a second without a key. The extra 100 ms absorbs jitter. */
 const THROTTLE_REQUEST_COUNT = 3;
 const THROTTLE_WINDOW_MS = 1100;
-const THROTTLE_DURATION_MS = 5 * 60_000;
+const THROTTLE_DURATION_MS = 5 * millisecondsInMinute;
 const MAX_PAUSE_MS = 10_000;
 
 export function createAbortError(): Error {

@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {ChainError} from '@app/core/chain-error';
 import {
   type ListSegment,
@@ -13,7 +14,7 @@ const FIRST_PAGE_SIZE = 50;
 const MAX_PAGE_COUNT = 100;
 
 /** Rows are unconfirmed for about a minute, and the index may add a block's rows late. */
-const REFRESH_OVERLAP_MS = 10 * 60_000;
+const REFRESH_OVERLAP_MS = 10 * millisecondsInMinute;
 /** With more new rows than this, a refresh starts over instead of closing the gap. */
 const MAX_REFRESH_ROW_COUNT = 3 * PAGE_SIZE;
 

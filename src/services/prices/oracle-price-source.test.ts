@@ -2,16 +2,13 @@ import {ChainError} from '@app/core/chain-error';
 import {PRICED_SYMBOLS} from '@app/core/price-feeds';
 import bundledRates from '@assets/fiat-rates.json';
 import {FakeItemStore} from '@dev/fakes/fake-item-store';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@dev/node/time-units';
 import {FakeOracle} from '@test/support/fake-oracle';
 
 import {
   type OraclePriceSourceOptions,
   createOraclePriceSource,
 } from './oracle-price-source';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 let oracle: FakeOracle;
 let storage: FakeItemStore;

@@ -1,3 +1,4 @@
+import {DAY_MS} from '@dev/node/time-units';
 import {
   TEST_PASSCODE,
   SECOND_TEST_PASSCODE as WRONG_PASSCODE,
@@ -8,8 +9,6 @@ import {
   loadSecurityStores,
   loadSeededStores,
 } from '@test/support/security-stores';
-
-const DAY_MS = 86_400_000;
 
 beforeEach(() => {
   jest.useFakeTimers();

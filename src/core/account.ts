@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {sumBigInts} from './bigint-math';
 
 export const resourceSchema = v.picklist(['bandwidth', 'energy']);
 export type Resource = v.InferOutput<typeof resourceSchema>;
@@ -59,7 +60,7 @@ export function getTotalStakedSun(account: Account): bigint {
 }
 
 export function sumUnstakes(unstakes: readonly Unstake[]): bigint {
-  return unstakes.reduce((total, unstake) => total + unstake.amountSun, 0n);
+  return sumBigInts(unstakes.map(unstake => unstake.amountSun));
 }
 
 /** The available, staked and unfreezing TRX together. */

@@ -1,6 +1,7 @@
 import {hexToBytes} from '@noble/hashes/utils.js';
 
 import type {Account, Permission} from './account';
+import {sumBigInts} from './bigint-math';
 import {CONTRACT_TYPES} from './transaction/contract-types';
 import type {TransactionIntent} from './transaction/intent';
 
@@ -31,7 +32,7 @@ function meetsThreshold(
   permission: Permission,
   keys: Permission['keys'],
 ): boolean {
-  const totalWeight = keys.reduce((total, key) => total + key.weight, 0n);
+  const totalWeight = sumBigInts(keys.map(key => key.weight));
   return totalWeight >= permission.threshold;
 }
 

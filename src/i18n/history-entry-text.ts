@@ -9,6 +9,7 @@ import {
   isUnsuccessful,
 } from '@app/core/history/history-entry';
 
+import {sumVotes} from '@app/core/staking/votes';
 import {t} from './i18n';
 
 const TRANSFER_TITLE_KEYS = {
@@ -75,9 +76,7 @@ export function formatEntryAmount(
 ): string | null {
   const {operation, token} = entry;
   if (operation.type === 'vote') {
-    return formatVoteCount(
-      operation.votes.reduce((sum, {count}) => sum + count, 0n),
-    );
+    return formatVoteCount(sumVotes(operation.votes));
   }
   const amount = getEntryAmount(entry);
   if (amount === null) {

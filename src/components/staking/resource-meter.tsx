@@ -3,6 +3,7 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import type {Resource} from '@app/core/account';
 import {formatCompactInteger} from '@app/core/amount-format';
+import {sumBigInts} from '@app/core/bigint-math';
 import {type ResourcePool, getAvailableUnits} from '@app/core/resources';
 import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/staking-text';
@@ -33,11 +34,8 @@ export function ResourceMeter({
   const {icon, color} = RESOURCE_APPEARANCE[resource];
   const isInline = useSafeAreaFrame().width >= MIN_INLINE_WIDTH;
   const name = t(`staking.resources.${resource}`);
-  const available = pools.reduce(
-    (total, pool) => total + getAvailableUnits(pool),
-    0n,
-  );
-  const limit = pools.reduce((total, pool) => total + pool.limit, 0n);
+  const available = sumBigInts(pools.map(getAvailableUnits));
+  const limit = sumBigInts(pools.map(pool => pool.limit));
 
   return (
     <Panel style={styles.panel}>

@@ -1,5 +1,6 @@
 import type Decimal from 'decimal.js';
 
+import {sumBigInts} from '@app/core/bigint-math';
 import {sumFiatValues} from '@app/core/fiat';
 import type {HistoryEntry} from '@app/core/history/history-entry';
 import type {ClassifiedToken} from '@app/core/token-classification';
@@ -69,7 +70,7 @@ function groupFlows<Key>(
 }
 
 function sumAmounts(flows: readonly Flow[]): bigint {
-  return flows.reduce((sum, flow) => sum + flow.amountBaseUnits, 0n);
+  return sumBigInts(flows.map(flow => flow.amountBaseUnits));
 }
 
 function selectDirection(
@@ -184,9 +185,11 @@ function listLargestEntries(
 
 function sumFees(entries: readonly HistoryEntry[]): bigint {
   // A transaction has one `signed` entry at most, so its fee counts once.
-  return entries
-    .filter(({origin, status}) => origin === 'signed' && status !== 'pending')
-    .reduce((sum, {cost}) => sum + (cost?.feeSun ?? 0n), 0n);
+  return sumBigInts(
+    entries
+      .filter(({origin, status}) => origin === 'signed' && status !== 'pending')
+      .map(({cost}) => cost?.feeSun ?? 0n),
+  );
 }
 
 /** Summarises the `period` up to `endTimeMs`, at the prices that `getValue` uses. */

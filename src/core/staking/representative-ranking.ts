@@ -1,5 +1,6 @@
 import type {Vote} from '@app/core/account';
 import {shortenAddress} from '@app/core/address';
+import {sumBigInts} from '@app/core/bigint-math';
 import type {ChainParameters} from '@app/core/chain-parameters';
 import {searchAddresses} from '@app/core/labeled-address';
 import type {Representative} from '@app/core/representative';
@@ -32,9 +33,11 @@ export function rankRepresentatives(
     voteRewardSun,
   }: Pick<ChainParameters, 'blockRewardSun' | 'voteRewardSun'>,
 ): RankedRepresentative[] {
-  const paidVoteCount = representatives
-    .slice(0, PAID_REPRESENTATIVE_COUNT)
-    .reduce((total, {voteCount}) => total + voteCount, 0n);
+  const paidVoteCount = sumBigInts(
+    representatives
+      .slice(0, PAID_REPRESENTATIVE_COUNT)
+      .map(({voteCount}) => voteCount),
+  );
 
   function computeGrossRewardSun(rank: number, voteCount: bigint): bigint {
     if (rank > PAID_REPRESENTATIVE_COUNT || voteCount === 0n) {

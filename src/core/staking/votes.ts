@@ -1,10 +1,10 @@
 import type {Account, Vote} from '@app/core/account';
-import {maxBigInt} from '@app/core/bigint-math';
+import {maxBigInt, sumBigInts} from '@app/core/bigint-math';
 import {getVotePower} from '@app/core/staking-limits';
 import {SUN_PER_TRX} from '@app/core/token';
 
 export function sumVotes(votes: readonly Vote[]): bigint {
-  return votes.reduce((total, vote) => total + vote.count, 0n);
+  return sumBigInts(votes.map(vote => vote.count));
 }
 
 export function getUnusedVoteCount(account: Account): bigint {

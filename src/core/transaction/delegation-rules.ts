@@ -1,4 +1,5 @@
 import {isValidAddress} from '@app/core/address';
+import {sumBigInts} from '@app/core/bigint-math';
 import {BLOCK_INTERVAL_MS} from '@app/core/block';
 import type {Delegation} from '@app/core/delegation';
 import {
@@ -97,9 +98,8 @@ export function findUndelegateIssue(
   if (intent.amountSun <= 0n) {
     return {code: 'amountZero'};
   }
-  const delegatedSun = listDelegations(intent, facts).reduce(
-    (total, delegation) => total + delegation.amountSun,
-    0n,
+  const delegatedSun = sumBigInts(
+    listDelegations(intent, facts).map(delegation => delegation.amountSun),
   );
   const locked = findLockedDelegation(intent, facts);
   const availableSun = delegatedSun - (locked?.amountSun ?? 0n);

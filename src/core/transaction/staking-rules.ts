@@ -8,6 +8,7 @@ import {
   isUnstakeMatured,
 } from '@app/core/staking-limits';
 
+import {sumVotes} from '@app/core/staking/votes';
 import {type TransactionFacts, getBalanceSun, getFact} from './facts';
 import type {IntentOf} from './intent';
 import type {IntentIssue} from './issue';
@@ -83,8 +84,9 @@ export function findVoteIssue(
     return {code: 'unknownRepresentative', address: unknownVote.address};
   }
   const votePower = facts.account ? getVotePower(facts.account) : 0n;
-  const totalCount = votes.reduce((total, vote) => total + vote.count, 0n);
-  return totalCount > votePower ? {code: 'votesAbovePower', votePower} : null;
+  return sumVotes(votes) > votePower
+    ? {code: 'votesAbovePower', votePower}
+    : null;
 }
 
 export function findClaimIssue(facts: TransactionFacts): IntentIssue | null {

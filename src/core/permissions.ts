@@ -3,7 +3,7 @@ import {hexToBytes} from '@noble/hashes/utils.js';
 import type {Account, Permission} from './account';
 import {sumBigInts} from './bigint-math';
 import {CONTRACT_TYPES} from './transaction/contract-types';
-import type {TransactionIntent} from './transaction/intent';
+import {STAKING_TYPES, type TransactionIntent} from './transaction/intent';
 
 export const OWNER_PERMISSION_ID = 0;
 
@@ -75,16 +75,6 @@ export function findForeignSigners(account: Account | null): string[] {
 }
 
 const PAYMENT_TYPES = ['transfer', 'tokenTransfer'] as const;
-const STAKING_TYPES = [
-  'stake',
-  'unstake',
-  'cancelUnstakes',
-  'withdraw',
-  'delegate',
-  'undelegate',
-  'vote',
-  'claim',
-] as const;
 
 export interface PermissionCheck {
   /** `restricted` means that the own key can send, but cannot sign every type. */

@@ -10,6 +10,7 @@ import {
 } from '@app/core/history/history-entry';
 
 import {sumVotes} from '@app/core/staking/votes';
+import {isPayment} from '@app/core/transaction/payment';
 import {t} from './i18n';
 
 const TRANSFER_TITLE_KEYS = {
@@ -25,7 +26,7 @@ export function getEntryTitle(entry: HistoryEntry): string {
     return t('history.titles.suspicious');
   }
   if (isUnsuccessful(entry)) {
-    return operation.type === 'transfer' || operation.type === 'tokenTransfer'
+    return isPayment(operation)
       ? t('history.titles.notSent')
       : t(`history.types.${operation.type}`);
   }

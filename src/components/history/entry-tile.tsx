@@ -23,6 +23,7 @@ import {
   isAllowanceWarning,
   isUnsuccessful,
 } from '@app/core/history/history-entry';
+import {isPayment} from '@app/core/transaction/payment';
 
 const BADGE_SIZE = 18;
 
@@ -43,16 +44,16 @@ const OPERATION_ICONS = {
 };
 
 function getEntryIcon(entry: HistoryEntry): LucideIcon {
-  const {type} = entry.operation;
+  const {operation} = entry;
   if (entry.suspicion || isAllowanceWarning(entry)) {
     return ShieldAlert;
   }
   if (isUnsuccessful(entry)) {
     return X;
   }
-  return type === 'transfer' || type === 'tokenTransfer'
+  return isPayment(operation)
     ? TRANSFER_ICONS[entry.direction]
-    : OPERATION_ICONS[type];
+    : OPERATION_ICONS[operation.type];
 }
 
 export function EntryTile({entry}: {entry: HistoryEntry}) {

@@ -1,6 +1,8 @@
 import type {Operation} from '@app/core/index-records';
 import {TRX} from '@app/core/token';
 import type {ClassifiedToken} from '@app/core/token-classification';
+import {STAKING_TYPES} from '@app/core/transaction/intent';
+import {isPayment} from '@app/core/transaction/payment';
 import type {ExecutionFailure, Receipt} from '@app/core/transaction/receipt';
 import type {TransactionOutcome} from '@app/core/transaction/tracked-transaction';
 
@@ -35,26 +37,14 @@ export interface HistoryEntry {
   suspicion: Suspicion | null;
 }
 
-const STAKING_TYPES: ReadonlySet<Operation['type']> = new Set([
-  'stake',
-  'unstake',
-  'cancelUnstakes',
-  'withdraw',
-  'delegate',
-  'undelegate',
-  'vote',
-  'claim',
-]);
-
 export function isStakingOperation(operation: Operation): boolean {
-  return STAKING_TYPES.has(operation.type);
+  return STAKING_TYPES.some(type => type === operation.type);
 }
 
 /** True when the operation moves an asset from one address to another. */
 export function isTransferOperation(operation: Operation): boolean {
   return (
-    operation.type === 'transfer' ||
-    operation.type === 'tokenTransfer' ||
+    isPayment(operation) ||
     (operation.type === 'contractCall' && operation.callValueSun > 0n)
   );
 }
@@ -169,11 +159,10 @@ export function isAllowanceWarning(entry: HistoryEntry): boolean {
 /** The counterparty of a payment that gives no cause for suspicion. */
 export function getSavableAddress(entry: HistoryEntry): string | null {
   const {operation, origin, direction, suspicion} = entry;
-  const isPayment =
-    operation.type === 'transfer' || operation.type === 'tokenTransfer';
+
   const isSentOrReceived =
     origin === 'signed' || (origin === 'foreign' && direction === 'in');
-  return isPayment && isSentOrReceived && !suspicion
+  return isPayment(operation) && isSentOrReceived && !suspicion
     ? getCounterpartyAddress(entry)
     : null;
 }

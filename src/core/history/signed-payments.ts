@@ -5,7 +5,7 @@ import type {
   InternalTransfer,
   Operation,
 } from '@app/core/index-records';
-import {getPaymentBaseUnits} from '@app/core/transaction/payment';
+import {getPaymentBaseUnits, isPayment} from '@app/core/transaction/payment';
 import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
 
 const MAX_PAYMENT_COUNT = 2000;
@@ -21,9 +21,7 @@ function convertToPayments(
   txId: string,
   operation: Operation,
 ): SignedPayment[] {
-  const isPayment =
-    operation.type === 'transfer' || operation.type === 'tokenTransfer';
-  return isPayment && getPaymentBaseUnits(operation) > 0n
+  return isPayment(operation) && getPaymentBaseUnits(operation) > 0n
     ? [{txId, recipientAddress: operation.recipientAddress}]
     : [];
 }

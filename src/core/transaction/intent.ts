@@ -56,6 +56,17 @@ export type IntentOf<Type extends TransactionIntent['type']> = Extract<
   {type: Type}
 >;
 
+export const STAKING_TYPES = [
+  'stake',
+  'unstake',
+  'cancelUnstakes',
+  'withdraw',
+  'delegate',
+  'undelegate',
+  'vote',
+  'claim',
+] as const;
+
 /** The TRX that the operation takes from the available balance, apart from its fee. */
 export function getSpentSun(intent: TransactionIntent): bigint {
   return intent.type === 'transfer' || intent.type === 'stake'

@@ -1,4 +1,5 @@
 import {millisecondsInMinute} from 'date-fns/constants';
+import {type Operation} from '@app/core/index-records';
 import {TRX} from '@app/core/token';
 
 import type {IntentOf, TransactionIntent} from './intent';
@@ -8,8 +9,8 @@ const DUPLICATE_WINDOW_MS = 10 * millisecondsInMinute;
 
 export type PaymentIntent = IntentOf<'transfer' | 'tokenTransfer'>;
 
-export function isPayment(intent: TransactionIntent): intent is PaymentIntent {
-  return intent.type === 'transfer' || intent.type === 'tokenTransfer';
+export function isPayment(operation: Operation): operation is PaymentIntent {
+  return operation.type === 'transfer' || operation.type === 'tokenTransfer';
 }
 
 export function getPaymentTokenId(intent: PaymentIntent): string {

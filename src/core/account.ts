@@ -1,8 +1,12 @@
 import * as v from 'valibot';
+
 import {sumBigInts} from './bigint-math';
 
 export const resourceSchema = v.picklist(['bandwidth', 'energy']);
 export type Resource = v.InferOutput<typeof resourceSchema>;
+
+/** In display order. */
+export const RESOURCES: readonly Resource[] = ['energy', 'bandwidth'];
 
 export const voteSchema = v.object({address: v.string(), count: v.bigint()});
 export type Vote = v.InferOutput<typeof voteSchema>;

@@ -2,7 +2,7 @@ import {TRX, type Token} from './token';
 
 const MIN_FRACTION_DIGIT_COUNT = 2;
 const MAX_ROUNDED_FRACTION_DIGIT_COUNT = 6;
-const MINUS_SIGN = '\u2212';
+export const MINUS_SIGN = '\u2212';
 
 const MIN_COMPACT_VALUE = 10_000n;
 const COMPACT_UNITS = [

@@ -1,11 +1,9 @@
+import {MAX_UINT256} from './abi';
 import {stripInvisibleCharacters} from './invisible-characters';
 import type {Result} from './result';
 
 /** Room for the 78 digits of a uint256, its separators and a symbol. */
 export const MAX_AMOUNT_TEXT_LENGTH = 160;
-
-/** The largest amount that a TRC20 call can encode. */
-export const MAX_AMOUNT_BASE_UNITS = 2n ** 256n - 1n;
 
 export type AmountError =
   | 'empty'
@@ -84,7 +82,7 @@ function parseDecimal(
   if (value === 0n) {
     return {ok: false, error: 'zero'};
   }
-  if (value > MAX_AMOUNT_BASE_UNITS) {
+  if (value > MAX_UINT256) {
     return {ok: false, error: 'tooLarge'};
   }
   return {ok: true, value};

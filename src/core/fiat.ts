@@ -1,12 +1,11 @@
 import Decimal from 'decimal.js';
 
-import {groupDigits} from './amount-format';
+import {MINUS_SIGN, groupDigits} from './amount-format';
 import type {FiatCurrency} from './price';
 
 /** The default of 20 significant digits would round an 18-decimal balance. */
 const FiatDecimal = Decimal.clone({precision: 60});
 
-const MINUS_SIGN = '\u2212';
 const PRICE_SIGNIFICANT_DIGIT_COUNT = 4;
 const COMPACT_SIGNIFICANT_DIGIT_COUNT = 3;
 

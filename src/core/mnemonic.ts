@@ -24,7 +24,7 @@ export type MnemonicError =
   | {code: 'wordCount'; wordCount: number}
   | {code: 'unknownWord'; wordIndex: number};
 
-interface LabelledWord {
+interface LabeledWord {
   word: string;
   label: number | null;
 }
@@ -65,8 +65,8 @@ function hasValidChecksum(words: string[]): boolean {
   return encodeMnemonic(Uint8Array.from(entropy)) === words.join(' ');
 }
 
-function splitLabelledWords(text: string): LabelledWord[] {
-  const words: LabelledWord[] = [];
+function splitLabeledWords(text: string): LabeledWord[] {
+  const words: LabeledWord[] = [];
   const tokens = text.normalize('NFKD').toLowerCase().split(SEPARATOR_PATTERN);
   let label: number | null = null;
   for (const token of tokens) {
@@ -84,7 +84,7 @@ function splitLabelledWords(text: string): LabelledWord[] {
 }
 
 /** Returns `null` when words have labels that are not exactly 1 to `words.length`. */
-function orderByLabel(words: LabelledWord[]): string[] | null {
+function orderByLabel(words: LabeledWord[]): string[] | null {
   if (words.every(({label}) => label === null)) {
     return words.map(({word}) => word);
   }
@@ -96,7 +96,7 @@ function orderByLabel(words: LabelledWord[]): string[] | null {
 
 /** Returns the words of a mnemonic that may be incomplete or invalid, without their number labels. */
 export function splitMnemonicWords(text: string): string[] {
-  const words = splitLabelledWords(text);
+  const words = splitLabeledWords(text);
   return orderByLabel(words) ?? words.map(({word}) => word);
 }
 
@@ -105,7 +105,7 @@ export function parseMnemonic(text: string): Result<string, MnemonicError> {
   if (text.length > MAX_MNEMONIC_TEXT_LENGTH) {
     return {ok: false, error: {code: 'tooLong'}};
   }
-  const words = orderByLabel(splitLabelledWords(text));
+  const words = orderByLabel(splitLabeledWords(text));
   if (words === null) {
     return {ok: false, error: {code: 'numbering'}};
   }

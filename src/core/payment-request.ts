@@ -1,6 +1,6 @@
+import {MAX_UINT256} from './abi';
 import {isValidAddress} from './address';
 import {type AddressError, extractAddress, parseAddress} from './address-input';
-import {MAX_AMOUNT_BASE_UNITS} from './amount';
 import {stripInvisibleCharacters} from './invisible-characters';
 import {isMemoTooLong, normalizeMemo} from './memo';
 import type {Result} from './result';
@@ -109,7 +109,7 @@ function parseContractUri(
   if (!value) {
     return validateRequest(request);
   }
-  if (!/^\d+$/.test(value) || BigInt(value) > MAX_AMOUNT_BASE_UNITS) {
+  if (!/^\d+$/.test(value) || BigInt(value) > MAX_UINT256) {
     return {ok: false, error: 'invalidAmount'};
   }
   return validateRequest({...request, amountBaseUnits: BigInt(value)});

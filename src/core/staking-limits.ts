@@ -1,4 +1,5 @@
 import {millisecondsInDay} from 'date-fns/constants';
+
 import {type Account, type Unstake, getTotalStakedSun} from './account';
 import {BLOCK_INTERVAL_MS} from './block';
 import type {Delegation} from './delegation';
@@ -9,7 +10,7 @@ export const MIN_STAKE_SUN = SUN_PER_TRX;
 export const MAX_PENDING_UNSTAKE_COUNT = 32;
 export const MAX_VOTED_REPRESENTATIVE_COUNT = 30;
 /** The lock that the node applies when the period is 0: 3 days. */
-const DEFAULT_LOCK_PERIOD_BLOCKS = 86_400;
+export const DEFAULT_LOCK_PERIOD_BLOCKS = 86_400;
 
 const CLAIM_INTERVAL_MS = millisecondsInDay;
 

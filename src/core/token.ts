@@ -13,6 +13,9 @@ export const TRX: Token = {id: 'TRX', symbol: 'TRX', name: 'TRON', decimals: 6};
 
 export const SUN_PER_TRX = 1_000_000n;
 
+/** One whole token with more decimals does not fit in a uint256. */
+export const MAX_TOKEN_DECIMALS = 77;
+
 export const tokenBalanceSchema = v.object({
   contractAddress: v.string(),
   amountBaseUnits: v.bigint(),

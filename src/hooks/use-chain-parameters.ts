@@ -1,4 +1,5 @@
 import {millisecondsInMinute} from 'date-fns/constants';
+
 import {chainParametersSchema} from '@app/core/chain-parameters';
 
 import {useCachedQuery} from './use-cached-query';

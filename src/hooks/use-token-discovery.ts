@@ -1,9 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 
-import {
-  METADATA_BATCH_SIZE,
-  getMetadataKey,
-} from '@app/models/token-metadata-store';
+import {getMetadataKey} from '@app/models/token-metadata-store';
+import {MAX_METADATA_BATCH_SIZE} from '@app/services/chain/index-reader';
 
 import {useStores} from './use-stores';
 
@@ -28,7 +26,7 @@ export function useTokenDiscovery(
   const pendingAddresses = contractAddresses.filter(
     address => !tokenMetadata.metadata.has(getMetadataKey(networkId, address)),
   );
-  const batch = pendingAddresses.slice(0, METADATA_BATCH_SIZE);
+  const batch = pendingAddresses.slice(0, MAX_METADATA_BATCH_SIZE);
   // Keyed by the count, the sequence ends when a batch only evicts another from the full cache.
   const key = batchKey ?? pendingAddresses.length;
 

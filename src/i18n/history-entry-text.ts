@@ -1,4 +1,4 @@
-import {formatInteger} from '@app/core/amount-format';
+import {MINUS_SIGN, formatInteger} from '@app/core/amount-format';
 import {
   type HistoryEntry,
   getEntryAmount,
@@ -8,9 +8,9 @@ import {
   isUnlimitedAllowance,
   isUnsuccessful,
 } from '@app/core/history/history-entry';
-
 import {sumVotes} from '@app/core/staking/votes';
 import {isPayment} from '@app/core/transaction/payment';
+
 import {t} from './i18n';
 
 const TRANSFER_TITLE_KEYS = {
@@ -18,7 +18,7 @@ const TRANSFER_TITLE_KEYS = {
   out: 'sent',
   self: 'self',
 } as const;
-const SIGNS = {in: '+', out: '\u2212', self: ''};
+const SIGNS = {in: '+', out: MINUS_SIGN, self: ''};
 
 export function getEntryTitle(entry: HistoryEntry): string {
   const {operation, direction} = entry;

@@ -1,4 +1,5 @@
 import {millisecondsInDay} from 'date-fns/constants';
+
 import {shortenAddress} from '@app/core/address';
 import {
   formatInteger,

@@ -7,8 +7,6 @@ import {sanitizeToken} from '@app/core/token-text';
 import type {ChainClient} from '@app/services/chain/chain-client';
 import type {CacheStorage} from '@app/services/storage/cache-storage';
 
-/** The index describes at most 20 contracts in one request. */
-export const METADATA_BATCH_SIZE = 20;
 const MAX_METADATA_COUNT = 2500;
 
 const CACHE_KEY = 'tokenMetadata';

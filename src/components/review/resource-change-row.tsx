@@ -1,5 +1,5 @@
 import type {Resource} from '@app/core/account';
-import {formatInteger} from '@app/core/amount-format';
+import {MINUS_SIGN, formatInteger} from '@app/core/amount-format';
 import {t} from '@app/i18n/i18n';
 
 import {DetailRow} from '../ui/detail-row';
@@ -24,7 +24,7 @@ export function ResourceChangeRow({subject, change}: ResourceChangeRowProps) {
       }
       value={
         isLoss
-          ? `−${formatInteger(-change)}`
+          ? `${MINUS_SIGN}${formatInteger(-change)}`
           : `${change > 0n ? '+' : ''}${formatInteger(change)}`
       }
       valueColor={change > 0n ? 'accent' : 'textPrimary'}

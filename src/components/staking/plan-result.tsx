@@ -1,3 +1,4 @@
+import {RESOURCES} from '@app/core/account';
 import type {StakePlan} from '@app/core/staking/planner';
 import {t} from '@app/i18n/i18n';
 import {formatShortTrx, maskAmount} from '@app/i18n/staking-text';
@@ -43,7 +44,7 @@ export function PlanResult({
         </Text>
       </Panel>
       <Panel padding="rows">
-        {(['energy', 'bandwidth'] as const).map(resource => (
+        {RESOURCES.map(resource => (
           <DetailRow
             key={resource}
             label={t('staking.planner.stakeFor', {

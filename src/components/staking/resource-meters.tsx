@@ -7,8 +7,8 @@ import {
 import {computeTrxTransferCost} from '@app/core/staking/transfer-cost';
 import {t} from '@app/i18n/i18n';
 import {createCountOptions} from '@app/i18n/staking-text';
-
 import {MINUTE_MS} from '@dev/node/time-units';
+
 import {ResourceMeter} from './resource-meter';
 import {ButtonRow} from '../ui/button-row';
 import {useIsLargeText} from '../ui/use-is-large-text';

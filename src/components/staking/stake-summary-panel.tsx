@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {
   type Account,
+  RESOURCES,
   getStakedSun,
   getTotalStakedSun,
   sumUnstakes,
@@ -27,7 +28,7 @@ interface Segment {
 }
 
 function listStakedSegments(account: Account): Segment[] {
-  return (['energy', 'bandwidth'] as const).map(resource => ({
+  return RESOURCES.map(resource => ({
     label: t(`staking.resources.${resource}`),
     color: RESOURCE_APPEARANCE[resource].color,
     amountSun: getStakedSun(account, resource),

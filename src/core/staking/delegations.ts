@@ -1,4 +1,5 @@
 import {millisecondsInDay} from 'date-fns/constants';
+
 import type {Resource} from '@app/core/account';
 import {BLOCK_INTERVAL_MS} from '@app/core/block';
 import type {Delegation} from '@app/core/delegation';

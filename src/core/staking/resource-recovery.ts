@@ -1,4 +1,5 @@
 import {millisecondsInDay} from 'date-fns/constants';
+
 import {divideRoundingUp, minBigInt} from '@app/core/bigint-math';
 import {
   type AccountResources,

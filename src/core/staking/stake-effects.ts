@@ -1,4 +1,5 @@
 import {millisecondsInDay} from 'date-fns/constants';
+
 import {
   type Account,
   type Resource,

@@ -1,4 +1,5 @@
 import {millisecondsInMinute} from 'date-fns/constants';
+
 import {type Operation} from '@app/core/index-records';
 import {TRX} from '@app/core/token';
 

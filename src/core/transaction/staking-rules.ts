@@ -1,4 +1,5 @@
 import type {Account} from '@app/core/account';
+import {sumVotes} from '@app/core/staking/votes';
 import {
   MAX_PENDING_UNSTAKE_COUNT,
   MAX_VOTED_REPRESENTATIVE_COUNT,
@@ -8,7 +9,6 @@ import {
   isUnstakeMatured,
 } from '@app/core/staking-limits';
 
-import {sumVotes} from '@app/core/staking/votes';
 import {type TransactionFacts, getBalanceSun, getFact} from './facts';
 import type {IntentOf} from './intent';
 import type {IntentIssue} from './issue';

@@ -7,6 +7,7 @@ import {StakingHero} from '@app/components/review/staking-hero';
 import {DetailRow} from '@app/components/ui/detail-row';
 import {Notice} from '@app/components/ui/notice';
 import {Panel} from '@app/components/ui/panel';
+import {RESOURCES} from '@app/core/account';
 import {formatTrx} from '@app/core/amount-format';
 import {
   computeCancelEffect,
@@ -118,7 +119,7 @@ export function CancelUnstakesSummary({
         <OwnerRow address={intent.ownerAddress} />
         {effect && (
           <>
-            {(['energy', 'bandwidth'] as const).map(
+            {RESOURCES.map(
               resource =>
                 effect.units[resource] > 0n && (
                   <ResourceChangeRow

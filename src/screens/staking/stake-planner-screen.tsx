@@ -13,6 +13,7 @@ import {Screen} from '@app/components/ui/screen';
 import {Skeleton} from '@app/components/ui/skeleton';
 import {Text} from '@app/components/ui/text';
 import {TextField} from '@app/components/ui/text-field';
+import {RESOURCES} from '@app/core/account';
 import {formatInteger, formatPlainAmount} from '@app/core/amount-format';
 import {parseCount} from '@app/core/staking/count-input';
 import {countDailyFreeTransfers, planStake} from '@app/core/staking/planner';
@@ -101,9 +102,8 @@ export const StakePlannerScreen = observer(
         : null;
     const stakeButtons =
       plan &&
-      (['energy', 'bandwidth'] as const)
-        .filter(resource => plan.stakeSun[resource] > 0n)
-        .map((resource, index) => (
+      RESOURCES.filter(resource => plan.stakeSun[resource] > 0n).map(
+        (resource, index) => (
           <Button
             key={resource}
             label={t('staking.planner.stakeAction', {
@@ -123,7 +123,8 @@ export const StakePlannerScreen = observer(
               })
             }
           />
-        ));
+        ),
+      );
 
     return (
       <Screen header={header} footer={stakeButtons}>

@@ -24,7 +24,8 @@ import {
 
 const MAX_PAGE_SIZE = 200;
 const MAX_BALANCE_PAGE_COUNT = 50;
-const MAX_METADATA_BATCH_SIZE = 20;
+/** The index describes at most 20 contracts in one request. */
+export const MAX_METADATA_BATCH_SIZE = 20;
 
 type QueryParameters = Record<string, string | number | boolean | undefined>;
 

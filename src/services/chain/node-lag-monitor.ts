@@ -1,4 +1,5 @@
 import {millisecondsInMinute} from 'date-fns/constants';
+
 import type {BlockHeader} from '@app/core/block';
 import {ChainError} from '@app/core/chain-error';
 import type {Clock} from '@app/services/device/clock';

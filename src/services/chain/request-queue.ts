@@ -1,4 +1,5 @@
 import {millisecondsInMinute} from 'date-fns/constants';
+
 import type {Clock} from '@app/services/device/clock';
 
 import type {RequestOptions} from './chain-client';

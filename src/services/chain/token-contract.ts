@@ -3,7 +3,7 @@ import {BURN_ADDRESS} from '@app/core/address';
 import {ChainError} from '@app/core/chain-error';
 import type {BlacklistStatus} from '@app/core/recipient-check';
 import type {Result} from '@app/core/result';
-import type {Token} from '@app/core/token';
+import {MAX_TOKEN_DECIMALS, type Token} from '@app/core/token';
 import {sanitizeToken} from '@app/core/token-text';
 import type {IntentOf} from '@app/core/transaction/intent';
 import {
@@ -13,9 +13,6 @@ import {
 } from '@app/core/trc20';
 
 import type {ChainClient} from './chain-client';
-
-/** A uint256 has 78 digits. */
-const MAX_DECIMALS = 77n;
 
 export type TokenContractError = 'notContract' | 'notToken';
 
@@ -69,7 +66,7 @@ export async function readTokenContract(
       name: nameData.ok ? decodeString(nameData.value) : '',
       decimals: Number(decimals),
     });
-    return decimals <= MAX_DECIMALS
+    return decimals <= MAX_TOKEN_DECIMALS
       ? {ok: true, value: token}
       : {ok: false, error: 'notToken'};
   } catch {

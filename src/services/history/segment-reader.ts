@@ -1,4 +1,5 @@
 import {millisecondsInMinute} from 'date-fns/constants';
+
 import {ChainError} from '@app/core/chain-error';
 import {
   type ListSegment,

@@ -5,7 +5,11 @@ import type {
   InternalTransfer,
   TokenEvent,
 } from '@app/core/index-records';
-import type {Token, TokenBalance} from '@app/core/token';
+import {
+  MAX_TOKEN_DECIMALS,
+  type Token,
+  type TokenBalance,
+} from '@app/core/token';
 
 import {
   addressSchema,
@@ -21,8 +25,6 @@ import {
 } from './fields';
 import {operationSchema} from './operation';
 
-/** One whole token with more decimals does not fit in a uint256. */
-const MAX_DECIMALS = 77;
 const MAX_FINGERPRINT_LENGTH = 2048;
 
 /** The envelope of every list. Its rows are validated one by one. */
@@ -73,7 +75,7 @@ export function createIndexAccountReplySchema(address: string) {
 const tokenEntries = {
   symbol: untrustedTextSchema,
   name: v.optional(untrustedTextSchema, ''),
-  decimals: v.pipe(integerSchema, v.maxValue(MAX_DECIMALS)),
+  decimals: v.pipe(integerSchema, v.maxValue(MAX_TOKEN_DECIMALS)),
 };
 
 /** A row of `/v1/trc20/info`, which also describes NFT contracts. */

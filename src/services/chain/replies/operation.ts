@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type {Operation} from '@app/core/index-records';
+import {DEFAULT_LOCK_PERIOD_BLOCKS} from '@app/core/staking-limits';
 import {decodeTokenCall} from '@app/core/trc20';
 
 import {voteListSchema} from './account-reply';
@@ -14,8 +15,6 @@ import {
   untrustedTextSchema,
 } from './fields';
 
-/** The node reads a lock with no period as 3 days. */
-const DEFAULT_LOCK_PERIOD_BLOCKS = 86_400;
 const MAX_MEMO_LENGTH = 2000;
 
 function createContractSchema<

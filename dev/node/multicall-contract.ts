@@ -9,10 +9,9 @@ import {
   encodeBytesTail,
   encodeUintWord,
 } from '@app/core/abi';
+import {MULTICALL_ADDRESS} from '@app/services/prices/multicall-client';
 
 import type {ContractHandler, ContractResult} from './contract';
-
-export const MULTICALL_ADDRESS = 'TEazPvZwDjDtFeJupyo7QunvnrnUjPH8ED';
 
 /** `aggregate3((address,bool,bytes)[])` */
 const AGGREGATE3_SELECTOR = '82ad56cb';

@@ -5,7 +5,7 @@ import type {AccountState, ResourcePool} from './account-state';
 import type {ChainState} from './chain-state';
 import {DAY_MS} from './time-units';
 
-export function clampToZero(value: bigint): bigint {
+function clampToZero(value: bigint): bigint {
   return value < 0n ? 0n : value;
 }
 

@@ -3,7 +3,7 @@ import {stripInvisibleCharacters} from './invisible-characters';
 import type {Result} from './result';
 
 /** Room for the 78 digits of a uint256, its separators and a symbol. */
-export const MAX_AMOUNT_TEXT_LENGTH = 160;
+const MAX_AMOUNT_TEXT_LENGTH = 160;
 
 export type AmountError =
   | 'empty'

@@ -10,7 +10,7 @@ import {
 } from './abi';
 
 /** Multicall3's `aggregate3((address,bool,bytes)[])` */
-export const AGGREGATE3_SELECTOR = '82ad56cb';
+const AGGREGATE3_SELECTOR = '82ad56cb';
 
 export interface Subcall {
   contractAddress: string;

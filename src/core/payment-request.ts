@@ -7,7 +7,7 @@ import type {Result} from './result';
 import {TRX} from './token';
 
 /** The limit for a pasted recipient and for a QR payload, in UTF-16 code units. */
-export const MAX_PAYMENT_REQUEST_LENGTH = 2048;
+const MAX_PAYMENT_REQUEST_LENGTH = 2048;
 
 export interface PaymentRequest {
   address: string;

@@ -1,3 +1,5 @@
+import {millisecondsInMinute} from 'date-fns/constants';
+
 import {type AccountResources, getAvailableUnits} from '@app/core/resources';
 import {
   type ResourceCost,
@@ -7,7 +9,6 @@ import {
 import {computeTrxTransferCost} from '@app/core/staking/transfer-cost';
 import {t} from '@app/i18n/i18n';
 import {createCountOptions} from '@app/i18n/staking-text';
-import {MINUTE_MS} from '@dev/node/time-units';
 
 import {ResourceMeter} from './resource-meter';
 import {ButtonRow} from '../ui/button-row';
@@ -22,7 +23,7 @@ interface ResourceMetersProps {
 
 /** Rounds up, because the text promises "within". */
 function formatRecoveryDuration(durationMs: number): string {
-  const minutes = Math.ceil(durationMs / MINUTE_MS);
+  const minutes = Math.ceil(durationMs / millisecondsInMinute);
   return minutes < 60
     ? t('staking.meters.minutes', {count: minutes})
     : t('staking.meters.hours', {count: Math.ceil(minutes / 60)});

@@ -1,9 +1,7 @@
-import type {Resource} from '@app/core/account';
+import {RESOURCES, type Resource} from '@app/core/account';
 import {t} from '@app/i18n/i18n';
 
 import {SegmentedControl} from '../ui/segmented-control';
-
-const RESOURCES = ['energy', 'bandwidth'] as const;
 
 interface ResourceSelectorProps {
   resource: Resource;

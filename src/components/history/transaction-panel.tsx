@@ -146,7 +146,7 @@ export function TransactionPanel({
       <Divider />
       <CostRows entry={entry} estimatedFeeSun={estimatedFeeSun} />
       <Touchable
-        aria-label={t('history.detail.hashCopy')}
+        accessibilityHint={t('history.detail.hashCopy')}
         onPress={() => onCopyHash()}>
         <DetailRow
           label={t('history.detail.hash')}

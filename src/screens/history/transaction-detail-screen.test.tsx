@@ -124,7 +124,7 @@ test('the hash can be copied', async () => {
   });
   await openTransaction(/^Sent/);
 
-  await pressButton('Copy transaction hash');
+  await pressButton(/^Hash/);
 
   expect(environment.device.clipboardText).toBe(txId);
 });

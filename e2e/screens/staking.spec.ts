@@ -114,7 +114,7 @@ test('hard content', async ({page}) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Close');
   await pressButton(page, 'Vote');
-  await pressButton(page, /^Add cedar/);
+  await pressButton(page, 'Add cedar-node.example');
   await captureState(page, 'All votes given', 'hard-vote');
   await pressButton(page, 'Review votes');
   await captureState(page, 'TRX burned', 'hard-review-vote');
@@ -172,7 +172,7 @@ test('delegate', async ({page}) => {
   await pressButton(page, 'Continue');
   await pressButton(page, /Switch unit/);
   await pressKeys(page, '65000');
-  await captureState(page, /TRX staked/, 'delegate');
+  await captureState(page, /TRX of stake/, 'delegate');
   await pressButton(page, /^Lock/);
   await captureState(page, 'Lock the delegation', 'delegate-lock');
   await page.getByRole('radio', {name: '7 days'}).click();

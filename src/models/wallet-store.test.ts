@@ -92,6 +92,20 @@ describe('addWallet', () => {
     ).toBe(TEST_MNEMONIC);
   });
 
+  test('a failed write leaves no usable authorization', async () => {
+    const {authenticateUser, device, wallet, wallets} = await loadSeededStores();
+    const authorization = await authenticateUser();
+    device.storage.beforeWrite = failWrite;
+
+    await expect(
+      wallets.addWallet(createDraft(SECOND_TEST_MNEMONIC), authorization),
+    ).rejects.toThrow('disk full');
+
+    await expect(
+      wallets.revealMnemonic(wallet.id, authorization),
+    ).rejects.toThrow('revoked');
+  });
+
   test('a failed repair does not remove the existing record', async () => {
     const {authenticateUser, device, services, wallet, wallets} =
       await loadSeededStores();

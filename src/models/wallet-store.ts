@@ -127,9 +127,13 @@ export class WalletStore {
     const storeRecord = () =>
       this.vault.storeWallet(authorization, wallet.id, {descriptor, mnemonic});
 
-    await (duplicate
-      ? storeRecord()
-      : this.list.addWallet(wallet, storeRecord));
+    try {
+      await (duplicate
+        ? storeRecord()
+        : this.list.addWallet(wallet, storeRecord));
+    } finally {
+      authorization.revoke();
+    }
     // The wallet exists by now, so a selection that cannot be saved is no failure to add it.
     await this.selectedAddressId
       .update(selectedId => wallet.addresses[0]?.id ?? selectedId)

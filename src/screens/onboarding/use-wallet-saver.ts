@@ -62,8 +62,7 @@ export function useWalletSaver() {
         return;
       }
       const {wallet, isDuplicate} = await wallets
-        .addWallet(createDraft(name), authorization)
-        .finally(() => authorization.revoke());
+        .addWallet(createDraft(name), authorization);
       const messageKey = isDuplicate ? 'walletAlreadyPresent' : 'walletAdded';
       showToast(t(`onboarding.${messageKey}`, {name: wallet.name}));
       onWalletAdded?.();

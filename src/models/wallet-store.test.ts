@@ -93,7 +93,8 @@ describe('addWallet', () => {
   });
 
   test('a failed write leaves no usable authorization', async () => {
-    const {authenticateUser, device, wallet, wallets} = await loadSeededStores();
+    const {authenticateUser, device, wallet, wallets} =
+      await loadSeededStores();
     const authorization = await authenticateUser();
     device.storage.beforeWrite = failWrite;
 

@@ -27,6 +27,7 @@ import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
 import {HistoryList} from '@app/screens/history/history-list';
+import {NetworkBadge} from '@app/screens/settings/network-badge';
 import {TokenSheet} from '@app/screens/tokens/token-sheet';
 
 import {AssetOverview} from './asset-overview';
@@ -92,6 +93,7 @@ export const AssetScreen = observer(
         header={
           <Header
             title={token.symbol}
+            badge={<NetworkBadge />}
             onBack={navigation.goBack}
             right={
               tokenId !== TRX.id && (

@@ -8,6 +8,7 @@ import {listFilterTokens} from '@app/core/history/filter-tokens';
 import {useHistorySources} from '@app/hooks/use-history';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
+import {NetworkBadge} from '@app/screens/settings/network-badge';
 
 import {HistoryList} from './history-list';
 
@@ -20,7 +21,7 @@ export const HistoryScreen = observer(() => {
     <Screen
       isTabScreen
       layout="list"
-      header={<Header title={t('history.title')} />}>
+      header={<Header title={t('history.title')} badge={<NetworkBadge />} />}>
       {tokens.length > 1 && (
         <AssetChips
           tokens={tokens}

@@ -26,6 +26,7 @@ import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
 import {useWithdrawnAmount} from '@app/hooks/use-withdrawn-amount';
 import {t} from '@app/i18n/i18n';
+import {NetworkBadge} from '@app/screens/settings/network-badge';
 
 import {useFollowUpAction} from './use-follow-up-action';
 import {useIsOverdue} from './use-is-overdue';
@@ -74,6 +75,7 @@ export const TransactionDetail = observer(
         header={
           <Header
             title={t('history.detail.title')}
+            badge={<NetworkBadge />}
             onClose={() => navigation.goBack()}
             right={
               isOnChain && (

@@ -18,6 +18,7 @@ import {
   HistoryPlaceholder,
   HistoryStaleBanner,
 } from '@app/screens/history/history-status';
+import {NetworkBadge} from '@app/screens/settings/network-badge';
 
 import {FeesRow} from './fees-row';
 import {IncompleteNotice} from './incomplete-notice';
@@ -79,7 +80,7 @@ export const InsightsScreen = observer(() => {
   return (
     <Screen
       isTabScreen
-      header={<Header title={t('insights.title')} />}
+      header={<Header title={t('insights.title')} badge={<NetworkBadge />} />}
       onRefresh={async () =>
         isOnline && Promise.all([query.refetch(), fiat.refetch()])
       }>

@@ -61,8 +61,10 @@ export function useWalletSaver() {
       if (authorization === null) {
         return;
       }
-      const {wallet, isDuplicate} = await wallets
-        .addWallet(createDraft(name), authorization);
+      const {wallet, isDuplicate} = await wallets.addWallet(
+        createDraft(name),
+        authorization,
+      );
       const messageKey = isDuplicate ? 'walletAlreadyPresent' : 'walletAdded';
       showToast(t(`onboarding.${messageKey}`, {name: wallet.name}));
       onWalletAdded?.();

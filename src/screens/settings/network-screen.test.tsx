@@ -7,6 +7,7 @@ import {
   pressButton,
   pressKeys,
   selectOption,
+  selectTab,
 } from '@test/support/render-app';
 import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
 import {
@@ -48,6 +49,16 @@ describe('changing the network', () => {
     await advanceTime(100);
     expect(screen.queryByText(/1,000|500/)).toBeNull();
   });
+
+  test.each(['History', 'Staking', 'Insights'])(
+    'marks the %s tab off mainnet',
+    async tabName => {
+      await renderBothNetworks();
+      await switchNetwork(/Nile/);
+      await selectTab(tabName);
+      expect(screen.getByText('Nile testnet')).toBeOnTheScreen();
+    },
+  );
 
   test('keeps the cache of each network', async () => {
     const {node} = await renderBothNetworks();

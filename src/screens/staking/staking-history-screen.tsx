@@ -3,6 +3,7 @@ import {Screen} from '@app/components/ui/screen';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
 import {HistoryList} from '@app/screens/history/history-list';
+import {NetworkBadge} from '@app/screens/settings/network-badge';
 
 export function StakingHistoryScreen({
   navigation,
@@ -11,7 +12,11 @@ export function StakingHistoryScreen({
     <Screen
       layout="list"
       header={
-        <Header title={t('staking.historyTitle')} onBack={navigation.goBack} />
+        <Header
+          title={t('staking.historyTitle')}
+          badge={<NetworkBadge />}
+          onBack={navigation.goBack}
+        />
       }>
       <HistoryList filter={{type: 'staking'}} />
     </Screen>

@@ -19,6 +19,7 @@ import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {useReward} from '@app/hooks/use-reward';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
+import {NetworkBadge} from '@app/screens/settings/network-badge';
 
 import {describeLoadFailure} from './load-failure';
 import {StakingIntroduction} from './staking-introduction';
@@ -91,6 +92,7 @@ export const StakingScreen = observer(() => {
       header={
         <Header
           title={t('staking.title')}
+          badge={<NetworkBadge />}
           right={
             <IconButton
               icon={History}

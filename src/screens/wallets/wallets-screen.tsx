@@ -21,6 +21,7 @@ import {useStores} from '@app/hooks/use-stores';
 import {getDefaultAddressName} from '@app/i18n/default-address-name';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
+import {NetworkBadge} from '@app/screens/settings/network-badge';
 import {SPACING} from '@app/theme/metrics';
 
 import {CachedAddressRow} from './cached-address-row';
@@ -106,6 +107,7 @@ export const WalletsScreen = observer(
         header={
           <Header
             title={t('wallets.title')}
+            badge={<NetworkBadge />}
             onClose={navigation.goBack}
             right={
               <IconButton

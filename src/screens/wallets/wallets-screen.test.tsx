@@ -151,7 +151,7 @@ describe('editing', () => {
   test('the next address is added', async () => {
     await renderTwoWallets();
     await openWallets();
-    await pressButton('Add an address to Main wallet');
+    await pressButton('Add address to Main wallet');
     expect(
       await screen.findByRole('radio', {name: /Address 3/}),
     ).toBeOnTheScreen();

@@ -1,7 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {List} from '@app/components/ui/list';
 import {SectionHeader} from '@app/components/ui/section-header';
 import type {LabeledAddress} from '@app/core/labeled-address';
 import {t} from '@app/i18n/i18n';
@@ -39,7 +39,7 @@ export function RecipientList({
     ...createSection(t('send.recipient.ownAddresses'), ownAddresses),
   ];
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={getItemKey}
       getItemType={item => typeof item}
@@ -55,8 +55,6 @@ export function RecipientList({
         )
       }
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{disabled: true}}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

@@ -15,7 +15,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /**
    * `scroll` and `fixed` have the gutter and put 12 points between children.
-   * `list` has neither, for a FlashList that pads its own content.
+   * `list` has neither, for a `List` that pads its own content.
    */
   layout?: 'scroll' | 'fixed' | 'list';
   /** Omits the bottom inset, which the tab bar provides. */

@@ -36,7 +36,7 @@ export interface SheetViewProps {
   footer?: ReactNode;
   /**
    * `scroll` fits the content, with the gutter and 12 points between children.
-   * `list` is tall and unpadded, for a FlashList.
+   * `list` is tall and unpadded, for a `List`.
    */
   layout?: 'scroll' | 'list';
   children?: ReactNode;

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import BookUser from 'lucide-react-native/icons/book-user';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,6 +14,7 @@ import {ConfirmationSheet} from '@app/components/ui/confirmation-sheet';
 import {EmptyState} from '@app/components/ui/empty-state';
 import {Header} from '@app/components/ui/header';
 import {Icon} from '@app/components/ui/icon';
+import {List} from '@app/components/ui/list';
 import {Panel} from '@app/components/ui/panel';
 import {Screen} from '@app/components/ui/screen';
 import {SearchField} from '@app/components/ui/search-field';
@@ -100,7 +100,7 @@ export const ContactListScreen = observer(({navigation}: Props) => {
       {matches.length === 0 ? (
         <View style={styles.placeholder}>{placeholder}</View>
       ) : (
-        <FlashList
+        <List
           data={matches}
           keyExtractor={({id}) => id}
           renderItem={({item}) => (
@@ -113,8 +113,6 @@ export const ContactListScreen = observer(({navigation}: Props) => {
               onPress={() => openDetails(item)}
             />
           )}
-          maintainVisibleContentPosition={{disabled: true}}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.rows}
         />
       )}

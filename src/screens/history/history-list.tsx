@@ -1,10 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
 import {type ReactNode, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {PagingFooter} from '@app/components/history/paging-footer';
 import {SuspiciousRow} from '@app/components/history/suspicious-row';
+import {List} from '@app/components/ui/list';
 import {SectionHeader} from '@app/components/ui/section-header';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {useRefreshControl} from '@app/components/ui/use-refresh-control';
@@ -34,9 +34,6 @@ import {HistoryEmptyState} from './history-empty-state';
 import {HistoryRow} from './history-row';
 import {HistoryPlaceholder, HistoryStaleBanner} from './history-status';
 import {useHistoryPaging} from './use-history-paging';
-
-/** FlashList would otherwise keep new rows above the top of the screen. */
-const SCROLL_ANCHORING = {disabled: true};
 
 interface HistoryListProps {
   filter: HistoryFilter;
@@ -138,7 +135,7 @@ const AddressHistoryList = observer(
     }
 
     return (
-      <FlashList
+      <List
         data={items}
         keyExtractor={item => item.key}
         getItemType={item => item.type}
@@ -152,7 +149,6 @@ const AddressHistoryList = observer(
         ListFooterComponent={renderFooter()}
         ListFooterComponentStyle={items.length === 0 ? styles.fill : undefined}
         onEndReached={paging.handleEndReached}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />

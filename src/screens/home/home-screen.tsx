@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
 import {StyleSheet} from 'react-native';
 
 import {AssetRow} from '@app/components/home/asset-row';
 import {AssetsHeader} from '@app/components/home/assets-header';
 import {HomeHeader} from '@app/components/home/home-header';
+import {List} from '@app/components/ui/list';
 import {Screen} from '@app/components/ui/screen';
 import {useRefreshControl} from '@app/components/ui/use-refresh-control';
 import {useToast} from '@app/components/ui/use-toast';
@@ -69,7 +69,7 @@ export const HomeScreen = observer(() => {
           onScan={() => navigation.navigate('Send', {shouldScan: true})}
         />
       }>
-      <FlashList
+      <List
         data={rows}
         keyExtractor={({token}) => token.id}
         renderItem={({item: asset}) => (
@@ -101,8 +101,6 @@ export const HomeScreen = observer(() => {
             onRetry={refreshData}
           />
         }
-        // Anchoring the first row would scroll the card when a notice appears above the list.
-        maintainVisibleContentPosition={{disabled: true}}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import {observer} from 'mobx-react-lite';
 import {type ReactNode, useState} from 'react';
@@ -8,6 +7,7 @@ import {TokenIcon} from '@app/components/tokens/token-icon';
 import {Badge} from '@app/components/ui/badge';
 import {EmptyState} from '@app/components/ui/empty-state';
 import {ErrorState} from '@app/components/ui/error-state';
+import {List} from '@app/components/ui/list';
 import {ListRow} from '@app/components/ui/list-row';
 import {SearchField} from '@app/components/ui/search-field';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
@@ -121,12 +121,10 @@ export const AssetPicker = observer((props: AssetPickerProps) => {
       {matches.length === 0 ? (
         renderPlaceholder()
       ) : (
-        <FlashList
+        <List
           data={matches}
           keyExtractor={({token}) => token.id}
           renderItem={({item}) => renderAsset(item)}
-          maintainVisibleContentPosition={{disabled: true}}
-          keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
         />
       )}

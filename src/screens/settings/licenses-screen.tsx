@@ -1,8 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Header} from '@app/components/ui/header';
+import {List} from '@app/components/ui/list';
 import {Screen} from '@app/components/ui/screen';
 import {SectionHeader} from '@app/components/ui/section-header';
 import {SettingsRow} from '@app/components/ui/settings-row';
@@ -34,7 +34,7 @@ export function LicensesScreen({navigation}: RootScreenProps<'Licenses'>) {
           onBack={navigation.goBack}
         />
       }>
-      <FlashList
+      <List
         data={licenses.libraries}
         keyExtractor={({name}) => name}
         renderItem={({item}) => renderNotice(item)}
@@ -45,7 +45,6 @@ export function LicensesScreen({navigation}: RootScreenProps<'Licenses'>) {
             <SectionHeader size="small" title={t('settings.about.libraries')} />
           </>
         }
-        maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.list}
       />
       <Sheet

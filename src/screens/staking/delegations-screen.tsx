@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
@@ -7,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '@app/components/ui/button';
 import {EmptyState} from '@app/components/ui/empty-state';
 import {ErrorState} from '@app/components/ui/error-state';
+import {List} from '@app/components/ui/list';
 import {Screen} from '@app/components/ui/screen';
 import {SegmentedControl} from '@app/components/ui/segmented-control';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
@@ -95,7 +95,7 @@ export const DelegationsScreen = observer(
             onPress={() => navigation.navigate('DelegateRecipient')}
           />
         }>
-        <FlashList
+        <List
           data={addresses[direction]}
           keyExtractor={counterpartyAddress => counterpartyAddress}
           renderItem={({item: counterpartyAddress}) => (
@@ -126,7 +126,6 @@ export const DelegationsScreen = observer(
             </View>
           }
           ListEmptyComponent={renderPlaceholder()}
-          maintainVisibleContentPosition={{disabled: true}}
           refreshControl={refreshControl}
           contentContainerStyle={styles.content}
         />

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Search from 'lucide-react-native/icons/search';
 import VoteIcon from 'lucide-react-native/icons/vote';
@@ -12,6 +11,7 @@ import {
 } from '@app/components/staking/representative-row';
 import {Chip} from '@app/components/ui/chip';
 import {EmptyState} from '@app/components/ui/empty-state';
+import {List} from '@app/components/ui/list';
 import {Notice} from '@app/components/ui/notice';
 import {SearchField} from '@app/components/ui/search-field';
 import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
@@ -136,7 +136,7 @@ export const RepresentativeList = observer(
     return (
       <>
         {!isCompact && <View style={styles.pinnedSummary}>{summary}</View>}
-        <FlashList
+        <List
           data={rows}
           keyExtractor={({address}) => address}
           renderItem={({item: representative}) => (
@@ -168,8 +168,6 @@ export const RepresentativeList = observer(
             )
           }
           keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{disabled: true}}
           contentContainerStyle={styles.content}
         />
       </>

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -11,6 +10,7 @@ import {Button} from '@app/components/ui/button';
 import {EmptyState} from '@app/components/ui/empty-state';
 import {ErrorState} from '@app/components/ui/error-state';
 import {Header} from '@app/components/ui/header';
+import {List} from '@app/components/ui/list';
 import {Notice} from '@app/components/ui/notice';
 import {Screen} from '@app/components/ui/screen';
 import {SearchField} from '@app/components/ui/search-field';
@@ -142,7 +142,7 @@ export const TokensScreen = observer(
               <DiscoveryNotice tokenIds={unidentifiedTokenIds} />
             )}
           </View>
-          <FlashList
+          <List
             key={filter}
             data={searchItems(items, query)}
             keyExtractor={({id}) => id}
@@ -164,8 +164,6 @@ export const TokensScreen = observer(
                 />
               )
             }
-            maintainVisibleContentPosition={{disabled: true}}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.list}
           />
         </>

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -6,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {Badge} from '@app/components/ui/badge';
 import {Button} from '@app/components/ui/button';
 import {Header} from '@app/components/ui/header';
+import {List} from '@app/components/ui/list';
 import {ListRow} from '@app/components/ui/list-row';
 import {Screen} from '@app/components/ui/screen';
 import {WalletThumbnail} from '@app/components/ui/wallet-thumbnail';
@@ -73,7 +73,7 @@ export const AddressScanScreen = observer(
             )}
           </>
         }>
-        <FlashList
+        <List
           data={activeAddresses}
           keyExtractor={({id}) => id}
           renderItem={({item: address}) => (
@@ -96,7 +96,6 @@ export const AddressScanScreen = observer(
               addedCount={activeAddresses.filter(isNew).length}
             />
           }
-          maintainVisibleContentPosition={{disabled: true}}
           contentContainerStyle={styles.list}
         />
       </Screen>

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import {observer} from 'mobx-react-lite';
@@ -9,6 +8,7 @@ import {Button} from '@app/components/ui/button';
 import {EmptyState} from '@app/components/ui/empty-state';
 import {Header} from '@app/components/ui/header';
 import {IconButton} from '@app/components/ui/icon-button';
+import {List} from '@app/components/ui/list';
 import {useHaptics} from '@app/components/ui/native-ui-context';
 import {Screen} from '@app/components/ui/screen';
 import {SearchField} from '@app/components/ui/search-field';
@@ -136,7 +136,7 @@ export const WalletsScreen = observer(
             />
           </View>
         )}
-        <FlashList
+        <List
           data={items}
           keyExtractor={({key}) => key}
           getItemType={({kind}) => kind}
@@ -149,9 +149,7 @@ export const WalletsScreen = observer(
               text={t('wallets.noMatch.text')}
             />
           }
-          maintainVisibleContentPosition={{disabled: true}}
           keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         />
         <WalletSheet page={sheetPage} onChange={setSheetPage} />

@@ -7,7 +7,6 @@ import {TokenWarning} from '@app/components/tokens/token-warning';
 import {DetailRow} from '@app/components/ui/detail-row';
 import {Notice} from '@app/components/ui/notice';
 import {Panel} from '@app/components/ui/panel';
-import {StaleBanner} from '@app/components/ui/stale-banner';
 import {Text} from '@app/components/ui/text';
 import {getTotalStakedSun, sumUnstakes} from '@app/core/account';
 import {formatTokenAmount} from '@app/core/amount-format';
@@ -28,6 +27,7 @@ import {useStores} from '@app/hooks/use-stores';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import {getRateDateText} from '@app/i18n/rate-date-text';
+import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 import {TokenContract} from '@app/screens/tokens/token-contract';
 import {SPACING} from '@app/theme/metrics';
 
@@ -46,7 +46,6 @@ function getAmountBaseUnits(
 
 /** Says why the balance is old or missing. */
 function BalanceNotice({token, portfolio}: AssetOverviewProps) {
-  const {clock} = useServices();
   const isOnline = useIsOnline();
   const {data, updatedTimeMs, refetch} = portfolio;
   const error = getBalanceError(portfolio, token.id);
@@ -66,14 +65,7 @@ function BalanceNotice({token, portfolio}: AssetOverviewProps) {
       />
     );
   }
-  return (
-    <StaleBanner
-      reason={isOnline ? getChainErrorMessage(error) : t('common.offline')}
-      updatedTimeMs={updatedTimeMs}
-      nowMs={clock.getWallTimeMs()}
-      onRetry={isOnline ? refetch : undefined}
-    />
-  );
+  return <StaleDataNotice query={{error, updatedTimeMs}} onRetry={refetch} />;
 }
 
 const TrxBreakdown = observer(

@@ -24,17 +24,17 @@ import {searchAddresses} from '@app/core/labeled-address';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
-import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import type {ContactsScreenProps} from '@app/navigation/contacts-routes';
+import {useAddressCopier} from '@app/screens/common/use-address-copier';
 import {SPACING} from '@app/theme/metrics';
 
 type Props = ContactsScreenProps<'ContactList'>;
 
 export const ContactListScreen = observer(({navigation}: Props) => {
   const {contacts: store} = useStores();
-  const {clipboard} = useServices();
+  const copyAddress = useAddressCopier();
   const offlineReason = useIsOnline() ? null : t('contacts.sendOffline');
   const {canSend} = usePermissionCheck(useSelectedAddress().base58);
   const {showToast} = useToast();
@@ -128,10 +128,7 @@ export const ContactListScreen = observer(({navigation}: Props) => {
               closeSheet();
               navigation.navigate('Send', {recipientAddress: contact.address});
             }}
-            onCopy={() => {
-              clipboard.writeText(contact.address);
-              showToast(t('common.addressCopied'));
-            }}
+            onCopy={() => copyAddress(contact.address)}
             onEdit={() => {
               closeSheet();
               navigation.navigate('ContactForm', {contactId: contact.id});

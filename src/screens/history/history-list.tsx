@@ -28,11 +28,12 @@ import {
   formatDayHeading,
   formatTime,
 } from '@app/i18n/time-format';
+import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 import {SPACING} from '@app/theme/metrics';
 
 import {HistoryEmptyState} from './history-empty-state';
 import {HistoryRow} from './history-row';
-import {HistoryPlaceholder, HistoryStaleBanner} from './history-status';
+import {HistoryPlaceholder} from './history-placeholder';
 import {useHistoryPaging} from './use-history-paging';
 
 interface HistoryListProps {
@@ -143,7 +144,9 @@ const AddressHistoryList = observer(
         ListHeaderComponent={
           <View style={styles.header}>
             {header}
-            {!isFailureExplained && <HistoryStaleBanner query={query} />}
+            {!isFailureExplained && (
+              <StaleDataNotice query={query} onRetry={query.refetch} />
+            )}
           </View>
         }
         ListFooterComponent={renderFooter()}

@@ -8,7 +8,7 @@ import {listFilterTokens} from '@app/core/history/filter-tokens';
 import {useHistorySources} from '@app/hooks/use-history';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
-import {NetworkBadge} from '@app/screens/settings/network-badge';
+import {NetworkBadge} from '@app/screens/common/network-badge';
 
 import {HistoryList} from './history-list';
 

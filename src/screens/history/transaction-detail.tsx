@@ -26,7 +26,7 @@ import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
 import {useWithdrawnAmount} from '@app/hooks/use-withdrawn-amount';
 import {t} from '@app/i18n/i18n';
-import {NetworkBadge} from '@app/screens/settings/network-badge';
+import {NetworkBadge} from '@app/screens/common/network-badge';
 
 import {useFollowUpAction} from './use-follow-up-action';
 import {useIsOverdue} from './use-is-overdue';

@@ -4,7 +4,6 @@ import {useMutation} from '@tanstack/react-query';
 import {useToast} from '@app/components/ui/use-toast';
 import type {HistoryEntry} from '@app/core/history/history-entry';
 import {getUnusedVoteCount} from '@app/core/staking/votes';
-import {serializeIntent} from '@app/core/transaction/intent';
 import {wasPaymentRepeated} from '@app/core/transaction/payment';
 import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
 import {useAccount} from '@app/hooks/use-account';
@@ -13,6 +12,7 @@ import {useIsOnline} from '@app/hooks/use-is-online';
 import {useStores} from '@app/hooks/use-stores';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
+import {useOpenReview} from '@app/screens/common/use-open-review';
 
 interface FollowUpAction {
   label: string;
@@ -28,6 +28,7 @@ export function useFollowUpAction(
   isOverdue: boolean,
 ): FollowUpAction | null {
   const navigation = useNavigation();
+  const openReview = useOpenReview();
   const isOnline = useIsOnline();
   const {showToast} = useToast();
   const expiryCheck = useExpiryCheck();
@@ -44,9 +45,7 @@ export function useFollowUpAction(
     expiryCheck.mutate(transaction, {
       onSuccess: ({status}) => {
         if (status === 'expired') {
-          navigation.navigate('Review', {
-            serializedIntent: serializeIntent(transaction.intent),
-          });
+          openReview(transaction.intent);
         }
       },
       onError: error => showToast(getChainErrorMessage(error), 'error'),

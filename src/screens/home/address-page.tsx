@@ -12,6 +12,7 @@ import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 
+import {useAddressCopier} from '@app/screens/common/use-address-copier';
 import {getBalanceText} from './balance-text';
 
 interface AddressPageProps {
@@ -24,7 +25,8 @@ interface AddressPageProps {
 export const AddressPage = observer(
   ({address, colorIndex, isInteractive}: AddressPageProps) => {
     const navigation = useNavigation();
-    const {clipboard, clock} = useServices();
+    const {clock} = useServices();
+    const copyAddress = useAddressCopier();
     const {network, settings, wallets} = useStores();
     const {showToast} = useToast();
     const portfolio = usePortfolio(address.base58, {isCacheOnly: true});
@@ -34,10 +36,9 @@ export const AddressPage = observer(
     const isNodeUsable = isOnline && portfolio.nodeError === null;
 
     // A copied address receives funds, so it needs the same check as on Receive.
-    const copyAddress = async () => {
+    const copyVerifiedAddress = async () => {
       if (await wallets.verifyAddress(address).catch(() => false)) {
-        clipboard.writeText(address.base58);
-        showToast(t('common.addressCopied'));
+        copyAddress(address.base58);
       } else {
         showToast(t('receive.copyFailure'), 'error');
       }
@@ -56,7 +57,7 @@ export const AddressPage = observer(
         isEnabled={isInteractive && address.id === wallets.selectedAddress?.id}
         canSend={canSend && isNodeUsable}
         canStake={canStake && isNodeUsable}
-        onCopy={copyAddress}
+        onCopy={copyVerifiedAddress}
         onSend={() => navigation.navigate('Send')}
         onReceive={() => navigation.navigate('Receive')}
         onStake={() => navigation.navigate('Tabs', {tab: 'staking'})}>

@@ -8,7 +8,6 @@ import {HomeHeader} from '@app/components/home/home-header';
 import {List} from '@app/components/ui/list';
 import {Screen} from '@app/components/ui/screen';
 import {useRefreshControl} from '@app/components/ui/use-refresh-control';
-import {useToast} from '@app/components/ui/use-toast';
 import {useAddressRefresh} from '@app/hooks/use-address-refresh';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
@@ -16,7 +15,7 @@ import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {usePortfolio} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useStores} from '@app/hooks/use-stores';
-import {t} from '@app/i18n/i18n';
+import {useSettingsUpdater} from '@app/screens/common/use-settings-updater';
 import {SPACING} from '@app/theme/metrics';
 
 import {AssetsPlaceholder} from './assets-placeholder';
@@ -27,7 +26,7 @@ const REFRESH_INTERVAL_MS = 60_000;
 export const HomeScreen = observer(() => {
   const navigation = useNavigation();
   const {network, settings, wallets} = useStores();
-  const {showToast} = useToast();
+  const updateSettings = useSettingsUpdater();
   const isOnline = useIsOnline();
   const address = useSelectedAddress().base58;
   const portfolio = usePortfolio(address, {
@@ -44,9 +43,7 @@ export const HomeScreen = observer(() => {
 
   const {areBalancesHidden} = settings.values;
   const toggleBalances = () =>
-    settings
-      .updateSettings({areBalancesHidden: !areBalancesHidden})
-      .catch(() => showToast(t('common.saveFailed'), 'error'));
+    updateSettings({areBalancesHidden: !areBalancesHidden});
 
   const {assets = [], hiddenCount = 0, isEmpty = false} = portfolio.data ?? {};
   // TRX is always listed. A token that the user added keeps the list on screen without a balance.

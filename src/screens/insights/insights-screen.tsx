@@ -14,11 +14,9 @@ import {useInsights} from '@app/hooks/use-insights';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
-import {
-  HistoryPlaceholder,
-  HistoryStaleBanner,
-} from '@app/screens/history/history-status';
-import {NetworkBadge} from '@app/screens/settings/network-badge';
+import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
+import {HistoryPlaceholder} from '@app/screens/history/history-placeholder';
+import {NetworkBadge} from '@app/screens/common/network-badge';
 
 import {FeesRow} from './fees-row';
 import {IncompleteNotice} from './incomplete-notice';
@@ -93,7 +91,7 @@ export const InsightsScreen = observer(() => {
         value={period}
         onChange={setPeriod}
       />
-      <HistoryStaleBanner query={query} />
+      <StaleDataNotice query={query} onRetry={query.refetch} />
       {isIncomplete && (
         <IncompleteNotice query={query} onRetry={resumeLoading} />
       )}

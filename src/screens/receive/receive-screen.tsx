@@ -21,11 +21,13 @@ import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
-import {NetworkBadge} from '@app/screens/settings/network-badge';
+import {NetworkBadge} from '@app/screens/common/network-badge';
+import {useAddressCopier} from '@app/screens/common/use-address-copier';
 
 export const ReceiveScreen = observer(
   ({navigation}: RootScreenProps<'Receive'>) => {
-    const {clipboard, externalApps} = useServices();
+    const {externalApps} = useServices();
+    const copyAddress = useAddressCopier();
     const {network, wallets} = useStores();
     const {showToast} = useToast();
     const address = useSelectedAddress();
@@ -36,10 +38,6 @@ export const ReceiveScreen = observer(
     const hasCheckFailed =
       error !== null || (!isOnline && account === undefined);
 
-    const copyAddress = () => {
-      clipboard.writeText(address.base58);
-      showToast(t('common.addressCopied'));
-    };
     const shareAddress = () =>
       externalApps
         .shareText(address.base58)
@@ -76,7 +74,7 @@ export const ReceiveScreen = observer(
               icon={Copy}
               variant="secondary"
               isDisabled={!isVerified}
-              onPress={copyAddress}
+              onPress={() => copyAddress(address.base58)}
             />
             <Button
               label={t('common.share')}

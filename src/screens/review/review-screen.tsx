@@ -26,7 +26,7 @@ import {useStores} from '@app/hooks/use-stores';
 import {useToken} from '@app/hooks/use-token';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
-import {NetworkBadge} from '@app/screens/settings/network-badge';
+import {NetworkBadge} from '@app/screens/common/network-badge';
 
 import {IntentSummary} from './intent-summary';
 import {ReviewFindings, ReviewWarnings} from './review-checks';

@@ -30,7 +30,7 @@ import {useRecipientCheck} from '@app/hooks/use-recipient-check';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {getAmountErrorMessage} from '@app/i18n/amount-error-message';
 import {t} from '@app/i18n/i18n';
-import {NetworkBadge} from '@app/screens/settings/network-badge';
+import {NetworkBadge} from '@app/screens/common/network-badge';
 
 import {useSendDraft} from './send-draft-context';
 

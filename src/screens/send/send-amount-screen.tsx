@@ -5,13 +5,13 @@ import {ErrorState} from '@app/components/ui/error-state';
 import {Header} from '@app/components/ui/header';
 import {Screen} from '@app/components/ui/screen';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
-import {serializeIntent} from '@app/core/transaction/intent';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {type TokenQuery, useToken} from '@app/hooks/use-token';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import type {SendScreenProps} from '@app/navigation/send-routes';
 
+import {useOpenReview} from '@app/screens/common/use-open-review';
 import {AssetSheet} from './asset-sheet';
 import {PaymentForm} from './payment-form';
 
@@ -33,6 +33,7 @@ export const SendAmountScreen = observer(({navigation, route}: Props) => {
   const {recipientAddress, tokenId} = route.params;
   const tokenQuery = useToken(tokenId);
   const isOnline = useIsOnline();
+  const openReview = useOpenReview();
   const [isChoosingAsset, setIsChoosingAsset] = useState(false);
   const errorMessage = getTokenErrorMessage(tokenQuery, isOnline);
 
@@ -45,11 +46,7 @@ export const SendAmountScreen = observer(({navigation, route}: Props) => {
           recipientAddress={recipientAddress}
           onBack={navigation.goBack}
           onChangeAsset={() => setIsChoosingAsset(true)}
-          onReview={intent =>
-            navigation.navigate('Review', {
-              serializedIntent: serializeIntent(intent),
-            })
-          }
+          onReview={openReview}
         />
       ) : (
         <Screen

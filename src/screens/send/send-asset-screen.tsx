@@ -3,7 +3,7 @@ import {Screen} from '@app/components/ui/screen';
 import {selectToken} from '@app/core/send-draft';
 import {t} from '@app/i18n/i18n';
 import type {SendScreenProps} from '@app/navigation/send-routes';
-import {NetworkBadge} from '@app/screens/settings/network-badge';
+import {NetworkBadge} from '@app/screens/common/network-badge';
 
 import {AssetPicker} from './asset-picker';
 import {useSendDraft} from './send-draft-context';

@@ -2,7 +2,6 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 
 import {PaymentRequestPanel} from '@app/components/send/payment-request-panel';
-import {Header} from '@app/components/ui/header';
 import {Notice} from '@app/components/ui/notice';
 import {groupDigits} from '@app/core/amount-format';
 import type {PaymentRequest} from '@app/core/payment-request';
@@ -14,7 +13,7 @@ import {
 import {useTokenClassifier} from '@app/hooks/use-token';
 import {t} from '@app/i18n/i18n';
 import type {SendScreenProps} from '@app/navigation/send-routes';
-import {NetworkBadge} from '@app/screens/settings/network-badge';
+import {FlowHeader} from '@app/screens/common/flow-header';
 
 import {AssetSheet} from './asset-sheet';
 import {RecipientForm} from './recipient-form';
@@ -54,13 +53,9 @@ export const SendRecipientScreen = observer(({navigation, route}: Props) => {
   };
 
   const symbol = draft.tokenId && findToken(draft.tokenId)?.symbol;
-  const isFirstScreen = navigation.getState().routes[0]?.key === route.key;
   const header = (
-    <Header
+    <FlowHeader
       title={symbol ? t('send.titleWithSymbol', {symbol}) : t('send.title')}
-      badge={<NetworkBadge />}
-      onBack={isFirstScreen ? undefined : navigation.goBack}
-      onClose={isFirstScreen ? navigation.goBack : undefined}
     />
   );
   const unnamedAssetNotice = request?.amountText && (

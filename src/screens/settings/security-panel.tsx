@@ -16,7 +16,7 @@ import {useStores} from '@app/hooks/use-stores';
 import {getBiometryName} from '@app/i18n/biometry-name';
 import {t} from '@app/i18n/i18n';
 
-import {useSettingsUpdater} from './use-settings-updater';
+import {useSettingsUpdater} from '@app/screens/common/use-settings-updater';
 
 const AUTO_LOCK_DELAYS_SECONDS = [0, 30, 60, 300, 900];
 

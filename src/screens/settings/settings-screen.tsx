@@ -29,7 +29,7 @@ import {t} from '@app/i18n/i18n';
 import {formatDate} from '@app/i18n/time-format';
 
 import {SecurityPanel} from './security-panel';
-import {useSettingsUpdater} from './use-settings-updater';
+import {useSettingsUpdater} from '@app/screens/common/use-settings-updater';
 
 export const SettingsScreen = observer(() => {
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import {t} from '@app/i18n/i18n';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
 import {RecipientForm} from '@app/screens/send/recipient-form';
 
-import {FlowHeader} from './flow-header';
+import {FlowHeader} from '@app/screens/common/flow-header';
 
 export function DelegateRecipientScreen({
   navigation,

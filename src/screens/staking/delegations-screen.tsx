@@ -24,9 +24,9 @@ import type {StakingScreenProps} from '@app/navigation/staking-routes';
 import {SPACING} from '@app/theme/metrics';
 
 import {CounterpartyPanel} from './counterparty-panel';
-import {FlowHeader} from './flow-header';
+import {FlowHeader} from '@app/screens/common/flow-header';
 import {describeLoadFailure} from './load-failure';
-import {StaleDataNotice} from './stale-data-notice';
+import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 
 const DIRECTIONS = ['outgoing', 'incoming'] as const;
 type Direction = (typeof DIRECTIONS)[number];

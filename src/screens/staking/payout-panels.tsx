@@ -7,7 +7,7 @@ import {useBlockTime} from '@app/hooks/use-block-time';
 import type {CachedQuery} from '@app/hooks/use-cached-query';
 import {useStores} from '@app/hooks/use-stores';
 
-import {useOpenReview} from './use-open-review';
+import {useOpenReview} from '@app/screens/common/use-open-review';
 
 interface PayoutPanelsProps {
   account: Account;

@@ -35,9 +35,9 @@ import {
 } from '@app/i18n/staking-text';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
 
-import {FlowHeader} from './flow-header';
+import {FlowHeader} from '@app/screens/common/flow-header';
 import {describeLoadFailure} from './load-failure';
-import {StaleDataNotice} from './stale-data-notice';
+import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 
 const MAX_TRANSFER_COUNT = 9999n;
 

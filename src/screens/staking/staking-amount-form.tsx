@@ -21,8 +21,8 @@ import {t} from '@app/i18n/i18n';
 import {describeIntentIssue} from '@app/i18n/intent-issue-text';
 import {maskAmount} from '@app/i18n/staking-text';
 
-import {FlowHeader} from './flow-header';
-import {useOpenReview} from './use-open-review';
+import {FlowHeader} from '@app/screens/common/flow-header';
+import {useOpenReview} from '@app/screens/common/use-open-review';
 
 interface StakingAmountFormProps {
   intent: IntentOf<'stake' | 'unstake' | 'delegate' | 'undelegate'>;

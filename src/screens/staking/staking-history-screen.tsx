@@ -3,7 +3,7 @@ import {Screen} from '@app/components/ui/screen';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
 import {HistoryList} from '@app/screens/history/history-list';
-import {NetworkBadge} from '@app/screens/settings/network-badge';
+import {NetworkBadge} from '@app/screens/common/network-badge';
 
 export function StakingHistoryScreen({
   navigation,

@@ -19,12 +19,12 @@ import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {useReward} from '@app/hooks/use-reward';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
-import {NetworkBadge} from '@app/screens/settings/network-badge';
+import {NetworkBadge} from '@app/screens/common/network-badge';
 
 import {describeLoadFailure} from './load-failure';
 import {StakingIntroduction} from './staking-introduction';
 import {StakingOverview} from './staking-overview';
-import {StaleDataNotice} from './stale-data-notice';
+import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 
 const REFRESH_INTERVAL_MS = 60_000;
 

@@ -28,7 +28,7 @@ import type {RepresentativeView} from '@app/navigation/staking-routes';
 import {DiscardVotesPrompt} from './discard-votes-prompt';
 import {RepresentativeList} from './representative-list';
 import {RepresentativeSheet} from './representative-sheet';
-import {useOpenReview} from './use-open-review';
+import {useOpenReview} from '@app/screens/common/use-open-review';
 
 interface VoteFormProps {
   header: ReactNode;

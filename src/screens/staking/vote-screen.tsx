@@ -15,9 +15,9 @@ import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
 
-import {FlowHeader} from './flow-header';
+import {FlowHeader} from '@app/screens/common/flow-header';
 import {describeLoadFailure} from './load-failure';
-import {StaleDataNotice} from './stale-data-notice';
+import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 import {VoteForm} from './vote-form';
 
 export const VoteScreen = observer(

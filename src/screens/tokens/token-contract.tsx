@@ -1,16 +1,12 @@
 import {ContractPanel} from '@app/components/tokens/contract-panel';
-import {useToast} from '@app/components/ui/use-toast';
-import {useServices} from '@app/hooks/use-services';
-import {t} from '@app/i18n/i18n';
+import {useAddressCopier} from '@app/screens/common/use-address-copier';
 
 export function TokenContract({contractAddress}: {contractAddress: string}) {
-  const {clipboard} = useServices();
-  const {showToast} = useToast();
-  const copyAddress = () => {
-    clipboard.writeText(contractAddress);
-    showToast(t('common.addressCopied'));
-  };
+  const copyAddress = useAddressCopier();
   return (
-    <ContractPanel contractAddress={contractAddress} onCopy={copyAddress} />
+    <ContractPanel
+      contractAddress={contractAddress}
+      onCopy={() => copyAddress(contractAddress)}
+    />
   );
 }

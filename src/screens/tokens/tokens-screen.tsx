@@ -17,18 +17,17 @@ import {SearchField} from '@app/components/ui/search-field';
 import {SegmentedControl} from '@app/components/ui/segmented-control';
 import {Sheet} from '@app/components/ui/sheet';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
-import {StaleBanner} from '@app/components/ui/stale-banner';
 import {formatInteger} from '@app/core/amount-format';
 import type {Asset} from '@app/core/portfolio';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
 import {type Portfolio, usePortfolio} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
-import {useServices} from '@app/hooks/use-services';
 import {useTokenDiscovery} from '@app/hooks/use-token-discovery';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
+import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 import {SPACING} from '@app/theme/metrics';
 
 import {AddTokenForm} from './add-token-form';
@@ -82,7 +81,6 @@ const DiscoveryNotice = observer(
 
 export const TokensScreen = observer(
   ({navigation}: RootScreenProps<'Tokens'>) => {
-    const {clock} = useServices();
     const isOnline = useIsOnline();
     const {data, updatedTimeMs, error, isFetching, refetch} = usePortfolio(
       useSelectedAddress().base58,
@@ -130,13 +128,9 @@ export const TokensScreen = observer(
               />
             )}
             {isStale && updatedTimeMs !== undefined ? (
-              <StaleBanner
-                reason={
-                  isOnline ? getChainErrorMessage(error) : t('common.offline')
-                }
-                updatedTimeMs={updatedTimeMs}
-                nowMs={clock.getWallTimeMs()}
-                onRetry={isOnline ? refetch : undefined}
+              <StaleDataNotice
+                query={{error, updatedTimeMs}}
+                onRetry={refetch}
               />
             ) : (
               <DiscoveryNotice tokenIds={unidentifiedTokenIds} />

@@ -15,7 +15,7 @@ import {useAddressScan} from '@app/hooks/use-address-scan';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
-import {NetworkBadge} from '@app/screens/settings/network-badge';
+import {NetworkBadge} from '@app/screens/common/network-badge';
 import {SPACING} from '@app/theme/metrics';
 
 import {ScanSummary} from './scan-summary';

@@ -21,7 +21,7 @@ import {useStores} from '@app/hooks/use-stores';
 import {getDefaultAddressName} from '@app/i18n/default-address-name';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
-import {NetworkBadge} from '@app/screens/settings/network-badge';
+import {NetworkBadge} from '@app/screens/common/network-badge';
 import {SPACING} from '@app/theme/metrics';
 
 import {CachedAddressRow} from './cached-address-row';

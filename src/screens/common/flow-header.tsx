@@ -5,9 +5,9 @@ import {
 } from '@react-navigation/native';
 
 import {Header} from '@app/components/ui/header';
-import {NetworkBadge} from '@app/screens/settings/network-badge';
+import {NetworkBadge} from './network-badge';
 
-/** Any staking screen can be the first of the flow. That one closes it, and the others go back. */
+/** The first screen of a flow closes it, and the others go back. */
 export function FlowHeader({title}: {title: string}) {
   const navigation = useNavigation();
   const {key} = useRoute();

@@ -1,30 +1,10 @@
 import type {ReactNode} from 'react';
 
 import {ErrorState} from '@app/components/ui/error-state';
-import {StaleBanner} from '@app/components/ui/stale-banner';
 import type {HistoryQuery} from '@app/hooks/use-history';
 import {useIsOnline} from '@app/hooks/use-is-online';
-import {useServices} from '@app/hooks/use-services';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
-
-/** Says why cached history could not be refreshed. */
-export function HistoryStaleBanner({query}: {query: HistoryQuery}) {
-  const {clock} = useServices();
-  const isOnline = useIsOnline();
-  const {error, refetch, updatedTimeMs} = query;
-  if (updatedTimeMs === undefined || (isOnline && error === null)) {
-    return null;
-  }
-  return (
-    <StaleBanner
-      reason={isOnline ? getChainErrorMessage(error) : t('common.offline')}
-      updatedTimeMs={updatedTimeMs}
-      nowMs={clock.getWallTimeMs()}
-      onRetry={isOnline ? refetch : undefined}
-    />
-  );
-}
 
 interface HistoryPlaceholderProps {
   query: HistoryQuery;

@@ -6,7 +6,7 @@ import {
 import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 
-/** Holds back navigation from a form with unsaved changes. Spread `sheetProps` on a `ConfirmationSheet`. */
+/** Prevents navigation away from a form with unsaved changes. Spread `sheetProps` on a `ConfirmationSheet`. */
 export function useDiscardGuard(hasChanges: boolean) {
   const navigation = useNavigation();
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
@@ -21,6 +21,13 @@ export function useDiscardGuard(hasChanges: boolean) {
     }
   });
 
+  function discardChanges() {
+    setLeaveAction(null);
+    if (leaveAction) {
+      navigation.dispatch(leaveAction);
+    }
+  }
+
   return {
     leaveAfterSave() {
       isSaved.current = true;
@@ -29,7 +36,7 @@ export function useDiscardGuard(hasChanges: boolean) {
     sheetProps: {
       isVisible: leaveAction !== null,
       isDestructive: true,
-      onConfirm: () => leaveAction && navigation.dispatch(leaveAction),
+      onConfirm: discardChanges,
       onCancel: () => setLeaveAction(null),
     },
   };

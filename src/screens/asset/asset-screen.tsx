@@ -14,8 +14,8 @@ import {Screen} from '@app/components/ui/screen';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {TRX} from '@app/core/token';
 import {useIsOnline} from '@app/hooks/use-is-online';
-import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
 import {usePermissionCheck} from '@app/hooks/use-permission-check';
+import {usePollingOptions} from '@app/hooks/use-polling-options';
 import {getBalanceError, usePortfolio} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {
@@ -32,7 +32,6 @@ import {TokenSheet} from '@app/screens/tokens/token-sheet';
 
 import {AssetOverview} from './asset-overview';
 
-const REFRESH_INTERVAL_MS = 60_000;
 const HEADER_ICON_SIZE = 24;
 
 function TokenPlaceholder({token, error, refetch}: TokenQuery) {
@@ -64,10 +63,7 @@ export const AssetScreen = observer(
     const isOnline = useIsOnline();
     const address = useSelectedAddress().base58;
     const {canSend} = usePermissionCheck(address);
-    const portfolio = usePortfolio(address, {
-      isCacheOnly: !useIsScreenActive(),
-      refetchIntervalMs: REFRESH_INTERVAL_MS,
-    });
+    const portfolio = usePortfolio(address, usePollingOptions());
     const isStale = !isOnline || getBalanceError(portfolio, tokenId) !== null;
     const tokenQuery = useToken(tokenId);
     const {findToken} = useTokenClassifier();

@@ -10,8 +10,8 @@ import {Screen} from '@app/components/ui/screen';
 import {useRefreshControl} from '@app/components/ui/use-refresh-control';
 import {useAddressRefresh} from '@app/hooks/use-address-refresh';
 import {useIsOnline} from '@app/hooks/use-is-online';
-import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
 import {usePermissionCheck} from '@app/hooks/use-permission-check';
+import {usePollingOptions} from '@app/hooks/use-polling-options';
 import {usePortfolio} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useStores} from '@app/hooks/use-stores';
@@ -21,18 +21,13 @@ import {SPACING} from '@app/theme/metrics';
 import {AssetsPlaceholder} from './assets-placeholder';
 import {HomeSummary} from './home-summary';
 
-const REFRESH_INTERVAL_MS = 60_000;
-
 export const HomeScreen = observer(() => {
   const navigation = useNavigation();
   const {network, settings, wallets} = useStores();
   const updateSettings = useSettingsUpdater();
   const isOnline = useIsOnline();
   const address = useSelectedAddress().base58;
-  const portfolio = usePortfolio(address, {
-    isCacheOnly: !useIsScreenActive(),
-    refetchIntervalMs: REFRESH_INTERVAL_MS,
-  });
+  const portfolio = usePortfolio(address, usePollingOptions());
 
   const {canSend} = usePermissionCheck(address);
 

@@ -14,8 +14,8 @@ import {hasStakingActivity} from '@app/core/staking/staking-activity';
 import {useAccount} from '@app/hooks/use-account';
 import {useAddressRefresh} from '@app/hooks/use-address-refresh';
 import {useIsOnline} from '@app/hooks/use-is-online';
-import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
 import {usePermissionCheck} from '@app/hooks/use-permission-check';
+import {usePollingOptions} from '@app/hooks/use-polling-options';
 import {useReward} from '@app/hooks/use-reward';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
@@ -26,18 +26,13 @@ import {StakingIntroduction} from './staking-introduction';
 import {StakingOverview} from './staking-overview';
 import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 
-const REFRESH_INTERVAL_MS = 60_000;
-
 /** The Staking tab. */
 export const StakingScreen = observer(() => {
   const navigation = useNavigation();
   const address = useSelectedAddress().base58;
   const isOnline = useIsOnline();
   const refreshAddress = useAddressRefresh(address);
-  const queryOptions = {
-    isCacheOnly: !useIsScreenActive(),
-    refetchIntervalMs: REFRESH_INTERVAL_MS,
-  };
+  const queryOptions = usePollingOptions();
   const accountQuery = useAccount(address, queryOptions);
   const permissions = usePermissionCheck(address);
   const rewardQuery = useReward(address, queryOptions);

@@ -20,7 +20,7 @@ import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {formatInteger} from '@app/core/amount-format';
 import type {Asset} from '@app/core/portfolio';
 import {useIsOnline} from '@app/hooks/use-is-online';
-import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
+import {usePollingOptions} from '@app/hooks/use-polling-options';
 import {type Portfolio, usePortfolio} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useTokenDiscovery} from '@app/hooks/use-token-discovery';
@@ -34,7 +34,6 @@ import {AddTokenForm} from './add-token-form';
 import {TokenSheet} from './token-sheet';
 
 const MIN_SEARCHABLE_COUNT = 12;
-const REFRESH_INTERVAL_MS = 60_000;
 
 type Filter = 'hidden' | 'shown';
 
@@ -84,10 +83,7 @@ export const TokensScreen = observer(
     const isOnline = useIsOnline();
     const {data, updatedTimeMs, error, isFetching, refetch} = usePortfolio(
       useSelectedAddress().base58,
-      {
-        isCacheOnly: !useIsScreenActive(),
-        refetchIntervalMs: REFRESH_INTERVAL_MS,
-      },
+      usePollingOptions(),
     );
     const [filter, setFilter] = useState<Filter>('hidden');
     const [query, setQuery] = useState('');

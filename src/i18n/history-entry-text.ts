@@ -1,4 +1,4 @@
-import {MINUS_SIGN, formatInteger} from '@app/core/amount-format';
+import {MINUS_SIGN} from '@app/core/amount-format';
 import {
   type HistoryEntry,
   getEntryAmount,
@@ -12,6 +12,7 @@ import {sumVotes} from '@app/core/staking/votes';
 import {isPayment} from '@app/core/transaction/payment';
 
 import {t} from './i18n';
+import {formatVoteCount} from './staking-text';
 
 const TRANSFER_TITLE_KEYS = {
   in: 'received',
@@ -62,12 +63,6 @@ export function getAmountSign(entry: HistoryEntry): string {
     return SIGNS.in;
   }
   return isTransferOperation(entry.operation) ? SIGNS[entry.direction] : '';
-}
-
-export function formatVoteCount(voteCount: bigint): string {
-  return voteCount === 1n
-    ? t('history.row.votesOne')
-    : t('history.row.votes', {total: formatInteger(voteCount)});
 }
 
 /** "−250.00 USDT", "Unlimited USDT" or "18,000 votes". `null` for an entry with no amount. */

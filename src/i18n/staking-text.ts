@@ -5,6 +5,7 @@ import {formatInteger, formatRoundedAmount} from '@app/core/amount-format';
 import {formatPercent} from '@app/core/fiat';
 import {SUN_PER_TRX, TRX} from '@app/core/token';
 
+import {createCountOptions} from './count-options';
 import {t} from './i18n';
 
 /** For overviews: `18,000`, `3,340.52`. Reviews show the exact amount. */
@@ -15,15 +16,6 @@ export function formatShortAmount(amountSun: bigint): string {
 /** `18,000 TRX` */
 export function formatShortTrx(amountSun: bigint): string {
   return `${formatShortAmount(amountSun)} ${TRX.symbol}`;
-}
-
-export function maskAmount(amountText: string, isHidden: boolean): string {
-  return isHidden ? t('common.hiddenAmount') : amountText;
-}
-
-/** The options of a plural string that shows its count as `{{number}}`. */
-export function createCountOptions(count: bigint | number) {
-  return {count: Number(count), number: formatInteger(count)};
 }
 
 /** `1,000 votes` */

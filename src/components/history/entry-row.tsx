@@ -9,12 +9,14 @@ import {
   getCounterpartyAddress,
   isUnsuccessful,
 } from '@app/core/history/history-entry';
+import {createCountOptions} from '@app/i18n/count-options';
 import {
   formatEntryAmount,
   getAmountSign,
   getEntryTitle,
 } from '@app/i18n/history-entry-text';
 import {t} from '@app/i18n/i18n';
+import {maskAmount} from '@app/i18n/mask-amount';
 import {SIZES, SPACING} from '@app/theme/metrics';
 
 import {EntryTile} from './entry-tile';
@@ -52,10 +54,10 @@ function describeEntry(
     return shortenAddress(counterpartyAddress);
   }
   if (operation.type === 'vote') {
-    const total = operation.votes.length;
-    return total === 1
-      ? t('history.row.representativesOne')
-      : t('history.row.representatives', {total});
+    return t(
+      'history.row.representatives',
+      createCountOptions(operation.votes.length),
+    );
   }
   return 'resource' in operation
     ? t(`history.resources.${operation.resource}`)
@@ -104,7 +106,7 @@ export function EntryRow(props: EntryRowProps) {
               align="right"
               isTabular
               style={[styles.value, isVoid && styles.void]}>
-              {areBalancesHidden ? t('common.hiddenAmount') : amountText}
+              {maskAmount(amountText, areBalancesHidden)}
             </Text>
           )}
         </View>

@@ -2,7 +2,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import {StyleSheet, View} from 'react-native';
 
 import {Notice} from '@app/components/ui/notice';
-import {formatInteger} from '@app/core/amount-format';
+import {createCountOptions} from '@app/i18n/count-options';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
 
@@ -17,10 +17,10 @@ export function SuspiciousRow({
   isExpanded,
   onToggle,
 }: SuspiciousRowProps) {
-  const hiddenText =
-    entryCount === 1
-      ? t('history.suspicious.hiddenOne')
-      : t('history.suspicious.hidden', {total: formatInteger(entryCount)});
+  const hiddenText = t(
+    'history.suspicious.hidden',
+    createCountOptions(entryCount),
+  );
   return (
     <View style={styles.row}>
       <Notice

@@ -5,8 +5,8 @@ import {
   getTargetAddress,
 } from '@app/core/history/history-entry';
 import type {LabeledAddress} from '@app/core/labeled-address';
-import {formatVoteCount} from '@app/i18n/history-entry-text';
 import {t} from '@app/i18n/i18n';
+import {formatVoteCount} from '@app/i18n/staking-text';
 
 interface AddressRowProps {
   label: string;

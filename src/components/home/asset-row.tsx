@@ -11,7 +11,7 @@ import {
 } from '@app/core/fiat';
 import type {Asset} from '@app/core/portfolio';
 import type {FiatCurrency} from '@app/core/price';
-import {t} from '@app/i18n/i18n';
+import {maskAmount} from '@app/i18n/mask-amount';
 import {CHANGE_COLORS} from '@app/theme/colors';
 
 const EN_SPACE = '\u2002';
@@ -51,11 +51,10 @@ export function AssetRow({
         token.status !== 'verified' && <TokenBadge status={token.status} />
       }
       subtitle={priceLine ?? token.name}
-      value={
-        areBalancesHidden
-          ? t('common.hiddenAmount')
-          : formatRoundedAmount(amountBaseUnits, token.decimals)
-      }
+      value={maskAmount(
+        formatRoundedAmount(amountBaseUnits, token.decimals),
+        areBalancesHidden,
+      )}
       subvalue={value && !areBalancesHidden && formatFiat(value, currency)}
       onPress={onPress}
     />

@@ -1,8 +1,8 @@
 import {Avatar} from '@app/components/ui/avatar';
 import {ListRow} from '@app/components/ui/list-row';
 import {shortenAddress} from '@app/core/address';
-import {formatInteger} from '@app/core/amount-format';
 import type {Counterparty} from '@app/core/insights/insights';
+import {createCountOptions} from '@app/i18n/count-options';
 import {t} from '@app/i18n/i18n';
 
 interface CounterpartyRowProps {
@@ -23,11 +23,7 @@ export function CounterpartyRow({
     <ListRow
       tile={<Avatar name={name} colorSeed={address} />}
       title={name}
-      subtitle={
-        transferCount === 1
-          ? t('insights.transfersOne')
-          : t('insights.transfers', {total: formatInteger(transferCount)})
-      }
+      subtitle={t('insights.transfers', createCountOptions(transferCount))}
       value={volumeText}
       subvalue={volumeText === null && t('insights.noPrice')}
     />

@@ -9,6 +9,7 @@ import type {Insights} from '@app/core/insights/insights';
 import type {InsightsPeriod} from '@app/core/insights/period';
 import type {FiatCurrency} from '@app/core/price';
 import {t} from '@app/i18n/i18n';
+import {maskAmount} from '@app/i18n/mask-amount';
 import {SPACING} from '@app/theme/metrics';
 
 import {AssetFlowRow} from './asset-flow-row';
@@ -50,7 +51,7 @@ export function FlowPanel({
 }: FlowPanelProps) {
   const {totals, buckets, assets} = insights;
   const formatValue = (value: Decimal) =>
-    areBalancesHidden ? t('common.hiddenAmount') : formatFiat(value, currency);
+    maskAmount(formatFiat(value, currency), areBalancesHidden);
   return (
     <Panel style={styles.panel}>
       {assets.some(asset => asset.values !== null) && (

@@ -5,11 +5,8 @@ import {
 } from '@app/core/staking/resource-conversion';
 import {isDelegationLocked} from '@app/core/staking-limits';
 import {t} from '@app/i18n/i18n';
-import {
-  formatResourceUnits,
-  formatShortTrx,
-  maskAmount,
-} from '@app/i18n/staking-text';
+import {maskAmount} from '@app/i18n/mask-amount';
+import {formatResourceUnits, formatShortTrx} from '@app/i18n/staking-text';
 import {formatDeadline} from '@app/i18n/time-format';
 
 import {ActionRow} from './action-row';

@@ -1,7 +1,8 @@
 import {RESOURCES} from '@app/core/account';
 import type {StakePlan} from '@app/core/staking/planner';
 import {t} from '@app/i18n/i18n';
-import {formatShortTrx, maskAmount} from '@app/i18n/staking-text';
+import {maskAmount} from '@app/i18n/mask-amount';
+import {formatShortTrx} from '@app/i18n/staking-text';
 import {createThemedStyles} from '@app/theme/themed-styles';
 
 import {DetailRow} from '../ui/detail-row';

@@ -3,7 +3,8 @@ import {View} from 'react-native';
 import {formatCompactInteger, formatInteger} from '@app/core/amount-format';
 import type {RankedRepresentative} from '@app/core/staking/representative-ranking';
 import {t} from '@app/i18n/i18n';
-import {formatApr, formatVoteCount, maskAmount} from '@app/i18n/staking-text';
+import {maskAmount} from '@app/i18n/mask-amount';
+import {formatApr, formatVoteCount} from '@app/i18n/staking-text';
 import {RADII, SIZES, SPACING} from '@app/theme/metrics';
 import {createThemedStyles} from '@app/theme/themed-styles';
 

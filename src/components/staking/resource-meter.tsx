@@ -6,7 +6,7 @@ import {formatCompactInteger} from '@app/core/amount-format';
 import {sumBigInts} from '@app/core/bigint-math';
 import {type ResourcePool, getAvailableUnits} from '@app/core/resources';
 import {t} from '@app/i18n/i18n';
-import {maskAmount} from '@app/i18n/staking-text';
+import {maskAmount} from '@app/i18n/mask-amount';
 import {SPACING} from '@app/theme/metrics';
 
 import {RESOURCE_APPEARANCE} from './resource-appearance';

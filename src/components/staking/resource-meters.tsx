@@ -7,8 +7,8 @@ import {
   countFreeTransactions,
 } from '@app/core/staking/resource-recovery';
 import {computeTrxTransferCost} from '@app/core/staking/transfer-cost';
+import {createCountOptions} from '@app/i18n/count-options';
 import {t} from '@app/i18n/i18n';
-import {createCountOptions} from '@app/i18n/staking-text';
 
 import {ResourceMeter} from './resource-meter';
 import {ButtonRow} from '../ui/button-row';

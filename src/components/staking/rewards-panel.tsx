@@ -3,7 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import type {Account} from '@app/core/account';
 import {getNextClaimTimeMs} from '@app/core/staking-limits';
 import {t} from '@app/i18n/i18n';
-import {formatShortTrx, maskAmount} from '@app/i18n/staking-text';
+import {maskAmount} from '@app/i18n/mask-amount';
+import {formatShortTrx} from '@app/i18n/staking-text';
 import {formatCountdown} from '@app/i18n/time-format';
 import {SPACING} from '@app/theme/metrics';
 

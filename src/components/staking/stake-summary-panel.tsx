@@ -8,11 +8,8 @@ import {
   sumUnstakes,
 } from '@app/core/account';
 import {t} from '@app/i18n/i18n';
-import {
-  formatShortAmount,
-  formatShortTrx,
-  maskAmount,
-} from '@app/i18n/staking-text';
+import {maskAmount} from '@app/i18n/mask-amount';
+import {formatShortAmount, formatShortTrx} from '@app/i18n/staking-text';
 import type {ColorToken} from '@app/theme/colors';
 import {SPACING} from '@app/theme/metrics';
 import {useTheme} from '@app/theme/theme';

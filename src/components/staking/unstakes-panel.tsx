@@ -4,7 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {type Unstake, sumUnstakes} from '@app/core/account';
 import {partitionUnstakes} from '@app/core/staking/stake-effects';
 import {t} from '@app/i18n/i18n';
-import {formatShortTrx, maskAmount} from '@app/i18n/staking-text';
+import {maskAmount} from '@app/i18n/mask-amount';
+import {formatShortTrx} from '@app/i18n/staking-text';
 import {formatCountdown, formatDeadline} from '@app/i18n/time-format';
 
 import {ActionRow} from './action-row';

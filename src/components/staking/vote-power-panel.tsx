@@ -5,7 +5,8 @@ import {formatInteger} from '@app/core/amount-format';
 import {sumVotes} from '@app/core/staking/votes';
 import {MAX_VOTED_REPRESENTATIVE_COUNT} from '@app/core/staking-limits';
 import {t} from '@app/i18n/i18n';
-import {formatVoteCount, maskAmount} from '@app/i18n/staking-text';
+import {maskAmount} from '@app/i18n/mask-amount';
+import {formatVoteCount} from '@app/i18n/staking-text';
 import {SPACING} from '@app/theme/metrics';
 
 import {Button} from '../ui/button';

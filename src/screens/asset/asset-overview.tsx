@@ -26,6 +26,7 @@ import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
+import {maskAmount} from '@app/i18n/mask-amount';
 import {getRateDateText} from '@app/i18n/rate-date-text';
 import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 import {TokenContract} from '@app/screens/tokens/token-contract';
@@ -111,9 +112,7 @@ export const AssetOverview = observer(
     const isPriced = findPricedToken(network.networkId, token.id) !== undefined;
 
     const formatAmount = (amountBaseUnits: bigint) =>
-      areBalancesHidden
-        ? t('common.hiddenAmount')
-        : formatTokenAmount(amountBaseUnits, token);
+      maskAmount(formatTokenAmount(amountBaseUnits, token), areBalancesHidden);
     const amountBaseUnits = data && getAmountBaseUnits(data, token.id);
     const placeholder =
       isOnline && error === null ? undefined : t('asset.unavailable');

@@ -9,6 +9,7 @@ import {TRX} from '@app/core/token';
 import type {Fiat} from '@app/hooks/use-fiat';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
+import {maskAmount} from '@app/i18n/mask-amount';
 
 export const FeesRow = observer(
   ({feesBurnedSun, fiat}: {feesBurnedSun: bigint; fiat: Fiat}) => {
@@ -18,11 +19,7 @@ export const FeesRow = observer(
         <ListRow
           tile={<IconTile icon={Flame} tone="warning" />}
           title={t('insights.fees')}
-          value={
-            areBalancesHidden
-              ? t('common.hiddenAmount')
-              : formatTrx(feesBurnedSun)
-          }
+          value={maskAmount(formatTrx(feesBurnedSun), areBalancesHidden)}
           subvalue={
             !areBalancesHidden && fiat.formatValue(TRX.id, feesBurnedSun)
           }

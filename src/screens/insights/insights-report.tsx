@@ -14,6 +14,7 @@ import type {Fiat} from '@app/hooks/use-fiat';
 import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
+import {maskAmount} from '@app/i18n/mask-amount';
 import {getRateDateText} from '@app/i18n/rate-date-text';
 import {formatDay} from '@app/i18n/time-format';
 import {HistoryRow} from '@app/screens/history/history-row';
@@ -34,9 +35,7 @@ export const InsightsReport = observer(
     const {assets, topCounterparties, largestEntries, feesBurnedSun} = insights;
     const {currency, rateDate} = fiat;
     const formatValue = (value: Decimal) =>
-      areBalancesHidden
-        ? t('common.hiddenAmount')
-        : formatFiat(value, currency);
+      maskAmount(formatFiat(value, currency), areBalancesHidden);
     return (
       <>
         <FlowPanel

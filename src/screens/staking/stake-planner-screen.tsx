@@ -27,12 +27,9 @@ import {usePlanningResources} from '@app/hooks/use-planning-resources';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useStores} from '@app/hooks/use-stores';
 import {useUsdtTransferCost} from '@app/hooks/use-usdt-transfer-cost';
+import {createCountOptions} from '@app/i18n/count-options';
 import {t} from '@app/i18n/i18n';
-import {
-  createCountOptions,
-  formatResourceUnits,
-  formatShortTrx,
-} from '@app/i18n/staking-text';
+import {formatResourceUnits, formatShortTrx} from '@app/i18n/staking-text';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
 
 import {FlowHeader} from '@app/screens/common/flow-header';

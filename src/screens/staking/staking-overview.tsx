@@ -20,7 +20,8 @@ import type {CachedQuery} from '@app/hooks/use-cached-query';
 import {useStores} from '@app/hooks/use-stores';
 import {useVoteRewards} from '@app/hooks/use-vote-rewards';
 import {t} from '@app/i18n/i18n';
-import {formatApr, formatShortTrx, maskAmount} from '@app/i18n/staking-text';
+import {maskAmount} from '@app/i18n/mask-amount';
+import {formatApr, formatShortTrx} from '@app/i18n/staking-text';
 
 import {AccountMeters} from './account-meters';
 import {AccountStakeSummary} from './account-stake-summary';

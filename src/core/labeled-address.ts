@@ -1,3 +1,5 @@
+import {matchesQuery} from './text-search';
+
 /** An address that the user named: one of their own, or a contact. */
 export interface LabeledAddress {
   kind: 'own' | 'contact';
@@ -16,7 +18,6 @@ export function searchAddresses<Entry extends {address: string; label: string}>(
     text.length < 4 ? address.startsWith(text) : address.includes(text);
   return entries.filter(
     ({address, label}) =>
-      label.toLowerCase().includes(text) ||
-      matchesAddress(address.toLowerCase()),
+      matchesQuery(label, query) || matchesAddress(address.toLowerCase()),
   );
 }

@@ -1,15 +1,15 @@
+import {matchesQuery} from './text-search';
 import type {Wallet} from './wallet';
 
 /** Keeps each wallet whose name contains `query`, and only the matching addresses of the others. */
 export function searchWallets(wallets: Wallet[], query: string): Wallet[] {
-  const term = query.trim().toLowerCase();
-  const isMatch = (text: string) => text.toLowerCase().includes(term);
   return wallets.flatMap(wallet => {
-    if (isMatch(wallet.name)) {
+    if (matchesQuery(wallet.name, query)) {
       return wallet;
     }
     const addresses = wallet.addresses.filter(
-      ({name, base58}) => isMatch(name) || isMatch(base58),
+      ({name, base58}) =>
+        matchesQuery(name, query) || matchesQuery(base58, query),
     );
     return addresses.length > 0 ? {...wallet, addresses} : [];
   });

@@ -26,8 +26,8 @@ import {
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
-import {HistoryList} from '@app/screens/history/history-list';
 import {NetworkBadge} from '@app/screens/common/network-badge';
+import {HistoryList} from '@app/screens/history/history-list';
 import {TokenSheet} from '@app/screens/tokens/token-sheet';
 
 import {AssetOverview} from './asset-overview';

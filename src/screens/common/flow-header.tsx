@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 
 import {Header} from '@app/components/ui/header';
+
 import {NetworkBadge} from './network-badge';
 
 /** The first screen of a flow closes it, and the others go back. */

@@ -32,8 +32,8 @@ import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 import {SPACING} from '@app/theme/metrics';
 
 import {HistoryEmptyState} from './history-empty-state';
-import {HistoryRow} from './history-row';
 import {HistoryPlaceholder} from './history-placeholder';
+import {HistoryRow} from './history-row';
 import {useHistoryPaging} from './use-history-paging';
 
 interface HistoryListProps {

@@ -11,8 +11,8 @@ import {usePortfolio} from '@app/hooks/use-portfolio';
 import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
-
 import {useAddressCopier} from '@app/screens/common/use-address-copier';
+
 import {getBalanceText} from './balance-text';
 
 interface AddressPageProps {

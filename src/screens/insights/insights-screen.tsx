@@ -14,9 +14,9 @@ import {useInsights} from '@app/hooks/use-insights';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
+import {NetworkBadge} from '@app/screens/common/network-badge';
 import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 import {HistoryPlaceholder} from '@app/screens/history/history-placeholder';
-import {NetworkBadge} from '@app/screens/common/network-badge';
 
 import {FeesRow} from './fees-row';
 import {IncompleteNotice} from './incomplete-notice';

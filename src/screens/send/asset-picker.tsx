@@ -13,6 +13,7 @@ import {SearchField} from '@app/components/ui/search-field';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {formatRoundedAmount} from '@app/core/amount-format';
 import type {Asset} from '@app/core/portfolio';
+import {matchesQuery} from '@app/core/text-search';
 import {getAvailableBalance} from '@app/core/transaction/available-balance';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePortfolio} from '@app/hooks/use-portfolio';
@@ -46,11 +47,7 @@ export const AssetPicker = observer((props: AssetPickerProps) => {
     address,
   );
   const matches = assets
-    .filter(({token}) =>
-      `${token.symbol} ${token.name}`
-        .toLowerCase()
-        .includes(query.trim().toLowerCase()),
-    )
+    .filter(({token}) => matchesQuery(`${token.symbol} ${token.name}`, query))
     .map(asset => ({
       ...asset,
       availableBaseUnits: getAvailableBalance(

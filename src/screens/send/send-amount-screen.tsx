@@ -10,8 +10,8 @@ import {type TokenQuery, useToken} from '@app/hooks/use-token';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import type {SendScreenProps} from '@app/navigation/send-routes';
-
 import {useOpenReview} from '@app/screens/common/use-open-review';
+
 import {AssetSheet} from './asset-sheet';
 import {PaymentForm} from './payment-form';
 

@@ -15,7 +15,6 @@ import {useBiometricsSetting} from '@app/hooks/use-biometrics-setting';
 import {useStores} from '@app/hooks/use-stores';
 import {getBiometryName} from '@app/i18n/biometry-name';
 import {t} from '@app/i18n/i18n';
-
 import {useSettingsUpdater} from '@app/screens/common/use-settings-updater';
 
 const AUTO_LOCK_DELAYS_SECONDS = [0, 30, 60, 300, 900];

@@ -27,9 +27,9 @@ import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import {formatDate} from '@app/i18n/time-format';
+import {useSettingsUpdater} from '@app/screens/common/use-settings-updater';
 
 import {SecurityPanel} from './security-panel';
-import {useSettingsUpdater} from '@app/screens/common/use-settings-updater';
 
 export const SettingsScreen = observer(() => {
   const navigation = useNavigation();

@@ -3,9 +3,8 @@ import {useState} from 'react';
 import {EMPTY_RECIPIENT_INPUT} from '@app/core/recipient-input';
 import {t} from '@app/i18n/i18n';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
-import {RecipientForm} from '@app/screens/send/recipient-form';
-
 import {FlowHeader} from '@app/screens/common/flow-header';
+import {RecipientForm} from '@app/screens/send/recipient-form';
 
 export function DelegateRecipientScreen({
   navigation,

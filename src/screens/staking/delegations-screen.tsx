@@ -21,12 +21,12 @@ import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
+import {FlowHeader} from '@app/screens/common/flow-header';
+import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 import {SPACING} from '@app/theme/metrics';
 
 import {CounterpartyPanel} from './counterparty-panel';
-import {FlowHeader} from '@app/screens/common/flow-header';
 import {describeLoadFailure} from './load-failure';
-import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 
 const DIRECTIONS = ['outgoing', 'incoming'] as const;
 type Direction = (typeof DIRECTIONS)[number];

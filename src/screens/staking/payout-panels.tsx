@@ -6,7 +6,6 @@ import type {Account} from '@app/core/account';
 import {useBlockTime} from '@app/hooks/use-block-time';
 import type {CachedQuery} from '@app/hooks/use-cached-query';
 import {useStores} from '@app/hooks/use-stores';
-
 import {useOpenReview} from '@app/screens/common/use-open-review';
 
 interface PayoutPanelsProps {

@@ -31,10 +31,10 @@ import {createCountOptions} from '@app/i18n/count-options';
 import {t} from '@app/i18n/i18n';
 import {formatResourceUnits, formatShortTrx} from '@app/i18n/staking-text';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
-
 import {FlowHeader} from '@app/screens/common/flow-header';
-import {describeLoadFailure} from './load-failure';
 import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
+
+import {describeLoadFailure} from './load-failure';
 
 const MAX_TRANSFER_COUNT = 9999n;
 

@@ -19,7 +19,6 @@ import {useIsOnline} from '@app/hooks/use-is-online';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import {describeIntentIssue} from '@app/i18n/intent-issue-text';
-
 import {maskAmount} from '@app/i18n/mask-amount';
 import {FlowHeader} from '@app/screens/common/flow-header';
 import {useOpenReview} from '@app/screens/common/use-open-review';

@@ -20,11 +20,11 @@ import {useReward} from '@app/hooks/use-reward';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
 import {NetworkBadge} from '@app/screens/common/network-badge';
+import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 
 import {describeLoadFailure} from './load-failure';
 import {StakingIntroduction} from './staking-introduction';
 import {StakingOverview} from './staking-overview';
-import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 
 /** The Staking tab. */
 export const StakingScreen = observer(() => {

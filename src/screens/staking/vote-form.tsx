@@ -24,11 +24,11 @@ import {
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import type {RepresentativeView} from '@app/navigation/staking-routes';
+import {useOpenReview} from '@app/screens/common/use-open-review';
 
 import {DiscardVotesPrompt} from './discard-votes-prompt';
 import {RepresentativeList} from './representative-list';
 import {RepresentativeSheet} from './representative-sheet';
-import {useOpenReview} from '@app/screens/common/use-open-review';
 
 interface VoteFormProps {
   header: ReactNode;

@@ -14,10 +14,10 @@ import {useRepresentatives} from '@app/hooks/use-representatives';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
-
 import {FlowHeader} from '@app/screens/common/flow-header';
-import {describeLoadFailure} from './load-failure';
 import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
+
+import {describeLoadFailure} from './load-failure';
 import {VoteForm} from './vote-form';
 
 export const VoteScreen = observer(

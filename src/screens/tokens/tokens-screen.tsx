@@ -19,6 +19,7 @@ import {Sheet} from '@app/components/ui/sheet';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {formatInteger} from '@app/core/amount-format';
 import type {Asset} from '@app/core/portfolio';
+import {matchesQuery} from '@app/core/text-search';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePollingOptions} from '@app/hooks/use-polling-options';
 import {type Portfolio, usePortfolio} from '@app/hooks/use-portfolio';
@@ -48,9 +49,8 @@ function listItems(portfolio: Portfolio, filter: Filter): TokenListItem[] {
 }
 
 function searchItems(items: TokenListItem[], query: string): TokenListItem[] {
-  const term = query.trim().toLowerCase();
   return items.filter(({id, token}) =>
-    [id, token?.symbol, token?.name].join(' ').toLowerCase().includes(term),
+    matchesQuery([id, token?.symbol, token?.name].join(' '), query),
   );
 }
 

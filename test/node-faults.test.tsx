@@ -107,6 +107,16 @@ describe('while only the index fails', () => {
     expect(screen.getByRole('button', {name: 'Send'})).toBeEnabled();
   });
 
+  test('the asset list of Send says that tokens are missing', async () => {
+    await renderScenarios('funded-wallet', 'index-down');
+    await screen.findByText('1,000.00 TRX');
+
+    await pressButton('Send');
+
+    expect(await screen.findByText(/only TRX is shown/)).toBeOnTheScreen();
+    expect(screen.queryByText('Tokens not loaded')).toBeNull();
+  });
+
   test('Tokens shows an error, and recovers by itself', async () => {
     const {node} = await renderScenarios('demo', 'index-down');
     await pressButton('Manage');

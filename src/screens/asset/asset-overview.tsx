@@ -139,6 +139,11 @@ export const AssetOverview = observer(
               />
               <MarketCapTile token={token} fiat={fiat} />
             </View>
+            {fiat.rateDate !== null && (
+              <Text variant="caption" color="textSecondary">
+                {getRateDateText(fiat.rateDate, clock.getWallTimeMs())}
+              </Text>
+            )}
           </>
         ) : (
           <UnpricedHeadline token={token} balanceText={balanceText} />
@@ -156,11 +161,6 @@ export const AssetOverview = observer(
         {token.id === TRX.id && <TrxBreakdown formatAmount={formatAmount} />}
         {token.id !== TRX.id && !isPriced && (
           <TokenContract contractAddress={token.id} />
-        )}
-        {isPriced && fiat.rateDate !== null && (
-          <Text variant="caption" color="textSecondary">
-            {getRateDateText(fiat.rateDate, clock.getWallTimeMs())}
-          </Text>
         )}
       </View>
     );

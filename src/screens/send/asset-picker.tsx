@@ -9,6 +9,7 @@ import {EmptyState} from '@app/components/ui/empty-state';
 import {ErrorState} from '@app/components/ui/error-state';
 import {List} from '@app/components/ui/list';
 import {ListRow} from '@app/components/ui/list-row';
+import {Notice} from '@app/components/ui/notice';
 import {SearchField} from '@app/components/ui/search-field';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {formatRoundedAmount} from '@app/core/amount-format';
@@ -108,6 +109,13 @@ export const AssetPicker = observer((props: AssetPickerProps) => {
   return (
     <View style={styles.picker}>
       {notice}
+      {data && !data.areTokensKnown && (
+        <Notice
+          tone="warning"
+          text={t('home.tokensMissing')}
+          action={{label: t('common.retry'), onPress: refetch}}
+        />
+      )}
       {assets.length >= MIN_SEARCHABLE_ASSET_COUNT && (
         <SearchField
           label={t('send.asset.search')}

@@ -92,10 +92,10 @@ const useStyles = createThemedStyles(colors => ({
   body: {flex: 1, gap: SPACING.xs},
   figures: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
   },
-  figure: {flexShrink: 1},
+  figure: {flexGrow: 1, maxWidth: '100%'},
   bar: {flexDirection: 'row', gap: 2},
   segment: {
     minWidth: 6,

@@ -86,10 +86,10 @@ const styles = StyleSheet.create({
   panel: {gap: SPACING.sm},
   totals: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
     marginBottom: SPACING.md,
   },
-  total: {flexShrink: 1},
+  total: {flexGrow: 1, maxWidth: '100%'},
   assets: {gap: SPACING.md},
 });

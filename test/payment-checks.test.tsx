@@ -8,23 +8,18 @@ import {TEST_ADDRESS, TEST_MNEMONIC} from '@dev/test-credentials';
 import {enterNewPasscode, submitPhrase} from '@test/support/onboarding-steps';
 import {
   advanceTime,
+  fillField,
+  getButton,
   pressButton,
   pressKeys,
   renderApp,
   renderScenarios,
   selectTab,
 } from '@test/support/render-app';
-import {fillField, getButton, startPayment} from '@test/support/send-flow';
+import {openReview, startPayment} from '@test/support/send-flow';
 
 const {attacker, landlord, landlordLookalike, stranger} = DEMO_ADDRESSES;
 const CANNOT_SEND_TITLE = 'You can’t move funds from this address';
-
-async function openReview(symbol: string, recipientAddress: string) {
-  await startPayment(symbol, recipientAddress);
-  await pressKeys('5');
-  await pressButton('Review');
-  await advanceTime(1000);
-}
 
 function pressCheckbox(name: RegExp) {
   fireEvent.press(screen.getByRole('checkbox', {name}));

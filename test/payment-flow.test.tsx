@@ -13,6 +13,8 @@ import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
 import {triggerAutoLock} from '@test/support/onboarding-steps';
 import {
   advanceTime,
+  fillField,
+  getButton,
   pressButton,
   pressKeys,
   renderApp,
@@ -24,7 +26,11 @@ import {
   enableBiometrics,
   loadSecurityStores,
 } from '@test/support/security-stores';
-import {fillField, getButton, startPayment} from '@test/support/send-flow';
+import {
+  confirmWithPasscode,
+  openReview,
+  startPayment,
+} from '@test/support/send-flow';
 
 const {stranger} = DEMO_ADDRESSES;
 const LATENCY_MS = 4000;
@@ -37,19 +43,6 @@ async function createFundedEnvironment() {
   return environment;
 }
 
-async function openReview(symbol = 'USDT') {
-  await startPayment(symbol, stranger);
-  await pressKeys('5');
-  await pressButton('Review');
-  await advanceTime(1000);
-}
-
-async function confirmWithPasscode() {
-  await pressButton('Confirm');
-  await pressKeys(TEST_PASSCODE);
-  await advanceTime(1000);
-}
-
 function getReceivedBaseUnits({node}: FakeEnvironment, tokenId = USDT.id) {
   return node.getTokenBalance(stranger, tokenId);
 }
@@ -58,7 +51,7 @@ test('biometrics confirm a payment without the passcode', async () => {
   const environment = await createFundedEnvironment();
   await enableBiometrics(await loadSecurityStores(environment.device));
   await renderApp(environment);
-  await openReview();
+  await openReview('USDT', stranger);
 
   await pressButton('Confirm');
   await screen.findByText('Pending');
@@ -91,7 +84,7 @@ describe('an unverified token', () => {
     environment.node.addToken(UNVERIFIED_TOKEN);
     environment.node.fundToken(TEST_ADDRESS, UNVERIFIED_TOKEN.id, 10n ** 10n);
     await renderUnlockedApp(environment);
-    await openReview(UNVERIFIED_TOKEN.symbol);
+    await openReview(UNVERIFIED_TOKEN.symbol, stranger);
     return environment;
   }
 
@@ -116,7 +109,7 @@ describe('an unverified token', () => {
 describe('while a slow node delays the signature', () => {
   async function startSlowSend() {
     const environment = await renderScenarios('funded-wallet');
-    await openReview();
+    await openReview('USDT', stranger);
     environment.node.faults.latencyMs = LATENCY_MS;
     await confirmWithPasscode();
     return environment;
@@ -149,7 +142,7 @@ describe('while a slow node delays the signature', () => {
 
 test('a fee that rose as the phone went offline leaves a way back', async () => {
   const {device, node} = await renderScenarios('funded-wallet');
-  await openReview();
+  await openReview('USDT', stranger);
   node.setParameters({getEnergyFee: 200n});
   node.faults.interceptor = (_request, respond) => {
     setTimeout(() => device.connectivity.setValue(false));
@@ -163,7 +156,7 @@ test('a fee that rose as the phone went offline leaves a way back', async () => 
 
 test('Home shows the balances that a payment left', async () => {
   await renderScenarios('funded-wallet');
-  await openReview();
+  await openReview('USDT', stranger);
   await confirmWithPasscode();
   await advanceTime(5000);
 
@@ -176,7 +169,7 @@ test('Home shows the balances that a payment left', async () => {
 describe('a payment that the node dropped', () => {
   async function sendDroppedPayment() {
     const environment = await renderScenarios('funded-wallet', 'dropping');
-    await openReview();
+    await openReview('USDT', stranger);
     await confirmWithPasscode();
     return environment;
   }

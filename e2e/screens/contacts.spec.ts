@@ -5,11 +5,15 @@ import type {ScenarioName} from '@dev/scenarios/scenarios';
 
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
-import {openUnlockedPreview, pressButton} from '../support/open-preview';
+import {
+  openUnlockedPreview,
+  pressButton,
+  selectTab,
+} from '../support/open-preview';
 
 async function openAddressBook(page: Page, scenario: ScenarioName) {
   await openUnlockedPreview(page, scenario);
-  await page.getByRole('tab', {name: 'Settings'}).click();
+  await selectTab(page, 'Settings');
   await pressButton(page, /^Address book/);
 }
 

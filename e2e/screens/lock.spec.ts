@@ -7,6 +7,7 @@ import {
   openUnlockedPreview,
   pressButton,
   pressKeys,
+  selectTab,
 } from '../support/open-preview';
 
 test('wrong passcodes', async ({page}) => {
@@ -57,7 +58,7 @@ test('reveal a phrase', async ({page}) => {
 
 test('change the passcode and lock with biometrics on', async ({page}) => {
   await openUnlockedPreview(page, 'empty-wallet');
-  await page.getByRole('tab', {name: 'Settings'}).click();
+  await selectTab(page, 'Settings');
   await pressButton(page, 'Change passcode');
   await captureScreen(page, 'lock-change');
   await pressButton(page, 'Back');

@@ -8,11 +8,12 @@ import {
   openUnlockedPreview,
   pressButton,
   pressKeys,
+  selectTab,
 } from '../support/open-preview';
 
 async function openSettings(page: Page) {
   await openUnlockedPreview(page, 'demo');
-  await page.getByRole('tab', {name: 'Settings'}).click();
+  await selectTab(page, 'Settings');
 }
 
 test('settings and their choices', async ({page}) => {
@@ -43,7 +44,7 @@ test('the Nile testnet', async ({page}) => {
   await pressKeys(page, TEST_PASSCODE);
   await captureScreen(page, 'network-nile');
   await pressButton(page, 'Back');
-  await page.getByRole('tab', {name: 'Home'}).click();
+  await selectTab(page, 'Home');
   await captureScreen(page, 'network-nile-home');
   await page.getByRole('button', {name: 'Receive'}).first().click();
   await captureScreen(page, 'network-nile-receive');

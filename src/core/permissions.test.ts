@@ -1,4 +1,5 @@
 import {TEST_ADDRESS} from '@dev/test-credentials';
+import {createAccount} from '@test/support/account-fixtures';
 import {
   LANDLORD_ADDRESS,
   USDT_CONTRACT_ADDRESS,
@@ -11,13 +12,6 @@ import {
   findSigningPermissionId,
 } from './permissions';
 
-const NO_STAKE = {
-  undelegatedSun: 0n,
-  delegatedOutSun: 0n,
-  legacySun: 0n,
-  delegatedInSun: 0n,
-};
-
 /** Only bit 1, which is TransferContract. */
 const TRANSFER_ONLY_HEX = '02'.padEnd(64, '0');
 
@@ -29,35 +23,27 @@ function createPermission(
   return {id: 0, threshold: 1n, keys, operationsHex: null, ...fields};
 }
 
-function createAccount(
+function createAccountWithPermissions(
   ownerPermission: Permission | null,
   ...activePermissions: Permission[]
 ): Account {
-  return {
-    address: TEST_ADDRESS,
-    isContract: false,
-    balanceSun: 0n,
-    stake: {bandwidth: NO_STAKE, energy: NO_STAKE},
-    unstakes: [],
-    votes: [],
-    lastClaimTimeMs: 0,
-    ownerPermission,
-    activePermissions,
-  };
+  return createAccount({ownerPermission, activePermissions});
 }
 
 describe('findSigningPermissionId', () => {
-  const transferOnlyAccount = createAccount(
+  const transferOnlyAccount = createAccountWithPermissions(
     createPermission([LANDLORD_ADDRESS]),
     createPermission([TEST_ADDRESS], {id: 3, operationsHex: TRANSFER_ONLY_HEX}),
   );
 
   test('reads an absent owner permission as the own key', () => {
-    expect(findSigningPermissionId(createAccount(null), 'transfer')).toBe(0);
+    expect(
+      findSigningPermissionId(createAccountWithPermissions(null), 'transfer'),
+    ).toBe(0);
   });
 
   test('fault 19: finds none when the own key is below the threshold', () => {
-    const account = createAccount(
+    const account = createAccountWithPermissions(
       createPermission([TEST_ADDRESS, LANDLORD_ADDRESS], {threshold: 2n}),
     );
 
@@ -77,7 +63,7 @@ describe('findSigningPermissionId', () => {
 
 describe('findForeignSigners', () => {
   test('lists a foreign key in an active permission', () => {
-    const account = createAccount(
+    const account = createAccountWithPermissions(
       null,
       createPermission([LANDLORD_ADDRESS], {id: 2}),
     );
@@ -87,7 +73,7 @@ describe('findForeignSigners', () => {
 
   test('lists foreign keys that meet the threshold together', () => {
     const foreignAddresses = [LANDLORD_ADDRESS, USDT_CONTRACT_ADDRESS];
-    const account = createAccount(
+    const account = createAccountWithPermissions(
       createPermission([TEST_ADDRESS, ...foreignAddresses], {threshold: 2n}),
     );
 
@@ -95,7 +81,7 @@ describe('findForeignSigners', () => {
   });
 
   test('leaves out a foreign key that needs the own key', () => {
-    const account = createAccount(
+    const account = createAccountWithPermissions(
       createPermission([TEST_ADDRESS, LANDLORD_ADDRESS], {threshold: 2n}),
     );
 
@@ -107,11 +93,15 @@ describe('checkPermissions', () => {
   const foreignPermission = createPermission([LANDLORD_ADDRESS]);
 
   test('an unchanged account has no risk', () => {
-    expect(checkPermissions(createAccount(null)).risk).toBeNull();
+    expect(
+      checkPermissions(createAccountWithPermissions(null)).risk,
+    ).toBeNull();
   });
 
   test('fault 19: a foreign owner key disables sending and staking', () => {
-    expect(checkPermissions(createAccount(foreignPermission))).toEqual({
+    expect(
+      checkPermissions(createAccountWithPermissions(foreignPermission)),
+    ).toEqual({
       risk: 'cannotSend',
       foreignSigners: [LANDLORD_ADDRESS],
       canSend: false,
@@ -120,7 +110,10 @@ describe('checkPermissions', () => {
   });
 
   test('fault 19: reports a foreign key beside the own key', () => {
-    const account = createAccount(null, {...foreignPermission, id: 2});
+    const account = createAccountWithPermissions(null, {
+      ...foreignPermission,
+      id: 2,
+    });
 
     expect(checkPermissions(account)).toMatchObject({
       risk: 'foreignKey',
@@ -129,7 +122,7 @@ describe('checkPermissions', () => {
   });
 
   test('an active permission for transfers enables only sending', () => {
-    const account = createAccount(
+    const account = createAccountWithPermissions(
       foreignPermission,
       createPermission([TEST_ADDRESS], {
         id: 2,

@@ -1,28 +1,12 @@
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
+import {createAccount} from '@test/support/account-fixtures';
 import {createUsdtTransfer} from '@test/support/transaction-harness';
 
-import type {Account} from './account';
 import {type RecipientFacts, checkRecipient} from './recipient-check';
 
 const {landlord, landlordLookalike} = DEMO_ADDRESSES;
 
-const NO_STAKE = {
-  undelegatedSun: 0n,
-  delegatedOutSun: 0n,
-  legacySun: 0n,
-  delegatedInSun: 0n,
-};
-const ACCOUNT: Account = {
-  address: landlord,
-  isContract: false,
-  balanceSun: 0n,
-  stake: {bandwidth: NO_STAKE, energy: NO_STAKE},
-  unstakes: [],
-  votes: [],
-  lastClaimTimeMs: 0,
-  ownerPermission: null,
-  activePermissions: [],
-};
+const ACCOUNT = createAccount({address: landlord});
 const FAILED_FACT = {value: undefined, hasFailed: true};
 
 function createFact<Value>(value: Value) {

@@ -2,7 +2,7 @@ import {reaction} from 'mobx';
 
 import {FakeDevice} from '@dev/fakes/fake-device';
 import {createFakeDeviceServices} from '@dev/fakes/fake-device-services';
-import {loadSecurityStores} from '@test/support/security-stores';
+import {failWrite, loadSecurityStores} from '@test/support/security-stores';
 import {createStubChainClient} from '@test/support/stub-chain-client';
 
 import {NetworkStore} from './network-store';
@@ -34,10 +34,6 @@ async function loadStoreWithCustomNode() {
   const store = await loadStore(device);
   await store.saveCustomNode(CUSTOM_CONFIG);
   return {device, store};
-}
-
-function failWrite(): never {
-  throw new Error('disk full');
 }
 
 test('starts on mainnet', async () => {

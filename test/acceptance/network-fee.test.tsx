@@ -1,12 +1,13 @@
 import {screen} from '@testing-library/react-native';
 
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
-import {pressButton, pressKeys} from '@test/support/render-app';
 import {
   getButton,
+  pressButton,
+  pressKeys,
   renderScenarios,
-  startPayment,
-} from '@test/support/send-flow';
+} from '@test/support/render-app';
+import {startPayment} from '@test/support/send-flow';
 
 test.each(['no-trx', 'unactivated'] as const)(
   'acceptance check 4: with 0 TRX and 10 USDT (%s), the fee warning appears and Confirm is disabled',

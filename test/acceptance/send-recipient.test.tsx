@@ -1,13 +1,13 @@
 import {screen} from '@testing-library/react-native';
 
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
-import {pressButton} from '@test/support/render-app';
 import {
   fillField,
   getButton,
+  pressButton,
   renderScenarios,
-  startSend,
-} from '@test/support/send-flow';
+} from '@test/support/render-app';
+import {startSend} from '@test/support/send-flow';
 
 test('acceptance check 5: "T123" shows "Invalid address" and disables Continue', async () => {
   await renderScenarios('funded-wallet');

@@ -6,12 +6,12 @@ import {applyScenarios} from '@dev/scenarios/scenarios';
 import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
 import {
   advanceTime,
+  getButton,
   pressButton,
   pressKeys,
   renderUnlockedApp,
   selectTab,
 } from '@test/support/render-app';
-import {getButton} from '@test/support/send-flow';
 
 test('acceptance check 9: unstaking 10 TRX adds a countdown, and Withdraw stays disabled until the unlock time', async () => {
   const environment = createFakeEnvironment();

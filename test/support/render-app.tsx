@@ -37,6 +37,15 @@ export async function selectOption(name: string | RegExp) {
   await advanceTime();
 }
 
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime();
+}
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', {name});
+}
+
 /** Presses the keypad's keys, for a passcode or an amount. */
 export async function pressKeys(keys: string) {
   for (const key of keys) {

@@ -1,25 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-
-import {createFakeEnvironment} from '@dev/fakes/fake-services';
-import {type ScenarioName, applyScenarios} from '@dev/scenarios/scenarios';
-
-import {advanceTime, pressButton, renderUnlockedApp} from './render-app';
-
-export async function renderScenarios(...names: ScenarioName[]) {
-  const environment = createFakeEnvironment();
-  await applyScenarios(environment, ...names);
-  return renderUnlockedApp(environment);
-}
+import {TEST_PASSCODE} from '@dev/test-credentials';
+import {advanceTime, fillField, pressButton, pressKeys} from './render-app';
 
 /** From Home to the recipient screen. */
 export async function startSend(symbol: string) {
   await pressButton('Send');
   await pressButton(new RegExp(`^${symbol}`));
-}
-
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime();
 }
 
 /** From Home to the amount screen. */
@@ -29,6 +14,16 @@ export async function startPayment(symbol: string, recipientText: string) {
   await pressButton('Continue');
 }
 
-export function getButton(name: string | RegExp) {
-  return screen.getByRole('button', {name});
+/** From Home to the review of a payment of 5 units. */
+export async function openReview(symbol: string, recipientText: string) {
+  await startPayment(symbol, recipientText);
+  await pressKeys('5');
+  await pressButton('Review');
+  await advanceTime(1000);
+}
+
+export async function confirmWithPasscode() {
+  await pressButton('Confirm');
+  await pressKeys(TEST_PASSCODE);
+  await advanceTime(1000);
 }

@@ -1,7 +1,12 @@
 import {TEST_PASSCODE} from '@dev/test-credentials';
 
-import {pressButton, pressKeys, selectOption, selectTab} from './render-app';
-import {fillField} from './send-flow';
+import {
+  fillField,
+  pressButton,
+  pressKeys,
+  selectOption,
+  selectTab,
+} from './render-app';
 
 export const OWN_NODE = {
   nodeUrl: 'https://node.example',

@@ -2,8 +2,14 @@ import {screen} from '@testing-library/react-native';
 
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
 import type {ScenarioName} from '@dev/scenarios/scenarios';
-import {advanceTime, pressButton, selectTab} from '@test/support/render-app';
-import {fillField, getButton, renderScenarios} from '@test/support/send-flow';
+import {
+  advanceTime,
+  fillField,
+  getButton,
+  pressButton,
+  renderScenarios,
+  selectTab,
+} from '@test/support/render-app';
 
 const {landlord, stranger} = DEMO_ADDRESSES;
 

@@ -5,33 +5,22 @@ import {USDT} from '@dev/node/default-tokens';
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
 import type {ScenarioName} from '@dev/scenarios/scenarios';
 import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
-import {advanceTime, pressButton, pressKeys} from '@test/support/render-app';
 import {
+  advanceTime,
   getButton,
+  pressButton,
+  pressKeys,
   renderScenarios,
-  startPayment,
-} from '@test/support/send-flow';
+} from '@test/support/render-app';
+import {confirmWithPasscode, openReview} from '@test/support/send-flow';
 
 /** Holds no USDT, so a transfer to it costs 130,285 energy. */
 const {stranger} = DEMO_ADDRESSES;
 
-async function openReview() {
-  await startPayment('USDT', stranger);
-  await pressKeys('5');
-  await pressButton('Review');
-  await advanceTime(1000);
-}
-
 async function renderReview(scenario: ScenarioName = 'funded-wallet') {
   const environment = await renderScenarios(scenario);
-  await openReview();
+  await openReview('USDT', stranger);
   return environment;
-}
-
-async function confirmWithPasscode() {
-  await pressButton('Confirm');
-  await pressKeys(TEST_PASSCODE);
-  await advanceTime(1000);
 }
 
 function getReceivedBaseUnits({node}: FakeEnvironment) {
@@ -117,7 +106,7 @@ test('the same payment again asks first, and is sent once accepted', async () =>
   const environment = await renderReview();
   await confirmWithPasscode();
   await pressButton('Close');
-  await openReview();
+  await openReview('USDT', stranger);
 
   await pressButton('Confirm');
   expect(screen.getByText('Send this again?')).toBeVisible();

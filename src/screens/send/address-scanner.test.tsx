@@ -4,8 +4,12 @@ import type {LifecycleState} from '@app/services/device/app-lifecycle';
 import type {FakeDevice} from '@dev/fakes/fake-device';
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
 import type {ScenarioName} from '@dev/scenarios/scenarios';
-import {advanceTime, pressButton} from '@test/support/render-app';
-import {renderScenarios, startSend} from '@test/support/send-flow';
+import {
+  advanceTime,
+  pressButton,
+  renderScenarios,
+} from '@test/support/render-app';
+import {startSend} from '@test/support/send-flow';
 
 const {landlord} = DEMO_ADDRESSES;
 

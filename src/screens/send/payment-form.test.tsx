@@ -3,14 +3,15 @@ import {act, screen} from '@testing-library/react-native';
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
 import type {ScenarioName} from '@dev/scenarios/scenarios';
 import {SECOND_TEST_MNEMONIC} from '@dev/test-credentials';
-import {advanceTime, pressButton, pressKeys} from '@test/support/render-app';
 import {
+  advanceTime,
   fillField,
   getButton,
+  pressButton,
+  pressKeys,
   renderScenarios,
-  startPayment,
-  startSend,
-} from '@test/support/send-flow';
+} from '@test/support/render-app';
+import {startPayment, startSend} from '@test/support/send-flow';
 
 /** The address has no account and no USDT. */
 const {stranger} = DEMO_ADDRESSES;

@@ -4,14 +4,13 @@ import {USDD, USDT} from '@dev/node/default-tokens';
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
 import {FAKE_USDT} from '@dev/scenarios/demo-tokens';
 import {SECOND_TEST_MNEMONIC, TEST_ADDRESS} from '@dev/test-credentials';
-import {pressButton} from '@test/support/render-app';
 import {
   fillField,
   getButton,
+  pressButton,
   renderScenarios,
-  startPayment,
-  startSend,
-} from '@test/support/send-flow';
+} from '@test/support/render-app';
+import {startPayment, startSend} from '@test/support/send-flow';
 
 const {landlord, stranger} = DEMO_ADDRESSES;
 

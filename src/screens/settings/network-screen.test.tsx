@@ -4,17 +4,15 @@ import {UNVERIFIED_TOKEN} from '@dev/scenarios/demo-tokens';
 import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
 import {
   advanceTime,
+  fillField,
   pressButton,
   pressKeys,
+  renderScenarios,
   selectOption,
   selectTab,
 } from '@test/support/render-app';
 import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
-import {
-  fillField,
-  renderScenarios,
-  startPayment,
-} from '@test/support/send-flow';
+import {startPayment} from '@test/support/send-flow';
 import {
   OWN_NODE,
   openNetworkSettings,

@@ -4,13 +4,14 @@ import type {ScenarioName} from '@dev/scenarios/scenarios';
 import {TEST_PASSCODE} from '@dev/test-credentials';
 import {
   advanceTime,
+  getButton,
   pressButton,
   pressKeys,
+  renderScenarios,
   selectOption,
   selectTab,
 } from '@test/support/render-app';
 import {failWrite} from '@test/support/security-stores';
-import {getButton, renderScenarios} from '@test/support/send-flow';
 
 import {version} from '../../../package.json';
 

@@ -7,13 +7,13 @@ import {applyScenarios} from '@dev/scenarios/scenarios';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {
   advanceTime,
+  getButton,
   pressButton,
   pressKeys,
   renderScenarios,
   renderUnlockedApp,
   selectTab,
 } from '@test/support/render-app';
-import {getButton} from '@test/support/send-flow';
 import {countRequests, renderStaker} from '@test/support/staking-flow';
 
 test('offline, the cached stake stays and every action is disabled', async () => {

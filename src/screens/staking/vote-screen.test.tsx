@@ -7,12 +7,13 @@ import {createRepresentatives} from '@dev/node/representatives';
 import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
 import {
   advanceTime,
+  fillField,
+  getButton,
   pressButton,
   pressKeys,
   renderUnlockedApp,
   selectTab,
 } from '@test/support/render-app';
-import {fillField, getButton} from '@test/support/send-flow';
 import {countRequests, renderStaker} from '@test/support/staking-flow';
 
 /** Gives `counts` to the representatives in rank order: cedar-node, harbor-stake, north-labs and so on. */

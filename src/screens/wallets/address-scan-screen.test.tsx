@@ -5,11 +5,12 @@ import {applyScenarios} from '@dev/scenarios/scenarios';
 import {TEST_MNEMONIC, TEST_PASSCODE} from '@dev/test-credentials';
 import {
   advanceTime,
+  fillField,
   pressButton,
   pressKeys,
   renderApp,
+  renderScenarios,
 } from '@test/support/render-app';
-import {fillField, renderScenarios} from '@test/support/send-flow';
 
 /** The first three addresses are active, and each request takes a second. */
 async function startSlowScan() {

@@ -9,14 +9,16 @@ import {
 } from '@dev/test-credentials';
 import {
   advanceTime,
+  fillField,
+  getButton,
   pressButton,
   pressKeys,
+  renderScenarios,
   renderUnlockedApp,
   selectOption,
 } from '@test/support/render-app';
 import {USDT_CONTRACT_ADDRESS} from '@test/support/sample-addresses';
 import {failWrite} from '@test/support/security-stores';
-import {fillField, getButton, renderScenarios} from '@test/support/send-flow';
 
 const openWallets = () => pressButton(/switch wallet/);
 

@@ -82,7 +82,7 @@ export function decodeAddressWord(dataHex: string, wordIndex = 0): string {
 }
 
 /** Returns the data from the byte offset that the word at `wordIndex` holds. */
-function followOffset(dataHex: string, wordIndex: number): string {
+function sliceAtOffset(dataHex: string, wordIndex: number): string {
   if (dataHex.length > MAX_DYNAMIC_HEX_LENGTH) {
     throw new Error(
       `dataHex has length ${dataHex.length}, expected at most ${MAX_DYNAMIC_HEX_LENGTH}`,
@@ -93,7 +93,7 @@ function followOffset(dataHex: string, wordIndex: number): string {
 
 /** Returns the content of the `bytes` value whose offset is at `wordIndex`. */
 export function decodeBytes(dataHex: string, wordIndex = 0): string {
-  const tailHex = followOffset(dataHex, wordIndex);
+  const tailHex = sliceAtOffset(dataHex, wordIndex);
   return sliceHex(tailHex, WORD_HEX_LENGTH, 2 * Number(decodeUint(tailHex)));
 }
 
@@ -104,12 +104,12 @@ export function decodeString(dataHex: string, wordIndex = 0): string {
 
 /** For an array of dynamic elements, returns the data from the start of each element. */
 export function decodeArray(dataHex: string, wordIndex = 0): string[] {
-  const tailHex = followOffset(dataHex, wordIndex);
+  const tailHex = sliceAtOffset(dataHex, wordIndex);
   const elementCount = decodeUint(tailHex);
   const bodyHex = tailHex.slice(WORD_HEX_LENGTH);
   const elements: string[] = [];
   for (let index = 0; index < elementCount; index++) {
-    elements.push(followOffset(bodyHex, index));
+    elements.push(sliceAtOffset(bodyHex, index));
   }
   return elements;
 }

@@ -2,7 +2,7 @@ import {MAX_UINT256} from './abi';
 import {stripInvisibleCharacters} from './invisible-characters';
 import type {Result} from './result';
 
-/** Room for the 78 digits of a uint256, its separators and a symbol. */
+/** Fits the 78 digits of a uint256, its separators and a symbol. */
 const MAX_AMOUNT_TEXT_LENGTH = 160;
 
 export type AmountError =

@@ -24,7 +24,7 @@ function pickRandomItems<Item>(
       item,
       sortKey: bytesToHex(crypto.getRandomBytes(SORT_KEY_BYTE_COUNT)),
     }))
-    .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .slice(0, count)
     .map(({item}) => item);
 }

@@ -13,7 +13,7 @@ export interface Position {
 export interface ChartFrame {
   width: number;
   height: number;
-  /** The room between the line and each edge. */
+  /** The distance between the line and each edge. */
   insets: {top: number; right: number; bottom: number};
 }
 

@@ -88,7 +88,9 @@ function orderByLabel(words: LabeledWord[]): string[] | null {
   if (words.every(({label}) => label === null)) {
     return words.map(({word}) => word);
   }
-  const ordered = [...words].sort((a, b) => (a.label ?? 0) - (b.label ?? 0));
+  const ordered = [...words].sort(
+    (first, second) => (first.label ?? 0) - (second.label ?? 0),
+  );
   return ordered.every(({label}, index) => label === index + 1)
     ? ordered.map(({word}) => word)
     : null;

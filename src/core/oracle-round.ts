@@ -39,7 +39,7 @@ export function isValidRound(round: Round): boolean {
   return round.updatedTimeMs > 0 && round.answer > 0n;
 }
 
-/** Whether the round's answer can stand for the price at `timeMs`. */
+/** Whether the round's answer is usable as the price at `timeMs`. */
 export function isUsableRound(round: Round, timeMs: number): boolean {
   return (
     isValidRound(round) &&

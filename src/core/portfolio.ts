@@ -45,9 +45,10 @@ export function sortAssets(assets: readonly Asset[]): Asset[] {
     asset.value ? [{asset, value: asset.value}] : [],
   );
   const unpricedAssets = assets.filter(asset => asset.value === null);
-  pricedAssets.sort((a, b) => b.value.comparedTo(a.value));
+  pricedAssets.sort((first, second) => second.value.comparedTo(first.value));
   unpricedAssets.sort(
-    (a, b) => STATUS_RANKS[a.token.status] - STATUS_RANKS[b.token.status],
+    (first, second) =>
+      STATUS_RANKS[first.token.status] - STATUS_RANKS[second.token.status],
   );
   return [...pricedAssets.map(({asset}) => asset), ...unpricedAssets];
 }

@@ -27,23 +27,23 @@ function listDoublings(first: number, limit: number): number[] {
   return values;
 }
 
-/** Up to `count` unread indexes, evenly spread strictly between `lower` and `upper`. `readIndexes` is ascending. */
-function spreadIndexes(
+/** Up to `count` unread indices, evenly spread strictly between `lower` and `upper`. `readIndices` is ascending. */
+function spreadIndices(
   lower: number,
   upper: number,
   count: number,
-  readIndexes: readonly number[],
+  readIndices: readonly number[],
 ): number[] {
-  const skippedIndexes = readIndexes.filter(
+  const skippedIndices = readIndices.filter(
     index => index > lower && index < upper,
   );
-  const unreadCount = upper - lower - 1 - skippedIndexes.length;
+  const unreadCount = upper - lower - 1 - skippedIndices.length;
   const probeCount = Math.min(count, unreadCount);
   return Array.from({length: probeCount}, (_, position) => {
     const rank = Math.round(
       ((position + 1) * (unreadCount + 1)) / (probeCount + 1),
     );
-    return skippedIndexes.reduce(
+    return skippedIndices.reduce(
       (index, skippedIndex) => (skippedIndex <= index ? index + 1 : index),
       lower + rank,
     );
@@ -57,8 +57,8 @@ function planPhaseStep(
 ): SearchStep {
   const phaseRounds = rounds
     .filter(round => round.phaseId === phaseId)
-    .sort((a, b) => a.index - b.index);
-  const readIndexes = phaseRounds.map(({index}) => index);
+    .sort((first, second) => first.index - second.index);
+  const readIndices = phaseRounds.map(({index}) => index);
   const validRounds = phaseRounds.filter(isValidRound);
   const round =
     validRounds.filter(({updatedTimeMs}) => updatedTimeMs <= timeMs).pop() ??
@@ -70,18 +70,18 @@ function planPhaseStep(
     phaseRounds.find(({index}) => index > lower)
   )?.index;
 
-  let indexes: number[];
+  let indices: number[];
   if (upper === undefined) {
-    indexes = listDoublings(Math.max(2 * lower, 1), MAX_INDEX);
-  } else if (round === null && !readIndexes.includes(1)) {
+    indices = listDoublings(Math.max(2 * lower, 1), MAX_INDEX);
+  } else if (round === null && !readIndices.includes(1)) {
     const newestIndex = validRounds.at(-1)?.index ?? upper;
     const offsets = listDoublings(Math.max(newestIndex - upper, 1), upper - 1);
-    indexes = [...offsets.map(offset => upper - offset), 1];
+    indices = [...offsets.map(offset => upper - offset), 1];
   } else {
-    indexes = spreadIndexes(lower, upper, probeCount, readIndexes);
+    indices = spreadIndices(lower, upper, probeCount, readIndices);
   }
-  const probeIds = indexes
-    .filter(index => !readIndexes.includes(index))
+  const probeIds = indices
+    .filter(index => !readIndices.includes(index))
     .slice(0, probeCount)
     .map(index => ({phaseId, index}));
   return {round, probeIds};
@@ -110,19 +110,19 @@ export function listSuccessorIds(
 ): RoundId[] {
   const round = rounds
     .filter(known => isValidRound(known) && known.updatedTimeMs <= timeMs)
-    .sort((a, b) => a.updatedTimeMs - b.updatedTimeMs)
+    .sort((first, second) => first.updatedTimeMs - second.updatedTimeMs)
     .pop();
   if (round === undefined) {
     return [];
   }
   const {phaseId} = round;
-  const readIndexes = rounds
+  const readIndices = rounds
     .filter(known => known.phaseId === phaseId)
     .map(({index}) => index);
   // An id beyond the newest known round may not exist yet, and would be cached as missing.
-  const newestIndex = Math.max(...readIndexes);
+  const newestIndex = Math.max(...readIndices);
   return Array.from({length: count}, (_, offset) => round.index + offset + 1)
-    .filter(index => index < newestIndex && !readIndexes.includes(index))
+    .filter(index => index < newestIndex && !readIndices.includes(index))
     .map(index => ({phaseId, index}));
 }
 

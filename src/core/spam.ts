@@ -48,7 +48,7 @@ function findVerifiedSymbol(foldedText: string): string | undefined {
   return VERIFIED_SYMBOLS_BY_SKELETON.get(computeSkeleton(foldedText));
 }
 
-/** No homoglyph table is complete, so one character outside ASCII stands for any letter. */
+/** No homoglyph table is complete, so one character outside ASCII matches any letter. */
 function findSymbolByWildcard(foldedSymbol: string): string | undefined {
   const index = foldedSymbol.search(/[^ -~]/);
   const omitIndex = (text: string) =>
@@ -62,7 +62,7 @@ function findSymbolByWildcard(foldedSymbol: string): string | undefined {
       )?.symbol;
 }
 
-/** A suffix does not excuse a symbol (`USDT.a`), but a prefix does (`stUSDT`). */
+/** A symbol with a suffix (`USDT.a`) is an imitation, but one with a prefix (`stUSDT`) is not. */
 function findImitatedSymbol(symbol: string, name: string): string | undefined {
   return (
     findVerifiedSymbol(symbol.replace(/trc-?20/, '')) ??

@@ -12,7 +12,11 @@ import {findUsdt, getVerifiedTokens} from './verified-tokens';
 const USDT_ADDRESS = 'TR7NHqjeKQxGTCi8q8ZY4pL8otSzgjLj6t';
 const UNKNOWN_ADDRESS = 'TKWJdrQkqHisa1X8HUdHEfREvTzw4pMAaY';
 
-function classify(symbol: string, name: string, override?: TokenOverride) {
+function classifyTokenText(
+  symbol: string,
+  name: string,
+  override?: TokenOverride,
+) {
   const token = {id: UNKNOWN_ADDRESS, symbol, name, decimals: 6};
   return classifyToken(MAINNET_ID, token, override);
 }
@@ -69,7 +73,7 @@ describe('classifyToken', () => {
   });
 
   test('fault 21: the symbol USDT on another contract is hidden', () => {
-    expect(classify('USDT', 'Tether USD').isHidden).toBe(true);
+    expect(classifyTokenText('USDT', 'Tether USD').isHidden).toBe(true);
   });
 
   test('fault 21: the symbol USDT on another contract has no price', () => {
@@ -93,7 +97,7 @@ describe('classifyToken', () => {
     ['the issuer and the symbol as the name', 'ABC', 'Tether USDt'],
     ['the name alone', 'ABC', 'Tether USD (TRC20)'],
   ])('an imitation of USDT with %s is spam', (_, symbol, name) => {
-    expect(classify(symbol, name).spamReason).toEqual({
+    expect(classifyTokenText(symbol, name).spamReason).toEqual({
       type: 'imitation',
       imitatedSymbol: 'USDT',
     });
@@ -109,7 +113,7 @@ describe('classifyToken', () => {
     ['ask @giftbot', 'link'],
     ['UNFREEZE', 'blocklist'],
   ])('the name "%s" is spam of the type %s', (name, type) => {
-    expect(classify('GIFT', name).spamReason).toEqual({type});
+    expect(classifyTokenText('GIFT', name).spamReason).toEqual({type});
   });
 
   test('a blocklisted contract is spam whatever its name', () => {
@@ -126,39 +130,39 @@ describe('classifyToken', () => {
     ['USDJ', 'JUST Stablecoin v1.0'],
     ['波场狗', '波场狗'],
   ])('%s is unverified and visible', (symbol, name) => {
-    expect(classify(symbol, name)).toMatchObject({
+    expect(classifyTokenText(symbol, name)).toMatchObject({
       status: 'unverified',
       isHidden: false,
     });
   });
 
   test('spam that the user shows is still spam', () => {
-    expect(classify('USDT', '', 'show')).toMatchObject({
+    expect(classifyTokenText('USDT', '', 'show')).toMatchObject({
       status: 'spam',
       isHidden: false,
     });
   });
 
   test('the user can hide a token that is not spam', () => {
-    expect(classify('ABC', 'Abc', 'hide').isHidden).toBe(true);
+    expect(classifyTokenText('ABC', 'Abc', 'hide').isHidden).toBe(true);
   });
 
   test('direction marks and line breaks are removed', () => {
-    expect(classify('A\u202eBC', 'One\ntwo\u2066')).toMatchObject({
+    expect(classifyTokenText('A\u202eBC', 'One\ntwo\u2066')).toMatchObject({
       symbol: 'ABC',
       name: 'One two',
     });
   });
 
   test('a link beyond the displayed length is still found', () => {
-    expect(classify('freetronrewards.com', '').status).toBe('spam');
+    expect(classifyTokenText('freetronrewards.com', '').status).toBe('spam');
   });
 
   test('any text becomes a symbol of 1 to 12 and a name of at most 40 characters', () => {
     const text = fc.string({unit: 'binary', maxLength: 300, size: 'max'});
     fc.assert(
       fc.property(text, text, (symbol, name) => {
-        const token = classify(symbol, name);
+        const token = classifyTokenText(symbol, name);
 
         expect(token.symbol).toMatch(/^[^]{1,12}$/);
         expect(token.name.length).toBeLessThanOrEqual(40);

@@ -27,6 +27,6 @@ export function useAvailableBalance(
   return getAvailableBalance(
     tokenId,
     reportedBaseUnits ?? 0n,
-    transactions.listBySender(network.chainClient.networkId, address),
+    transactions.listBySender(network.networkId, address),
   );
 }

@@ -34,7 +34,7 @@ export interface CachedQuery<Data> {
 }
 
 /**
- * A node query of the selected network whose last result survives a restart.
+ * A node query of the selected network whose last result persists across a restart.
  * Its React Query key is `[networkId, ...key]`.
  */
 export function useCachedQuery<Data>(

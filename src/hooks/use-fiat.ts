@@ -59,7 +59,7 @@ function keepMissingPrices(previous: Price[], current: Price[]): Price[] {
 export function useFiat(options?: {isCacheOnly?: boolean}): Fiat {
   const {network, settings} = useStores();
   const priceSource = usePriceSource();
-  const {networkId} = network.chainClient;
+  const {networkId} = network;
   const {currency} = settings.values;
   const isMainnet = networkId === MAINNET_ID;
   const isCacheOnly = !isMainnet || options?.isCacheOnly;

@@ -72,7 +72,7 @@ export function usePortfolio(
   options?: AccountQueryOptions,
 ): PortfolioQuery {
   const {network, tokens} = useStores();
-  const {addedTokens} = tokens.getPreferences(network.chainClient.networkId);
+  const {addedTokens} = tokens.getPreferences(network.networkId);
   const {classifyToken, findToken} = useTokenClassifier();
   const fiat = useFiat(options);
   const accountQuery = useAccount(address, options);

@@ -57,7 +57,7 @@ export function useSendTransaction(
     reason,
     ...request
   }: SendOptions): Promise<SendState> {
-    // This check spares an authentication. The sender repeats it by block time.
+    // This check avoids an authentication. The sender repeats it by block time.
     const duplicate = findDuplicatePayment(
       intent,
       transactions.listByNetwork(network.networkId),

@@ -28,7 +28,7 @@ export interface TokenClassifier {
 /** For lists. It makes no request, and keeps its identity until a result can change. */
 export function useTokenClassifier(): TokenClassifier {
   const {network, tokens, tokenMetadata} = useStores();
-  const {networkId} = network.chainClient;
+  const {networkId} = network;
   const {overrides, addedTokens} = tokens.getPreferences(networkId);
   const {metadata} = tokenMetadata;
 
@@ -62,10 +62,7 @@ export interface TokenQuery {
 export function useToken(tokenId: string): TokenQuery {
   const {network, tokenMetadata} = useStores();
   const classifier = useTokenClassifier();
-  const verifiedToken = findVerifiedToken(
-    network.chainClient.networkId,
-    tokenId,
-  );
+  const verifiedToken = findVerifiedToken(network.networkId, tokenId);
 
   const {data, error, refetch} = useCachedQuery({
     key: ['token', tokenId],

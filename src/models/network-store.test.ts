@@ -40,7 +40,7 @@ test('starts on mainnet', async () => {
   expect((await loadStore()).isMainnet).toBe(true);
 });
 
-test('the selection survives a restart', async () => {
+test('the selection persists across a restart', async () => {
   const device = new FakeDevice();
 
   await (await loadStore(device)).selectNetwork('nile');
@@ -62,7 +62,7 @@ test('observers go straight from one client to the next', async () => {
   expect(networkIds).toEqual(['nile', CUSTOM_CONFIG.networkId]);
 });
 
-test('a custom node and its API key survive a restart', async () => {
+test('a custom node and its API key persist across a restart', async () => {
   const {device} = await loadStoreWithCustomNode();
 
   expect(await loadStore(device)).toMatchObject({

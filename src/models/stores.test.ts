@@ -75,7 +75,7 @@ test('a corrupt cache loses no wallet, contact or pending transaction', async ()
   expect(readUserData(await loadStores(services))).toEqual(EXPECTED_USER_DATA);
 });
 
-test('20,000 addresses survive a restart with no value of 2 MB', async () => {
+test('20,000 addresses persist across a restart with no value of 2 MB', async () => {
   const {device, services, stores, wallet} = await loadStoresWithUserData();
   const addresses = Array.from({length: 20_000}, (_, index) => ({
     ...wallet.addresses[0]!,

@@ -157,7 +157,9 @@ export class WalletList {
     if (rebuiltWallets.length === 0) {
       return;
     }
-    rebuiltWallets.sort((a, b) => a.createdTimeMs - b.createdTimeMs);
+    rebuiltWallets.sort(
+      (first, second) => first.createdTimeMs - second.createdTimeMs,
+    );
     await this.state.update(list => ({
       ...list,
       wallets: [...list.wallets, ...rebuiltWallets],

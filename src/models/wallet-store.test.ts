@@ -176,7 +176,7 @@ describe('addresses', () => {
     ).toBe(false);
   });
 
-  test('the selection survives a restart', async () => {
+  test('the selection persists across a restart', async () => {
     const {device, wallet, wallets} = await loadSeededStores();
     const address = await wallets.addNextAddress(wallet.id, getAddressName);
 
@@ -188,7 +188,7 @@ describe('addresses', () => {
   });
 });
 
-test('new names survive a restart', async () => {
+test('new names persist across a restart', async () => {
   const {address, device, wallet, wallets} = await loadSeededStores();
 
   await wallets.renameWallet(wallet.id, 'Family');

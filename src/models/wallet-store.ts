@@ -237,7 +237,9 @@ export class WalletStore {
       const addresses = [...addressesByIndex.values()];
       return {
         ...wallet,
-        addresses: addresses.sort((a, b) => a.index - b.index),
+        addresses: addresses.sort(
+          (first, second) => first.index - second.index,
+        ),
       };
     });
   }

@@ -1,4 +1,5 @@
 import {TEST_PASSCODE} from '@dev/test-credentials';
+
 import {advanceTime, fillField, pressButton, pressKeys} from './render-app';
 
 /** From Home to the recipient screen. */

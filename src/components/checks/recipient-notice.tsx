@@ -30,18 +30,18 @@ export function RecipientNotice({check, symbol}: RecipientNoticeProps) {
     ...(relation ? [describeRelation(relation)] : []),
     ...notes.map(note => t(`checks.notes.${note}`, {symbol})),
   ];
-  const isFamiliar =
+  const isKnownRecipient =
     relation !== null &&
     ('paymentCount' in relation || relation.code === 'ownAddress');
-  const isReassuring =
-    isFamiliar && warnings.length + failedChecks.length === 0;
+  const hasPassedAllChecks =
+    isKnownRecipient && warnings.length + failedChecks.length === 0;
   if (lines.length === 0) {
     return null;
   }
   return (
     <Notice
-      tone={isReassuring ? 'success' : 'neutral'}
-      icon={isReassuring ? ShieldCheck : undefined}
+      tone={hasPassedAllChecks ? 'success' : 'neutral'}
+      icon={hasPassedAllChecks ? ShieldCheck : undefined}
       text={lines.join('\n')}
     />
   );

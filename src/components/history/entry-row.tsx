@@ -87,7 +87,7 @@ export function EntryRow(props: EntryRowProps) {
   const isConfirmed = entry.status === 'confirmed';
   const description = describeEntry(entry, counterpartyLabel);
   const amountText = formatEntryAmount(entry, formatRoundedAmount);
-  const isVoid = isUnsuccessful(entry);
+  const isStruckThrough = isUnsuccessful(entry);
   const isIncome = isConfirmed && getAmountSign(entry) === '+';
   const settledColor = isIncome ? 'accent' : 'textPrimary';
   // Unlike in a `ListRow`, each line shares its own width, so a long amount leaves room for the name below it.
@@ -102,10 +102,14 @@ export function EntryRow(props: EntryRowProps) {
           {amountText !== null && (
             <Text
               weight="semibold"
-              color={isVoid || entry.suspicion ? 'textSecondary' : settledColor}
+              color={
+                isStruckThrough || entry.suspicion
+                  ? 'textSecondary'
+                  : settledColor
+              }
               align="right"
               isTabular
-              style={[styles.value, isVoid && styles.void]}>
+              style={[styles.value, isStruckThrough && styles.struckThrough]}>
               {maskAmount(amountText, areBalancesHidden)}
             </Text>
           )}
@@ -151,5 +155,5 @@ const styles = StyleSheet.create({
   line: {flexDirection: 'row', gap: SPACING.sm},
   label: {flex: 1},
   value: {maxWidth: '66%'},
-  void: {textDecorationLine: 'line-through'},
+  struckThrough: {textDecorationLine: 'line-through'},
 });

@@ -62,7 +62,7 @@ export function TransactionHero({entry, fiatText}: TransactionHeroProps) {
     entry.status === 'pending' ? PULSE_ANIMATION : APPEAR_ANIMATION;
   const amountText = formatEntryAmount(entry, formatExactAmount);
   const headline = amountText ?? getEntryTitle(entry);
-  const isVoid = amountText !== null && isUnsuccessful(entry);
+  const isStruckThrough = amountText !== null && isUnsuccessful(entry);
   return (
     <View style={styles.hero}>
       <Animated.View
@@ -74,9 +74,9 @@ export function TransactionHero({entry, fiatText}: TransactionHeroProps) {
         variant={
           headline.length > MAX_LARGE_AMOUNT_LENGTH ? 'subtitle' : 'title'
         }
-        color={isVoid ? 'textSecondary' : 'textPrimary'}
+        color={isStruckThrough ? 'textSecondary' : 'textPrimary'}
         align="center"
-        style={[styles.headline, isVoid && styles.void]}>
+        style={[styles.headline, isStruckThrough && styles.struckThrough]}>
         {headline}
       </Text>
       {fiatText !== null && <Text color="textSecondary">{fiatText}</Text>}
@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   },
   emblem: {marginBottom: SPACING.sm},
   headline: {alignSelf: 'stretch'},
-  void: {textDecorationLine: 'line-through'},
+  struckThrough: {textDecorationLine: 'line-through'},
 });

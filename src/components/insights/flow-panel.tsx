@@ -15,7 +15,7 @@ import {SPACING} from '@app/theme/metrics';
 import {AssetFlowRow} from './asset-flow-row';
 import {FlowChart} from './flow-chart';
 
-/** Every priced token fits. The limit keeps a flood of unverified tokens off the screen. */
+/** Every priced token fits. The limit bounds the rows of unverified tokens. */
 const MAX_ASSET_COUNT = 20;
 
 interface FlowPanelProps {

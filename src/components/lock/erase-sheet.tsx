@@ -32,7 +32,7 @@ function EraseForm({onErase}: EraseFormProps) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <Button
         label={t('lock.forgot.confirm')}

@@ -10,7 +10,7 @@ interface ResourceChangeRowProps {
   change: bigint;
 }
 
-/** The daily resource units or the vote power that a transaction gains or gives up. */
+/** The daily resource units or the vote power that a transaction adds or removes. */
 export function ResourceChangeRow({subject, change}: ResourceChangeRowProps) {
   const isLoss = change < 0n;
   return (

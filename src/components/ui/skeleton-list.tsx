@@ -10,7 +10,7 @@ interface SkeletonListProps {
   tileShape?: 'square' | 'circle';
 }
 
-/** Stands in for `ListRow`s that are loading. Screen readers hear "Loading". */
+/** The placeholder for `ListRow`s that are loading. Screen readers hear "Loading". */
 export function SkeletonList({
   rowCount = 5,
   tileShape = 'square',

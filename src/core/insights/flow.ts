@@ -7,7 +7,7 @@ import {
 import {isDustAmount} from '@app/core/history/suspicion';
 import type {ClassifiedToken} from '@app/core/token-classification';
 
-/** Value that entered or left the address for good. */
+/** A confirmed transfer into or out of the address. */
 export interface Flow {
   entry: HistoryEntry;
   direction: 'in' | 'out';

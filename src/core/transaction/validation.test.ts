@@ -25,7 +25,7 @@ function setBalance(balanceSun: bigint) {
   models.node.updateAccount(TEST_ADDRESS, {balanceSun});
 }
 
-function stakeForAmpleEnergy() {
+function stakeForExcessEnergy() {
   models.node.setStake(TEST_ADDRESS, 'energy', 50_000_000_000n);
 }
 
@@ -39,7 +39,7 @@ async function computeMax(intent = createTrxTransfer(), reserveSun = 0n) {
 
 describe('energy', () => {
   test('fault 1: the fee limit covers the whole call although nothing is burned', async () => {
-    stakeForAmpleEnergy();
+    stakeForExcessEnergy();
 
     const {estimate} = await models.reviewIntent(createUsdtTransfer());
 
@@ -60,7 +60,7 @@ describe('energy', () => {
 
   test('fault 3: 0 TRX is enough when resources cover the transfer', async () => {
     setBalance(0n);
-    stakeForAmpleEnergy();
+    stakeForExcessEnergy();
 
     const {issue} = await models.reviewIntent(createUsdtTransfer());
 

@@ -12,7 +12,7 @@ interface HistoryPlaceholderProps {
   skeleton: ReactNode;
 }
 
-/** Stands in for a history that neither the cache nor the index has supplied. */
+/** The loading or error state while neither the cache nor the index has supplied a history. */
 export function HistoryPlaceholder({
   query,
   errorTitle,

@@ -4,12 +4,12 @@ import type {PagingStatus} from '@app/components/history/paging-footer';
 import type {HistoryQuery} from '@app/hooks/use-history';
 import {useIsOnline} from '@app/hooks/use-is-online';
 
-/** About a screenful. */
+/** About the number of rows that fit on the screen. */
 const SEARCH_ITEM_COUNT = 12;
 const MAX_SEARCH_PAGE_COUNT = 4;
 
 /**
- * Loads older pages until the list has grown by a screenful. A search pauses
+ * Loads older pages until the list has grown by `SEARCH_ITEM_COUNT`. A search pauses
  * after a few pages, so a filter for a rare asset does not read the whole history.
  */
 export function useHistoryPaging(query: HistoryQuery, itemCount: number) {

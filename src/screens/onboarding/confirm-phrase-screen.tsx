@@ -24,7 +24,7 @@ export function ConfirmPhraseScreen({
   const playHaptic = useHaptics();
   const {isFirstWallet, values} = useSetup();
   const {wasCaptured} = useCaptureProtection();
-  const {isSaving, hasSaveFailed, saveFurtherWallet} = useWalletSaver();
+  const {isSaving, hasSaveFailed, saveAdditionalWallet} = useWalletSaver();
   const [questions] = useState(() =>
     createBackupQuiz(crypto, values.mnemonic.split(' ')),
   );
@@ -49,7 +49,7 @@ export function ConfirmPhraseScreen({
     } else if (isFirstWallet) {
       navigation.navigate('SetPasscode');
     } else {
-      void saveFurtherWallet(values.name);
+      void saveAdditionalWallet(values.name);
     }
   }
 

@@ -24,7 +24,7 @@ export function NameWalletScreen({
   const {wallets} = useStores();
   const [colorIndex] = useState(() => wallets.nextColorIndex);
   const {isFirstWallet, defaultWalletName, values, updateValues} = useSetup();
-  const {isSaving, hasSaveFailed, saveFurtherWallet} = useWalletSaver();
+  const {isSaving, hasSaveFailed, saveAdditionalWallet} = useWalletSaver();
   const [text, setText] = useState(values.name || defaultWalletName);
   const [error, setError] = useState<LabelError | null>(null);
 
@@ -39,7 +39,7 @@ export function NameWalletScreen({
     if (isFirstWallet) {
       navigation.navigate('SetPasscode');
     } else {
-      void saveFurtherWallet(result.value);
+      void saveAdditionalWallet(result.value);
     }
   }
 
@@ -78,7 +78,7 @@ export function NameWalletScreen({
         editable={!isSaving}
         selectTextOnFocus
         autoComplete="off"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <WalletPreview
         name={text}

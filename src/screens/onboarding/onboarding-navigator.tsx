@@ -27,7 +27,7 @@ interface OnboardingNavigatorProps {
   onWalletAdded?: () => void;
 }
 
-/** Creates or restores a wallet. The mnemonic is in this component's state, and goes when it unmounts. */
+/** Creates or restores a wallet. The mnemonic is in this component's state, and is discarded when it unmounts. */
 export function OnboardingNavigator({
   initialRouteName,
   onWalletAdded,

@@ -15,12 +15,12 @@ export const EMPTY_SETUP_VALUES: SetupValues = {
 };
 
 export interface Setup {
-  /** The first wallet sets the passcode. A further one asks for it. */
+  /** The first wallet sets the passcode. An additional one asks for it. */
   isFirstWallet: boolean;
   defaultWalletName: string;
   values: SetupValues;
   updateValues: (changes: Partial<SetupValues>) => void;
-  /** Called after a further wallet has been added. */
+  /** Called after an additional wallet has been added. */
   onWalletAdded?: () => void;
 }
 

@@ -53,7 +53,7 @@ export function useWalletSaver() {
       ),
     );
 
-  const saveFurtherWallet = (name: string) =>
+  const saveAdditionalWallet = (name: string) =>
     trackSave(async () => {
       const authorization = await authenticateUser({
         reason: t('onboarding.addReason', {name}),
@@ -74,6 +74,6 @@ export function useWalletSaver() {
     isSaving: status === 'saving',
     hasSaveFailed: status === 'failed',
     saveFirstWallet,
-    saveFurtherWallet,
+    saveAdditionalWallet,
   };
 }

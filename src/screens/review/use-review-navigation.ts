@@ -22,8 +22,10 @@ export function useReviewNavigation(
     if (txId === null) {
       return;
     }
-    // The form goes too, so that Back cannot return to a filled-in payment.
-    const tabs = navigation.getState().routes.filter(r => r.name === 'Tabs');
+    // The form is removed too, so that Back cannot return to a filled-in payment.
+    const tabs = navigation
+      .getState()
+      .routes.filter(route => route.name === 'Tabs');
     navigation.reset({
       index: tabs.length,
       routes: [

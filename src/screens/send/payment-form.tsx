@@ -42,7 +42,7 @@ interface PaymentFormProps {
   onReview: (intent: PaymentIntent) => void;
 }
 
-/** An empty field and `0.0` are on their way to an amount, so they are not errors. */
+/** An empty field and `0.0` are incomplete input, so they are not errors. */
 function readAmount(text: string, token: Token) {
   const {decimals, symbol} = token;
   const result = parseAmount(text, decimals, {source: 'typed', symbol});

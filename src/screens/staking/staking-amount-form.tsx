@@ -33,7 +33,7 @@ interface StakingAmountFormProps {
   unit?: Pick<Token, 'decimals' | 'symbol'>;
   text: string;
   onChangeText: (text: string) => void;
-  /** What the amount gains or gives up. It is shown once there is an amount. */
+  /** What the amount adds or removes. It is shown once there is an amount. */
   caption: string | null;
   /** Shown unless there is a problem or a fee to report. */
   hint: string | null;

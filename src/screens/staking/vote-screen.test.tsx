@@ -115,7 +115,7 @@ test('of 500 representatives, only the mounted rows request a commission', async
   expect(countRequests(node, 'getBrokerage')).toBeLessThan(30);
 });
 
-test('commissions survive a restart', async () => {
+test('commissions persist across a restart', async () => {
   const environment = await openVote([]);
   await advanceTime(1000);
   screen.unmount();

@@ -155,7 +155,7 @@ export class HttpTransport {
     const {timeoutMs = DEFAULT_TIMEOUT_MS} = this.options;
     const controller = new AbortController();
     const abortFetch = () => controller.abort();
-    const abortion = new Promise<never>((_resolve, reject) => {
+    const abortRejection = new Promise<never>((_resolve, reject) => {
       controller.signal.addEventListener('abort', () =>
         reject(
           signal?.aborted
@@ -168,7 +168,7 @@ export class HttpTransport {
     signal?.addEventListener('abort', abortFetch);
     try {
       return await Promise.race([
-        abortion,
+        abortRejection,
         this.fetchText(request, controller.signal),
       ]);
     } finally {

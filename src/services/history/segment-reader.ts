@@ -16,7 +16,7 @@ const MAX_PAGE_COUNT = 100;
 
 /** Rows are unconfirmed for about a minute, and the index may add a block's rows late. */
 const REFRESH_OVERLAP_MS = 10 * millisecondsInMinute;
-/** With more new rows than this, a refresh starts over instead of closing the gap. */
+/** With more new rows than this, a refresh discards the older rows instead of reading the gap. */
 const MAX_REFRESH_ROW_COUNT = 3 * PAGE_SIZE;
 
 export type PageReader<Row> = (query: PageQuery) => Promise<Page<Row>>;

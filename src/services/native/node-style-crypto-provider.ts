@@ -37,7 +37,7 @@ const SCRYPT_MAX_MEMORY_BYTES = 128 * 1024 * 1024;
  * `Buffer.slice` aliases where `Uint8Array.slice` copies, so callers get a plain
  * view. It shares the memory, so that zeroing it leaves no copy of a secret.
  */
-function toPlainBytes(buffer: Uint8Array): Uint8Array {
+function convertToPlainBytes(buffer: Uint8Array): Uint8Array {
   return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.byteLength);
 }
 
@@ -46,7 +46,7 @@ function deriveKey(
 ): Promise<Uint8Array> {
   return new Promise((resolve, reject) => {
     startDerivation((error, key) =>
-      key === undefined ? reject(error) : resolve(toPlainBytes(key)),
+      key === undefined ? reject(error) : resolve(convertToPlainBytes(key)),
     );
   });
 }
@@ -57,10 +57,13 @@ export function createNodeStyleCryptoProvider<CryptoBuffer extends Uint8Array>(
   createBuffer: (bytes: Uint8Array) => CryptoBuffer,
 ): CryptoProvider {
   const computeHmac = (algorithm: string, key: Uint8Array, data: Uint8Array) =>
-    toPlainBytes(crypto.createHmac(algorithm, key).update(data).digest());
+    convertToPlainBytes(
+      crypto.createHmac(algorithm, key).update(data).digest(),
+    );
 
   return {
-    getRandomBytes: byteCount => toPlainBytes(crypto.randomBytes(byteCount)),
+    getRandomBytes: byteCount =>
+      convertToPlainBytes(crypto.randomBytes(byteCount)),
     computeHmacSha256: (key, data) => computeHmac('sha256', key, data),
     computeHmacSha512: (key, data) => computeHmac('sha512', key, data),
     computePublicKey(privateKey) {
@@ -69,7 +72,7 @@ export function createNodeStyleCryptoProvider<CryptoBuffer extends Uint8Array>(
       ecdh.setPrivateKey(privateKeyBuffer);
       privateKeyBuffer.fill(0);
       // Without an encoding argument, the result is the uncompressed point as bytes.
-      return toPlainBytes(ecdh.getPublicKey() as Uint8Array);
+      return convertToPlainBytes(ecdh.getPublicKey() as Uint8Array);
     },
     derivePbkdf2Sha512: (password, salt, iterationCount, keyByteCount) =>
       deriveKey(callback =>

@@ -121,8 +121,8 @@ async function readChart(
     .filter(isValidRound)
     .map(round => createPoint(round))
     .filter(({timeMs}) => timeMs > startTimeMs && timeMs < endTimeMs)
-    .sort((a, b) => a.timeMs - b.timeMs);
-  // An answer stands until the next round, so the outer rounds extend to the range's bounds.
+    .sort((first, second) => first.timeMs - second.timeMs);
+  // An answer applies until the next round, so the outer rounds extend to the range's bounds.
   return [
     ...(startRound && isUsableRound(startRound, startTimeMs)
       ? [createPoint(startRound, startTimeMs)]

@@ -37,7 +37,7 @@ export class AttemptCounter {
       : Math.max(0, this.lockoutEndTimeMs - timeMs);
   }
 
-  /** A damaged counter starts a lockout: it gives no free attempt, and blocks no wallet for good. */
+  /** A damaged counter starts a lockout: it allows no uncounted attempt, and blocks no wallet permanently. */
   async load(): Promise<void> {
     const {keystore} = this.services;
     try {

@@ -45,6 +45,7 @@ export function WordQuestion({
               color={word === selectedWord ? 'onAccent' : 'textPrimary'}
               align="center"
               numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
               adjustsFontSizeToFit>
               {word}
             </Text>

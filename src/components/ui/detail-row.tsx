@@ -32,20 +32,20 @@ export function DetailRow({
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.block}>
-      <View style={[styles.row, isLargeText && styles.wrapped]}>
-        <Text
-          color="textSecondary"
-          style={isLargeText ? styles.fullLine : styles.label}>
+      <View style={styles.row}>
+        <Text color="textSecondary" style={isLargeText && styles.fullLine}>
           {label}
         </Text>
-        <Text
-          weight={isEmphasized ? 'bold' : 'medium'}
-          color={valueColor}
-          align={isLargeText ? 'left' : 'right'}
-          style={styles.value}>
-          {value}
-        </Text>
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        <View style={[styles.valueLine, !isLargeText && styles.endAligned]}>
+          <Text
+            weight={isEmphasized ? 'bold' : 'medium'}
+            color={valueColor}
+            align={isLargeText ? 'left' : 'right'}
+            style={styles.value}>
+            {value}
+          </Text>
+          {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        </View>
       </View>
       {children}
     </View>
@@ -54,10 +54,16 @@ export function DetailRow({
 
 const styles = StyleSheet.create({
   block: {gap: 6, paddingVertical: SPACING.sm},
-  row: {flexDirection: 'row', columnGap: SPACING.sm},
-  wrapped: {flexWrap: 'wrap'},
+  // A value that does not fit beside the label moves below it before it breaks.
+  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
   fullLine: {width: '100%'},
-  label: {maxWidth: '55%'},
-  value: {flex: 1, minWidth: 0},
+  valueLine: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    maxWidth: '100%',
+  },
+  endAligned: {justifyContent: 'flex-end'},
+  value: {flexShrink: 1, minWidth: 0},
   trailing: {alignSelf: 'center'},
 });

@@ -5,6 +5,7 @@ import {BIOMETRY_ICONS} from '../lock/biometry-icons';
 import {Button} from '../ui/button';
 import {ButtonRow} from '../ui/button-row';
 import {useIsCompactHeight} from '../ui/use-is-compact-height';
+import {useIsLargeText} from '../ui/use-is-large-text';
 
 interface ReviewActionsProps {
   /** `null` when Confirm asks for the passcode. */
@@ -24,6 +25,7 @@ export function ReviewActions({
   onReceive,
 }: ReviewActionsProps) {
   const isCompactHeight = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
   const receiveButton = onReceive && (
     <Button
       label={t('review.receiveTrx')}
@@ -44,15 +46,10 @@ export function ReviewActions({
       onPress={onConfirm}
     />
   );
-  return isCompactHeight ? (
-    <ButtonRow>
+  return (
+    <ButtonRow isStacked={!isCompactHeight || isLargeText}>
       {receiveButton}
       {confirmButton}
     </ButtonRow>
-  ) : (
-    <>
-      {receiveButton}
-      {confirmButton}
-    </>
   );
 }

@@ -3,6 +3,7 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {Text} from '@app/components/ui/text';
 import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
+import {useIsLargeText} from '@app/components/ui/use-is-large-text';
 import {groupDigits} from '@app/core/amount-format';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
@@ -21,7 +22,9 @@ interface AmountDisplayProps {
 /** The amount being typed. It shrinks to fit the width, and never drops a digit. */
 export function AmountDisplay({text, symbol}: AmountDisplayProps) {
   const width = useSafeAreaFrame().width - 2 * SPACING.gutter;
-  const variant = useIsCompactHeight() ? 'balance' : 'amountEntry';
+  const isLargeText = useIsLargeText();
+  const variant =
+    useIsCompactHeight() && !isLargeText ? 'balance' : 'amountEntry';
   const fullSize = TEXT_VARIANTS[variant].style;
   const amount = groupDigits(text || '0');
   const fontSize = Math.min(

@@ -10,6 +10,7 @@ import {Screen} from '@app/components/ui/screen';
 import {Skeleton} from '@app/components/ui/skeleton';
 import {Text} from '@app/components/ui/text';
 import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
+import {useIsLargeText} from '@app/components/ui/use-is-large-text';
 import {useToast} from '@app/components/ui/use-toast';
 import {parseAmount} from '@app/core/amount';
 import {formatPlainAmount} from '@app/core/amount-format';
@@ -66,6 +67,8 @@ export function AmountForm({
 }: AmountFormProps) {
   const {decimals, symbol} = token;
   const isCompact = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
+  const isChipInline = isCompact && !isLargeText;
   const {showToast} = useToast();
   const [ambiguousText, setAmbiguousText] = useState<string | null>(null);
 
@@ -111,13 +114,16 @@ export function AmountForm({
       contentStyle={[styles.content, isCompact && styles.compactContent]}>
       {summary}
       <View style={styles.amount}>
-        {!isCompact && chip}
+        {!isChipInline && chip}
         <AmountDisplay text={text} symbol={symbol} />
         <View style={styles.captionLine}>
-          {isCompact && chip}
+          {isChipInline && chip}
           <View style={styles.caption}>
             {error === null ? (
-              <Text color="textSecondary" align="center">
+              <Text
+                color="textSecondary"
+                align="center"
+                maxFontSizeMultiplier={1.5}>
                 {caption}
               </Text>
             ) : (
@@ -131,7 +137,10 @@ export function AmountForm({
           {availableText === undefined ? (
             <Skeleton width={150} height={14} />
           ) : (
-            <Text variant="secondary" color="textSecondary">
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.3}>
               {availableText}
             </Text>
           )}

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '@app/theme/metrics';
 
 interface ButtonRowProps {
-  /** Puts the children below each other, for large text. */
+  /** Puts the children below each other. */
   isStacked?: boolean;
   children: ReactNode;
 }

@@ -84,7 +84,7 @@ export const AssetPicker = observer((props: AssetPickerProps) => {
       <ErrorState
         title={t('send.asset.loadFailed')}
         text={isOnline ? getChainErrorMessage(error) : t('send.fee.offline')}
-        isRetrying={isFetching}
+        isRetrying={isOnline && isFetching}
         onRetry={refetch}
       />
     );

@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
 
 import {getMetadataKey} from '@app/models/token-metadata-store';
 import {MAX_METADATA_BATCH_SIZE} from '@app/services/chain/index-reader';
@@ -23,8 +24,13 @@ export function useTokenDiscovery(
   const {network, tokenMetadata} = useStores();
   const {chainClient} = network;
   const {networkId} = chainClient;
-  const pendingAddresses = contractAddresses.filter(
-    address => !tokenMetadata.metadata.has(getMetadataKey(networkId, address)),
+  const {metadata} = tokenMetadata;
+  const pendingAddresses = useMemo(
+    () =>
+      contractAddresses.filter(
+        address => !metadata.has(getMetadataKey(networkId, address)),
+      ),
+    [contractAddresses, metadata, networkId],
   );
   const batch = pendingAddresses.slice(0, MAX_METADATA_BATCH_SIZE);
   // Keyed by the count, the sequence ends when a batch only evicts another from the full cache.

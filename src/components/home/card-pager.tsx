@@ -1,4 +1,4 @@
-import {type ReactNode, useEffect, useState} from 'react';
+import {type ReactNode, useDeferredValue, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {
@@ -93,10 +93,12 @@ export function CardPager({
     },
   });
 
+  // A page change does not wait for the new neighbour to render.
+  const deferredIndex = useDeferredValue(pageIndex);
   const indices = Array.from(
     {length: lastIndex - firstIndex + 1},
     (_, offset) => firstIndex + offset,
-  );
+  ).filter(index => index === pageIndex || Math.abs(index - deferredIndex) <= 1);
   return (
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">
       <View collapsable={false} style={styles.pages}>

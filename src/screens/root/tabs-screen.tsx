@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {ErrorBoundary} from '@app/components/root/error-boundary';
@@ -13,6 +14,8 @@ import {TABS} from './tabs';
 /** Only the selected tab is mounted, so the others make no requests. One that crashes leaves the tab bar usable. */
 export function TabsScreen({navigation, route}: RootScreenProps<'Tabs'>) {
   const selectedTab = route.params?.tab ?? 'home';
+  // The tab bar responds at once, and React renders the new screen in slices.
+  const mountedTab = useDeferredValue(selectedTab);
   const selectTab = (tab: TabName) => navigation.setParams({tab});
   useAndroidBack(useIsFocused() && selectedTab !== 'home', () =>
     selectTab('home'),
@@ -23,7 +26,7 @@ export function TabsScreen({navigation, route}: RootScreenProps<'Tabs'>) {
     <View style={styles.fill}>
       {TABS.map(
         ({name, TabScreen}) =>
-          name === selectedTab && (
+          name === mountedTab && (
             <ErrorBoundary key={name}>
               <TabScreen />
             </ErrorBoundary>

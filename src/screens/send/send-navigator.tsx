@@ -1,5 +1,4 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useState} from 'react';
 
 import {parseRecipientInput} from '@app/core/recipient-input';
 import type {SendDraft} from '@app/core/send-draft';
@@ -9,22 +8,22 @@ import type {SendRoutes} from '@app/navigation/send-routes';
 
 import {SendAmountScreen} from './send-amount-screen';
 import {SendAssetScreen} from './send-asset-screen';
-import {SendDraftContext} from './send-draft-context';
+import {SendDraftProvider} from './send-draft-context';
 import {SendRecipientScreen} from './send-recipient-screen';
 
 const Stack = createNativeStackNavigator<SendRoutes>();
 
 export function SendNavigator({route}: RootScreenProps<'Send'>) {
   const {tokenId, recipientAddress = '', shouldScan} = route.params ?? {};
-  const draftState = useState<SendDraft>(() => ({
+  const createInitialDraft = (): SendDraft => ({
     tokenId: tokenId ?? null,
     recipient: parseRecipientInput(recipientAddress, 'typed'),
     amount: '',
     memo: '',
     appliedRequest: null,
-  }));
+  });
   return (
-    <SendDraftContext value={draftState}>
+    <SendDraftProvider createInitialDraft={createInitialDraft}>
       <Stack.Navigator
         initialRouteName={tokenId || shouldScan ? 'SendRecipient' : 'SendAsset'}
         screenOptions={STACK_OPTIONS}>
@@ -36,6 +35,6 @@ export function SendNavigator({route}: RootScreenProps<'Send'>) {
         />
         <Stack.Screen name="SendAmount" component={SendAmountScreen} />
       </Stack.Navigator>
-    </SendDraftContext>
+    </SendDraftProvider>
   );
 }

@@ -98,7 +98,9 @@ export function CardPager({
   const indices = Array.from(
     {length: lastIndex - firstIndex + 1},
     (_, offset) => firstIndex + offset,
-  ).filter(index => index === pageIndex || Math.abs(index - deferredIndex) <= 1);
+  ).filter(
+    index => index === pageIndex || Math.abs(index - deferredIndex) <= 1,
+  );
   return (
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">
       <View collapsable={false} style={styles.pages}>

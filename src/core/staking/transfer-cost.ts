@@ -12,6 +12,9 @@ const SAMPLE_PARTIES = {
 };
 const SAMPLE_AMOUNT_SUN = 100n * SUN_PER_TRX;
 
+/** A constant, so that Home's meters do not load the protobuf runtime at launch. */
+const TOKEN_TRANSFER_BANDWIDTH_UNITS = 345n;
+
 /** A TRX transfer of a typical amount to an activated address. */
 export function computeTrxTransferCost(): ResourceCost {
   const bandwidthUnits = computeBandwidthUnits(
@@ -23,14 +26,5 @@ export function computeTrxTransferCost(): ResourceCost {
 
 /** A token transfer whose dry run used `energyUnits`. */
 export function computeTokenTransferCost(energyUnits: bigint): ResourceCost {
-  const bandwidthUnits = computeBandwidthUnits(
-    {
-      type: 'tokenTransfer',
-      ...SAMPLE_PARTIES,
-      contractAddress: BURN_ADDRESS,
-      amountBaseUnits: 1n,
-    },
-    {feeLimitSun: SAMPLE_AMOUNT_SUN, permissionId: OWNER_PERMISSION_ID},
-  );
-  return {bandwidthUnits, energyUnits};
+  return {bandwidthUnits: TOKEN_TRANSFER_BANDWIDTH_UNITS, energyUnits};
 }

@@ -15,7 +15,7 @@ import {
   selectTab,
 } from '@test/support/render-app';
 
-const FAILURE_TITLE = "Couldn't open your wallets";
+const FAILURE_TITLE = 'Couldn’t open your wallets';
 
 test.each(['keystore', 'storage'])(
   'shows an error when the %s cannot be read',

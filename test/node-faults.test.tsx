@@ -120,7 +120,7 @@ describe('while only the index fails', () => {
   test('Tokens shows an error, and recovers by itself', async () => {
     const {node} = await renderScenarios('demo', 'index-down');
     await pressButton('Manage');
-    await screen.findByText("Couldn't load your tokens");
+    await screen.findByText('Couldn’t load your tokens');
 
     node.clearFaults();
     await advanceTime(REFRESH_TIME_MS);
@@ -145,7 +145,7 @@ test('a failed chart recovers by itself', async () => {
   const {priceSource} = await renderScenarios('funded-wallet');
   priceSource.status = 'failing';
   await pressButton(/^TRX/);
-  await screen.findByText("Couldn't load the chart.");
+  await screen.findByText('Couldn’t load the chart.');
 
   priceSource.status = 'available';
   await advanceTime(5 * MINUTE_MS);

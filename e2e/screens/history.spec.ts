@@ -103,7 +103,7 @@ test('skeleton', async ({page}) => {
 
 test('error', async ({page}) => {
   await openHistory(page, 'demo', 'unreachable');
-  await page.getByText("Couldn't load your history").waitFor();
+  await page.getByText('Couldn’t load your history').waitFor();
   await captureScreen(page, 'history-error');
 });
 

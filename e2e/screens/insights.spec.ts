@@ -51,6 +51,6 @@ test('skeleton', async ({page}) => {
 
 test('error', async ({page}) => {
   await openInsights(page, 'demo', 'unreachable');
-  await page.getByText("Couldn't load your insights").waitFor();
+  await page.getByText('Couldn’t load your insights').waitFor();
   await captureScreen(page, 'insights-error');
 });

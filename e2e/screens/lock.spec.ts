@@ -78,7 +78,7 @@ test('a damaged wallet record', async ({page}) => {
     window.preview.restartApp();
   });
   await pressKeys(page, TEST_PASSCODE);
-  await page.getByText("One wallet couldn't be recovered").waitFor();
+  await page.getByText('One wallet couldn’t be recovered').waitFor();
   await captureScreen(page, 'lock-damaged-wallet');
 });
 

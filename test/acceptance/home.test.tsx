@@ -58,6 +58,6 @@ test('acceptance check 12: launched in airplane mode, Home shows cached values w
   await renderUnlockedApp(environment);
 
   expect(await screen.findByText('$834.10')).toBeOnTheScreen();
-  expect(screen.getByText("You're offline. Updated 09:41")).toBeOnTheScreen();
+  expect(screen.getByText('You’re offline. Updated 09:41')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
 });

@@ -47,7 +47,7 @@ test('the chart of the selected period has a summary for screen readers', async 
 test('a failed chart loads on Retry', async () => {
   environment.priceSource.status = 'failing';
   await openAsset(/^TRX/);
-  await screen.findByText("Couldn't load the chart.");
+  await screen.findByText('Couldn’t load the chart.');
   environment.priceSource.status = 'available';
 
   await pressButton('Retry');

@@ -147,7 +147,7 @@ test('a page that failed loads on Retry', async () => {
       : respond();
   await openHistory();
   await selectAsset('USDT');
-  await screen.findByText("Couldn't load older transactions.");
+  await screen.findByText('Couldn’t load older transactions.');
   environment.node.clearFaults();
 
   await pressButton('Retry');
@@ -161,7 +161,7 @@ test('a failed request is an error, not an empty history', async () => {
   await openHistory();
 
   expect(
-    await screen.findByText("Couldn't load your history"),
+    await screen.findByText('Couldn’t load your history'),
   ).toBeOnTheScreen();
 });
 
@@ -175,7 +175,7 @@ test('after a restart offline, the stored history is shown as stale', async () =
   await openHistory();
 
   expect(await screen.findByText('+10.00 USDT')).toBeOnTheScreen();
-  expect(screen.getByText(/^You're offline\. Updated/)).toBeOnTheScreen();
+  expect(screen.getByText(/^You’re offline\. Updated/)).toBeOnTheScreen();
 });
 
 test('hidden balances hide the amounts', async () => {

@@ -54,7 +54,7 @@ test('a period that failed to load says so, and completes on Retry', async () =>
   addHourlyTransfers(160);
   failOlderPages();
   await openInsights();
-  await screen.findByText("Couldn't load the whole period");
+  await screen.findByText('Couldn’t load the whole period');
   environment.node.clearFaults();
 
   await pressButton('Retry');

@@ -6,7 +6,7 @@ import {
   computeRecoveryDurationMs,
   countFreeTransactions,
 } from '@app/core/staking/resource-recovery';
-import {computeTrxTransferCost} from '@app/core/staking/transfer-cost';
+import {TRX_TRANSFER_COST} from '@app/core/staking/transfer-cost';
 import {createCountOptions} from '@app/i18n/count-options';
 import {t} from '@app/i18n/i18n';
 
@@ -73,7 +73,7 @@ export function ResourceMeters({
       <ResourceMeter
         resource="bandwidth"
         pools={[resources.stakedBandwidth, resources.freeBandwidth]}
-        caption={describeFreeTransfers('Trx', computeTrxTransferCost())}
+        caption={describeFreeTransfers('Trx', TRX_TRANSFER_COST)}
         areBalancesHidden={areBalancesHidden}
       />
     </ButtonRow>

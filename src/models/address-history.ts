@@ -5,6 +5,7 @@ import {
   indexHistorySchema,
   truncateHistory,
 } from '@app/core/history/index-history';
+import {SerialQueue} from '@app/core/serial-queue';
 import type {HistoryReader} from '@app/services/history/history-reader';
 import type {CacheStorage} from '@app/services/storage/cache-storage';
 
@@ -15,14 +16,14 @@ const CACHED_ROW_COUNTS = [300, 25];
 export class AddressHistory {
   history: IndexHistory | null = null;
   isCacheRead = false;
-  private lastUpdate: Promise<unknown>;
+  private readonly queue = new SerialQueue();
 
   constructor(
     private readonly cache: CacheStorage,
     private readonly cacheKey: string,
   ) {
     makeObservable(this, {history: observableRef, isCacheRead: observable});
-    this.lastUpdate = this.readCache();
+    void this.queue.enqueue(() => this.readCache());
   }
 
   refreshHistory(reader: HistoryReader): Promise<void> {
@@ -41,15 +42,13 @@ export class AddressHistory {
   private queueUpdate(
     fetchNext: (history: IndexHistory | null) => Promise<IndexHistory>,
   ): Promise<void> {
-    const update = this.lastUpdate.then(async () => {
+    return this.queue.enqueue(async () => {
       const history = await fetchNext(this.history);
       runInAction(() => {
         this.history = history;
       });
       await this.writeCache(history);
     });
-    this.lastUpdate = update.catch(() => undefined);
-    return update;
   }
 
   private async readCache(): Promise<void> {

@@ -2,6 +2,7 @@ import {makeObservable, observableRef, runInAction} from 'mobx';
 import * as v from 'valibot';
 
 import {parseJson, stringifyJson} from '@app/core/json';
+import {SerialQueue} from '@app/core/serial-queue';
 import type {KeyValueStorage} from '@app/services/device/key-value-storage';
 import {withSplitValues} from '@app/services/storage/split-value-storage';
 
@@ -30,7 +31,7 @@ function parseRecord(text: string): v.InferOutput<typeof recordSchema> | null {
 export class StoredState<Value> {
   value: Value;
   private readonly storage: KeyValueStorage;
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly queue = new SerialQueue();
 
   constructor(
     storage: KeyValueStorage,
@@ -65,7 +66,7 @@ export class StoredState<Value> {
 
   /** Updates run in call order, each on the result of the last successful one. */
   update(getNextValue: (value: Value) => Value): Promise<void> {
-    const write = this.lastWrite.then(async () => {
+    return this.queue.enqueue(async () => {
       const data = getNextValue(this.value);
       await this.storage.setItem(
         this.options.key,
@@ -73,9 +74,6 @@ export class StoredState<Value> {
       );
       this.setValue(data);
     });
-    // The caller receives the failure through `write`; later updates still run.
-    this.lastWrite = write.catch(() => undefined);
-    return write;
   }
 
   private setValue(value: Value): void {

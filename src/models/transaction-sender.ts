@@ -1,5 +1,6 @@
 import {bytesToHex} from '@noble/hashes/utils.js';
 
+import {SerialQueue} from '@app/core/serial-queue';
 import {
   computeRemainingBalances,
   deductPendingTransactions,
@@ -44,7 +45,7 @@ export interface SendRequest {
 
 /** The path from an authenticated intent to a tracked transaction. */
 export class TransactionSender {
-  private lastSend: Promise<unknown> = Promise.resolve();
+  private readonly queue = new SerialQueue();
 
   constructor(
     private readonly network: Pick<NetworkStore, 'chainClient'>,
@@ -55,12 +56,12 @@ export class TransactionSender {
   /** Sends run one at a time, so each sees the earlier ones as pending. Never rejects. */
   sendTransaction(request: SendRequest): Promise<SendResult> {
     const {chainClient} = this.network;
-    const send = this.lastSend
-      .then(() => this.runSend(chainClient, request))
-      // Only a read or the signature throws, and both precede the broadcast.
-      .catch((error: unknown): SendResult => ({status: 'error', error}));
-    this.lastSend = send;
-    return send;
+    return (
+      this.queue
+        .enqueue(() => this.runSend(chainClient, request))
+        // Only a read or the signature throws, and both precede the broadcast.
+        .catch((error: unknown): SendResult => ({status: 'error', error}))
+    );
   }
 
   private async runSend(

@@ -1,3 +1,4 @@
+import {SerialQueue} from '@app/core/serial-queue';
 import type {Keystore} from '@app/services/device/keystore';
 
 const ROLLBACK_PREFIX = 'rollback/';
@@ -8,14 +9,7 @@ const ROLLBACK_PREFIX = 'rollback/';
  * whenever the item itself is missing.
  */
 export function withRollbackCopies(keystore: Keystore): Keystore {
-  let lastOperation = Promise.resolve();
-
-  function runExclusively<Value>(operation: () => Promise<Value>) {
-    const result = lastOperation.then(operation);
-    // Settles without a value, so that the queue retains no item.
-    lastOperation = Promise.allSettled([result]).then(() => undefined);
-    return result;
-  }
+  const queue = new SerialQueue();
 
   async function getItem(key: string) {
     return (
@@ -51,9 +45,9 @@ export function withRollbackCopies(keystore: Keystore): Keystore {
   }
 
   return {
-    getItem: key => runExclusively(() => getItem(key)),
-    setItem: (key, value) => runExclusively(() => setItem(key, value)),
-    removeItem: key => runExclusively(() => removeItem(key)),
-    listKeys: () => runExclusively(listKeys),
+    getItem: key => queue.enqueue(() => getItem(key)),
+    setItem: (key, value) => queue.enqueue(() => setItem(key, value)),
+    removeItem: key => queue.enqueue(() => removeItem(key)),
+    listKeys: () => queue.enqueue(listKeys),
   };
 }

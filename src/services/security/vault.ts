@@ -1,4 +1,5 @@
 import type {Result} from '@app/core/result';
+import {SerialQueue} from '@app/core/serial-queue';
 import type {BiometricPrompt} from '@app/services/device/biometrics';
 
 import {AttemptCounter} from './attempt-counter';
@@ -37,7 +38,7 @@ export class Vault {
   private readonly attemptCounter: AttemptCounter;
   private readonly biometricKey: BiometricKey;
   private readonly authorizations = new Set<Authorization>();
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly queue = new SerialQueue();
 
   constructor(private readonly services: SecurityServices) {
     this.attemptCounter = new AttemptCounter(services);
@@ -61,7 +62,7 @@ export class Vault {
   }
 
   saveLockoutProgress(): Promise<void> {
-    return this.enqueue(() => this.attemptCounter.saveLockoutProgress());
+    return this.queue.enqueue(() => this.attemptCounter.saveLockoutProgress());
   }
 
   /** Generates `encryptionKey`. Rejects while any mnemonic is encrypted with the previous one. */
@@ -69,7 +70,7 @@ export class Vault {
     passcode: string,
     biometricPrompt: BiometricPrompt | null,
   ): Promise<Authorization> {
-    return this.enqueue(async () => {
+    return this.queue.enqueue(async () => {
       const walletCount = (await listWalletIds(this.services.keystore)).length;
       if (walletCount > 0) {
         throw new Error(`keystore has ${walletCount} wallets, expected 0`);
@@ -85,7 +86,7 @@ export class Vault {
   }
 
   authenticateWithPasscode(passcode: string): Promise<AuthenticationResult> {
-    return this.enqueue(async () => {
+    return this.queue.enqueue(async () => {
       if (this.getRemainingLockoutMs() > 0) {
         return {ok: false, error: 'lockedOut'};
       }
@@ -104,7 +105,7 @@ export class Vault {
   authenticateWithBiometrics(
     prompt: BiometricPrompt,
   ): Promise<AuthenticationResult> {
-    return this.enqueue(async () => {
+    return this.queue.enqueue(async () => {
       if (this.getRemainingLockoutMs() > 0) {
         return {ok: false, error: 'lockedOut'};
       }
@@ -151,7 +152,7 @@ export class Vault {
 
   /** Removes `encryptionKey` and the attempt counter, unless a wallet still needs them. */
   removeUnusedKey(): Promise<void> {
-    return this.enqueue(async () => {
+    return this.queue.enqueue(async () => {
       if ((await listWalletIds(this.services.keystore)).length === 0) {
         await this.removeKeyItems();
       }
@@ -186,12 +187,12 @@ export class Vault {
   }
 
   disableBiometrics(): Promise<void> {
-    return this.enqueue(() => this.biometricKey.removeKey());
+    return this.queue.enqueue(() => this.biometricKey.removeKey());
   }
 
   /** Empties the keystore. The key and the counter go last, so an interruption resets no lockout. */
   eraseKeystore(): Promise<void> {
-    return this.enqueue(async () => {
+    return this.queue.enqueue(async () => {
       const {keystore} = this.services;
       for (const key of await keystore.listKeys()) {
         if (!key.startsWith('vault/')) {
@@ -222,7 +223,7 @@ export class Vault {
     operation: (key: Uint8Array) => Promise<Value>,
   ): Promise<Value> {
     return authorization.runWithEncryptionKey(key =>
-      this.enqueue(async () => {
+      this.queue.enqueue(async () => {
         if (!(await isCurrentEncryptionKey(this.services, key))) {
           throw new Error('authorization holds a replaced encryptionKey');
         }
@@ -242,12 +243,5 @@ export class Vault {
       );
     }
     return this.runAuthorized(authorization, operation);
-  }
-
-  private enqueue<Value>(operation: () => Promise<Value>): Promise<Value> {
-    const result = this.lastOperation.then(operation);
-    // The caller receives the failure through `result`; later operations still run.
-    this.lastOperation = result.catch(() => undefined);
-    return result;
   }
 }

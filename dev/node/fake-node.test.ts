@@ -12,12 +12,12 @@ import {signTransaction} from '@app/core/transaction/signature';
 import type {ChainClient} from '@app/services/chain/chain-client';
 import {createHttpChainClient} from '@app/services/chain/http-chain-client';
 import {MAINNET_CONFIG} from '@app/services/chain/network-config';
-import {MULTICALL_ADDRESS} from '@app/services/prices/multicall-client';
 import {FakeClock} from '@dev/fakes/fake-clock';
 
 import {USDT} from './default-tokens';
 import {FakeNode} from './fake-node';
 import {generateAddress, generateHash} from './generated-values';
+import {MULTICALL_ADDRESS} from './multicall-contract';
 import {convertAddressToHex} from './node-operation';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from './time-units';
 

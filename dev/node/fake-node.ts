@@ -1,6 +1,5 @@
 import type {Resource, Vote} from '@app/core/account';
 import type {Delegation} from '@app/core/delegation';
-import {MULTICALL_ADDRESS} from '@app/services/prices/multicall-client';
 import type {FakeClock} from '@dev/fakes/fake-clock';
 
 import {
@@ -14,7 +13,7 @@ import type {ContractHandler} from './contract';
 import {JST, USDD, USDT} from './default-tokens';
 import {generateAddress} from './generated-values';
 import {handleRequest} from './handle-request';
-import {createMulticallHandler} from './multicall-contract';
+import {createMulticallHandler, MULTICALL_ADDRESS} from './multicall-contract';
 import {createDefaultFaults} from './node-faults';
 import {type NodeRequest, parseRequest} from './node-request';
 import {type PastTransaction, createPastRecord} from './past-transaction';

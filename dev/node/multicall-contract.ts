@@ -9,9 +9,11 @@ import {
   encodeBytesTail,
   encodeUintWord,
 } from '@app/core/abi';
-import {MULTICALL_ADDRESS} from '@app/services/prices/multicall-client';
 
 import type {ContractHandler, ContractResult} from './contract';
+
+/** A literal, like the selectors, so that it checks the app's constant. */
+export const MULTICALL_ADDRESS = 'TEazPvZwDjDtFeJupyo7QunvnrnUjPH8ED';
 
 /** `aggregate3((address,bool,bytes)[])` */
 const AGGREGATE3_SELECTOR = '82ad56cb';

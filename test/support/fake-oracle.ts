@@ -5,10 +5,10 @@ import {TronWeb, utils} from 'tronweb';
 import {MAINNET_ID} from '@app/core/network';
 import {PRICED_SYMBOLS, getPriceFeeds} from '@app/core/price-feeds';
 import {createHttpChainClient} from '@app/services/chain/http-chain-client';
-import {MULTICALL_ADDRESS} from '@app/services/prices/multicall-client';
 import {FakeClock} from '@dev/fakes/fake-clock';
 import type {ContractHandler, ContractResult} from '@dev/node/contract';
 import {FakeNode} from '@dev/node/fake-node';
+import {MULTICALL_ADDRESS} from '@dev/node/multicall-contract';
 
 const ROUND_TYPE = '(uint80, int256, uint256, uint256, uint80)';
 const abi = new utils.ethersUtils.Interface([

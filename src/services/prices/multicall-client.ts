@@ -9,7 +9,7 @@ import {
 
 import type {ChainClient} from '../chain/chain-client';
 
-export const MULTICALL_ADDRESS = 'TEazPvZwDjDtFeJupyo7QunvnrnUjPH8ED';
+const MULTICALL_ADDRESS = 'TEazPvZwDjDtFeJupyo7QunvnrnUjPH8ED';
 export const MAX_BATCH_SIZE = 50;
 
 /** Multicall3's `getCurrentBlockTimestamp()`, in seconds. */

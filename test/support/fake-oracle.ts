@@ -5,10 +5,16 @@ import {TronWeb, utils} from 'tronweb';
 import {MAINNET_ID} from '@app/core/network';
 import {PRICED_SYMBOLS, getPriceFeeds} from '@app/core/price-feeds';
 import {createHttpChainClient} from '@app/services/chain/http-chain-client';
+import {
+  createOraclePriceSource,
+  type OraclePriceSourceOptions,
+} from '@app/services/prices/oracle-price-source';
 import {FakeClock} from '@dev/fakes/fake-clock';
+import {FakeItemStore} from '@dev/fakes/fake-item-store';
 import type {ContractHandler, ContractResult} from '@dev/node/contract';
 import {FakeNode} from '@dev/node/fake-node';
 import {MULTICALL_ADDRESS} from '@dev/node/multicall-contract';
+import {HOUR_MS} from '@dev/node/time-units';
 
 const ROUND_TYPE = '(uint80, int256, uint256, uint256, uint80)';
 const abi = new utils.ethersUtils.Interface([
@@ -87,6 +93,7 @@ export class FakeFeed {
 export class FakeOracle {
   readonly clock = new FakeClock();
   readonly node = new FakeNode(this.clock);
+  readonly storage = new FakeItemStore();
   readonly chainClient = createHttpChainClient({
     config: {
       networkId: MAINNET_ID,
@@ -125,6 +132,26 @@ export class FakeOracle {
   /** A round that is `ageMs` older than the head block. */
   createRound(answer: bigint, ageMs: number): FakeRound {
     return {answer, timeMs: this.node.blocks.getHeadTimeMs() - ageMs};
+  }
+
+  /** One round an hour, from `oldestHour` hours ago. A round of hour `n` answers 100 + `n` in cents. */
+  createHourlyRounds(oldestHour: number, newestHour = 0): FakeRound[] {
+    return Array.from({length: oldestHour - newestHour + 1}, (_, index) => {
+      const hour = oldestHour - index;
+      return this.createRound(BigInt(100 + hour) * 1_000_000n, hour * HOUR_MS);
+    });
+  }
+
+  /** Every source of one oracle shares `storage`, so a second one simulates a restart. */
+  createPriceSource(options?: Partial<OraclePriceSourceOptions>) {
+    return createOraclePriceSource({
+      chainClient: this.chainClient,
+      clock: this.clock,
+      storage: this.storage,
+      fetch: this.node.fetch,
+      fiatRatesUrl: null,
+      ...options,
+    });
   }
 
   private handleMulticall = (dataHex: string): ContractResult => {

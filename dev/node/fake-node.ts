@@ -13,7 +13,7 @@ import type {ContractHandler} from './contract';
 import {JST, USDD, USDT} from './default-tokens';
 import {generateAddress} from './generated-values';
 import {handleRequest} from './handle-request';
-import {createMulticallHandler, MULTICALL_ADDRESS} from './multicall-contract';
+import {MULTICALL_ADDRESS, createMulticallHandler} from './multicall-contract';
 import {createDefaultFaults} from './node-faults';
 import {type NodeRequest, parseRequest} from './node-request';
 import {type PastTransaction, createPastRecord} from './past-transaction';

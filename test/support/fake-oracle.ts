@@ -6,8 +6,8 @@ import {MAINNET_ID} from '@app/core/network';
 import {PRICED_SYMBOLS, getPriceFeeds} from '@app/core/price-feeds';
 import {createHttpChainClient} from '@app/services/chain/http-chain-client';
 import {
-  createOraclePriceSource,
   type OraclePriceSourceOptions,
+  createOraclePriceSource,
 } from '@app/services/prices/oracle-price-source';
 import {FakeClock} from '@dev/fakes/fake-clock';
 import {FakeItemStore} from '@dev/fakes/fake-item-store';

@@ -1,4 +1,3 @@
-import bundledRates from '@assets/fiat-rates.json';
 import {DAY_MS, HOUR_MS} from '@dev/node/time-units';
 import {FakeOracle} from '@test/support/fake-oracle';
 

@@ -20,6 +20,14 @@ function listStringValues(node: ts.Node): string[] {
     return [node.text];
   }
   const values: string[] = [];
+  // A service cannot import `t`, so it reads `commonStrings.name` from the file.
+  if (
+    ts.isPropertyAccessExpression(node) &&
+    ts.isIdentifier(node.expression) &&
+    node.expression.text === 'commonStrings'
+  ) {
+    values.push(`common.${node.name.text}`);
+  }
   if (ts.isTemplateExpression(node)) {
     const type = checker.getTypeAtLocation(node);
     for (const member of type.isUnion() ? type.types : [type]) {

@@ -80,13 +80,6 @@ export class NetworkStore {
     return this.networkId === MAINNET_ID;
   }
 
-  /** Prefers the selected node. Returns `null` when no saved node serves `networkId`. */
-  getChainClient(networkId: NetworkId): ChainClient | null {
-    const {mainnet, nile} = this.builtInClients;
-    const clients = [this.chainClient, mainnet, nile, this.customNode?.client];
-    return clients.find(client => client?.networkId === networkId) ?? null;
-  }
-
   async load(): Promise<void> {
     await this.state.load();
     const {customNode} = this.state.value;

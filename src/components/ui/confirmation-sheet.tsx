@@ -16,8 +16,6 @@ interface ConfirmationSheetProps {
   onConfirm: () => void;
   onCancel: () => void;
   isDestructive?: boolean;
-  isConfirmDisabled?: boolean;
-  isLoading?: boolean;
   /** Content below the text, such as a `Notice` or a `Checkbox`. */
   children?: ReactNode;
 }
@@ -32,8 +30,6 @@ export function ConfirmationSheet({
   onConfirm,
   onCancel,
   isDestructive = false,
-  isConfirmDisabled,
-  isLoading,
   children,
 }: ConfirmationSheetProps) {
   return (
@@ -46,8 +42,6 @@ export function ConfirmationSheet({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
-            isDisabled={isConfirmDisabled}
-            isLoading={isLoading}
             onPress={onConfirm}
           />
           <Button

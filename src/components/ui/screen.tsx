@@ -14,10 +14,10 @@ interface ScreenProps {
   /** Buttons, 8 points apart, pinned above the keyboard and the home bar. */
   footer?: ReactNode;
   /**
-   * `scroll` and `fixed` have the gutter and put 12 points between children.
+   * `scroll` has the gutter and puts 12 points between children.
    * `list` has neither, for a `List` that pads its own content.
    */
-  layout?: 'scroll' | 'fixed' | 'list';
+  layout?: 'scroll' | 'list';
   /** Omits the bottom inset, which the tab bar provides. */
   isTabScreen?: boolean;
   /** Pull-to-refresh for the `scroll` layout. Lists call `useRefreshControl`. */
@@ -63,14 +63,7 @@ export function Screen({
             {children}
           </ScrollView>
         ) : (
-          <View
-            style={[
-              styles.fill,
-              layout === 'fixed' && styles.content,
-              contentStyle,
-            ]}>
-            {children}
-          </View>
+          <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>

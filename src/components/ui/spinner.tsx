@@ -6,17 +6,12 @@ import {useTheme} from '@app/theme/theme';
 
 interface SpinnerProps {
   color?: ColorToken;
-  size?: 'small' | 'large';
 }
 
 /** For an action in progress. Content that is loading shows a `Skeleton`. */
-export function Spinner({color = 'accent', size = 'small'}: SpinnerProps) {
+export function Spinner({color = 'accent'}: SpinnerProps) {
   const {colors} = useTheme();
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={colors[color]}
-      size={size}
-    />
+    <ActivityIndicator aria-label={t('common.loading')} color={colors[color]} />
   );
 }

@@ -14,11 +14,10 @@ interface SwitchProps {
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** Moves only when `isOn` changes, so a setting that needs the passcode does not flip early. */
-export function Switch({label, isOn, onChange, isDisabled}: SwitchProps) {
+export function Switch({label, isOn, onChange}: SwitchProps) {
   const styles = useStyles();
   const playHaptic = useHaptics();
   const thumbStyle = useAnimatedStyle(() => ({
@@ -35,17 +34,12 @@ export function Switch({label, isOn, onChange, isDisabled}: SwitchProps) {
       role="switch"
       aria-label={label}
       aria-checked={isOn}
-      isDisabled={isDisabled}
+
       onPress={() => {
         playHaptic('selection');
         onChange(!isOn);
       }}>
-      <View
-        style={[
-          styles.track,
-          isOn && styles.on,
-          isDisabled && styles.disabled,
-        ]}>
+      <View style={[styles.track, isOn && styles.on]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
     </Touchable>
@@ -60,7 +54,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.textDisabled,
   },
   on: {backgroundColor: colors.chartPrimary},
-  disabled: {opacity: 0.4},
+
   thumb: {
     width: 27,
     height: 27,

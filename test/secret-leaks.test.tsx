@@ -9,7 +9,7 @@ import {
 } from '@dev/fakes/fake-services';
 import {applyScenarios} from '@dev/scenarios/scenarios';
 import {
-  BAD_CHECKSUM_MNEMONIC,
+  INVALID_CHECKSUM_MNEMONIC,
   SECOND_TEST_PASSCODE,
   TEST_ADDRESS,
   TEST_MNEMONIC,
@@ -173,7 +173,7 @@ test('control: no secret leaks from restore, unlock, send, reveal or a passcode 
 
   await runSteps(
     () => pressButton('Restore a wallet'),
-    () => submitPhrase(BAD_CHECKSUM_MNEMONIC),
+    () => submitPhrase(INVALID_CHECKSUM_MNEMONIC),
     () => submitPhrase(TEST_MNEMONIC),
     () => pressButton('Continue'),
     () => enterNewPasscode(),

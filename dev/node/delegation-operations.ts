@@ -39,7 +39,9 @@ function matchesKey(row: Delegation, key: DelegationKey): boolean {
 
 function readPairBalance(state: ChainState, key: DelegationKey): PairBalance {
   const balance = {unlockedSun: 0n, lockedSun: 0n, lockExpiryTimeMs: 0};
-  for (const row of state.delegations.filter(r => matchesKey(r, key))) {
+  for (const row of state.delegations.filter(delegation =>
+    matchesKey(delegation, key),
+  )) {
     const expiryTimeMs = row.lockExpiryTimeMs ?? 0;
     if (expiryTimeMs < state.blocks.getHeadTimeMs()) {
       balance.unlockedSun += row.amountSun;

@@ -58,7 +58,9 @@ export function verifySignature(
   assertSigned(isTypeAllowed(permission, contract.type), 'Permission denied');
 
   let totalWeight = 0n;
-  for (const signer of new Set(signatures.map(s => recoverSigner(txId, s)))) {
+  for (const signer of new Set(
+    signatures.map(signature => recoverSigner(txId, signature)),
+  )) {
     const key = permission.keys.find(({address}) => address === signer);
     assertSigned(
       key !== undefined,

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {
-  BAD_CHECKSUM_MNEMONIC,
+  INVALID_CHECKSUM_MNEMONIC,
   GUESSABLE_PASSCODE,
   SECOND_TEST_MNEMONIC,
   TEST_PASSCODE,
@@ -54,7 +54,7 @@ test('restore a wallet', async ({page}) => {
   await captureScreen(page, 'restore-suggestions');
   await field.fill(`${SECOND_TEST_MNEMONIC.replace('wave', 'wavy')} `);
   await captureScreen(page, 'restore-unknown-word');
-  await field.fill(`${BAD_CHECKSUM_MNEMONIC} `);
+  await field.fill(`${INVALID_CHECKSUM_MNEMONIC} `);
   await pressButton(page, 'Continue');
   await captureScreen(page, 'restore-checksum');
   await field.fill(SECOND_TEST_MNEMONIC);

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import {createFakeCryptoProvider} from '@dev/fakes/fake-crypto-provider';
 import {
-  BAD_CHECKSUM_MNEMONIC,
+  INVALID_CHECKSUM_MNEMONIC,
   SECOND_TEST_MNEMONIC as MNEMONIC,
 } from '@dev/test-credentials';
 
@@ -79,7 +79,7 @@ describe('parseMnemonic', () => {
       {code: 'unknownWord', wordIndex: 3},
     ],
     ['11 words', WORDS.slice(1).join(' '), {code: 'wordCount', wordCount: 11}],
-    ['a replaced word', BAD_CHECKSUM_MNEMONIC, {code: 'checksum'}],
+    ['a replaced word', INVALID_CHECKSUM_MNEMONIC, {code: 'checksum'}],
     [
       'a repeated number',
       formatTwoColumns().replace('7.', '6.'),

@@ -18,6 +18,13 @@ export const RADII = {
   sheet: 24,
 } as const;
 
+export type TileShape = 'square' | 'circle';
+
+/** The corner radius of an avatar or icon tile that is `size` points wide. */
+export function getTileRadius(size: number, shape: TileShape): number {
+  return size * (shape === 'circle' ? 0.5 : 0.29);
+}
+
 export const SIZES = {
   touchTarget: 44,
   header: 56,

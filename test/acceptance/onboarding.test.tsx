@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {
-  BAD_CHECKSUM_MNEMONIC,
+  INVALID_CHECKSUM_MNEMONIC,
   TEST_ADDRESS,
   TEST_MNEMONIC,
 } from '@dev/test-credentials';
@@ -50,7 +50,7 @@ test('acceptance check 3: a swapped word shows a checksum error and creates no w
   const {device} = await renderApp();
 
   await pressButton('Restore a wallet');
-  await submitPhrase(BAD_CHECKSUM_MNEMONIC);
+  await submitPhrase(INVALID_CHECKSUM_MNEMONIC);
 
   expect(screen.getByRole('alert', {name: /checksum/})).toBeOnTheScreen();
   expect(device.keystore.items.size).toBe(0);

@@ -16,7 +16,7 @@ interface UnpricedHeadlineProps {
   balanceText: string | undefined;
 }
 
-/** Takes the place of the price and the chart. */
+/** Replaces the price and the chart. */
 export function UnpricedHeadline({token, balanceText}: UnpricedHeadlineProps) {
   return (
     <View style={styles.headline}>

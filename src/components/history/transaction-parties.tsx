@@ -8,13 +8,13 @@ import type {LabeledAddress} from '@app/core/labeled-address';
 import {t} from '@app/i18n/i18n';
 import {formatVoteCount} from '@app/i18n/staking-text';
 
-interface AddressRowProps {
+interface PartyRowProps {
   label: string;
   value?: string;
   address: string;
 }
 
-function AddressRow({label, value, address}: AddressRowProps) {
+function PartyRow({label, value, address}: PartyRowProps) {
   return (
     <DetailRow label={label} value={value}>
       <AddressText address={address} />
@@ -53,7 +53,7 @@ export function TransactionParties({
     operation.type === 'tokenTransfer' || operation.type === 'approval';
   return (
     <>
-      <AddressRow
+      <PartyRow
         label={t(
           targetAddress === null
             ? 'history.detail.address'
@@ -62,13 +62,13 @@ export function TransactionParties({
         {...describeAddress(operation.ownerAddress)}
       />
       {targetAddress !== null && (
-        <AddressRow
+        <PartyRow
           label={getTargetLabel(entry)}
           {...describeAddress(targetAddress)}
         />
       )}
       {isTokenOperation && token?.status !== 'verified' && (
-        <AddressRow
+        <PartyRow
           label={t('history.detail.token')}
           value={t('history.detail.tokenUnverified')}
           address={operation.contractAddress}
@@ -76,7 +76,7 @@ export function TransactionParties({
       )}
       {operation.type === 'vote' &&
         operation.votes.map(({address, count}, index) => (
-          <AddressRow
+          <PartyRow
             key={index}
             label={t('history.detail.representative')}
             value={formatVoteCount(count)}

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {getCardGradient} from '@app/theme/card-gradients';
-import {SIZES} from '@app/theme/metrics';
+import {getTileRadius, SIZES, type TileShape} from '@app/theme/metrics';
 import {useTheme} from '@app/theme/theme';
 
 import {Text} from './text';
@@ -12,7 +12,7 @@ interface AvatarProps {
   /** Selects the colour: pass the address. Without it the tile is grey. */
   colorSeed?: string;
   size?: number;
-  shape?: 'square' | 'circle';
+  shape?: TileShape;
 }
 
 function getSeedColor(colorSeed: string): string {
@@ -36,7 +36,7 @@ export function Avatar({
   const frame = {
     width: size,
     height: size,
-    borderRadius: size * (shape === 'circle' ? 0.5 : 0.29),
+    borderRadius: getTileRadius(size, shape),
     backgroundColor: colorSeed ? getSeedColor(colorSeed) : colors.track,
   };
   return (

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {TONE_COLORS, type Tone} from '@app/theme/colors';
-import {SIZES} from '@app/theme/metrics';
+import {getTileRadius, SIZES, type TileShape} from '@app/theme/metrics';
 import {useTheme} from '@app/theme/theme';
 import {createThemedStyles} from '@app/theme/themed-styles';
 
@@ -13,7 +13,7 @@ interface IconTileProps {
   icon: LucideIcon;
   tone?: Tone;
   size?: number;
-  shape?: 'square' | 'circle';
+  shape?: TileShape;
   /** About 18 points, over the bottom right corner: a token's logo. */
   badge?: ReactNode;
 }
@@ -32,7 +32,7 @@ export function IconTile({
   const frame = {
     width: size,
     height: size,
-    borderRadius: size * (shape === 'circle' ? 0.5 : 0.29),
+    borderRadius: getTileRadius(size, shape),
     backgroundColor: colors[background],
   };
   return (

@@ -89,7 +89,7 @@ function buildCellsPath(cells: Cell[], radius: number): string {
     .join('');
 }
 
-/** The cells around the emblem, which takes the place of the innermost ones. */
+/** The cells around the emblem, which replaces the innermost ones. */
 const LATTICE_CELLS = [-4, -3, -2, -1, 0, 1, 2, 3, 4]
   .flatMap(column => [-3, -2, -1, 0, 1, 2, 3].map((row): Cell => [column, row]))
   .filter(([column, row]) => Math.abs(column) + Math.abs(row) > 2);

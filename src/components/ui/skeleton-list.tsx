@@ -1,13 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 
 import {t} from '@app/i18n/i18n';
-import {SIZES, SPACING} from '@app/theme/metrics';
+import {SIZES, SPACING, type TileShape} from '@app/theme/metrics';
 
 import {Skeleton} from './skeleton';
 
 interface SkeletonListProps {
   rowCount?: number;
-  tileShape?: 'square' | 'circle';
+  tileShape?: TileShape;
 }
 
 /** The placeholder for `ListRow`s that are loading. Screen readers hear "Loading". */

@@ -101,7 +101,7 @@ export class Vault {
     });
   }
 
-  /** It leaves the attempt counter alone: a reset would allow unlimited guesses at the passcode. */
+  /** It does not change the attempt counter: a reset would allow unlimited guesses at the passcode. */
   authenticateWithBiometrics(
     prompt: BiometricPrompt,
   ): Promise<AuthenticationResult> {

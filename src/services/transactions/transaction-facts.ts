@@ -76,7 +76,9 @@ async function fetchOperationFacts(
     }
     case 'vote': {
       const representatives = await chainClient.getRepresentatives(options);
-      return {representativeAddresses: representatives.map(r => r.address)};
+      return {
+        representativeAddresses: representatives.map(({address}) => address),
+      };
     }
     case 'claim': {
       const [headTimeMs, rewardSun] = await Promise.all([

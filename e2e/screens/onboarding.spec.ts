@@ -1,8 +1,8 @@
 import type {Page} from '@playwright/test';
 
 import {
-  INVALID_CHECKSUM_MNEMONIC,
   GUESSABLE_PASSCODE,
+  INVALID_CHECKSUM_MNEMONIC,
   SECOND_TEST_MNEMONIC,
   TEST_PASSCODE,
 } from '@dev/test-credentials';

@@ -51,7 +51,7 @@ test('listBySender leaves out other networks and other senders', async () => {
   expect(transactions.map(({txId}) => txId)).toEqual(['own']);
 });
 
-test('the oldest settled transaction is evicted, and an older pending one is kept', async () => {
+async function addToFullStore() {
   const store = new TransactionStore(new FakeItemStore());
   const outcome = {status: 'expired'} as const;
   await store.state.update(() => [
@@ -64,6 +64,17 @@ test('the oldest settled transaction is evicted, and an older pending one is kep
 
   await store.addTransaction(createTransaction('new'));
 
+  return store;
+}
+
+test('a full store evicts its oldest settled transaction', async () => {
+  const store = await addToFullStore();
+
   expect(store.findTransaction('oldest-settled')).toBeUndefined();
+});
+
+test('a full store keeps an older pending transaction', async () => {
+  const store = await addToFullStore();
+
   expect(store.findTransaction('old-pending')).toBeDefined();
 });

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {getCardGradient} from '@app/theme/card-gradients';
-import {getTileRadius, SIZES, type TileShape} from '@app/theme/metrics';
+import {SIZES, type TileShape, getTileRadius} from '@app/theme/metrics';
 import {useTheme} from '@app/theme/theme';
 
 import {Text} from './text';

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {TONE_COLORS, type Tone} from '@app/theme/colors';
-import {getTileRadius, SIZES, type TileShape} from '@app/theme/metrics';
+import {SIZES, type TileShape, getTileRadius} from '@app/theme/metrics';
 import {useTheme} from '@app/theme/theme';
 import {createThemedStyles} from '@app/theme/themed-styles';
 

@@ -73,9 +73,14 @@ test('a transaction that stays pending can be checked again', async () => {
   expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
 });
 
-test('an expired transaction says that no funds moved, and Send again opens its review', async () => {
+test('an expired transaction says that no funds moved', async () => {
   await openExpiredTransaction();
+
   expect(screen.getByText('Not sent. No funds moved')).toBeOnTheScreen();
+});
+
+test('Send again opens the review of an expired transaction', async () => {
+  await openExpiredTransaction();
 
   await pressButton('Send again');
 

@@ -12,7 +12,7 @@ import {
   encodeIsBlackListedCall,
 } from '@app/core/trc20';
 
-import type {ChainClient} from './chain-client';
+import type {ChainClient, RequestOptions} from './chain-client';
 
 export type TokenContractError = 'notContract' | 'notToken';
 
@@ -21,12 +21,12 @@ async function callGetter(
   chainClient: ChainClient,
   contractAddress: string,
   dataHex: string,
+  options?: RequestOptions,
 ): Promise<Result<string, TokenContractError>> {
-  const result = await chainClient.callContract({
-    ownerAddress: BURN_ADDRESS,
-    contractAddress,
-    dataHex,
-  });
+  const result = await chainClient.callContract(
+    {ownerAddress: BURN_ADDRESS, contractAddress, dataHex},
+    options,
+  );
   switch (result.status) {
     case 'succeeded':
       return {ok: true, value: result.returnDataHex};
@@ -79,8 +79,9 @@ async function readUint(
   chainClient: ChainClient,
   contractAddress: string,
   dataHex: string,
+  options?: RequestOptions,
 ): Promise<bigint> {
-  const data = await callGetter(chainClient, contractAddress, dataHex);
+  const data = await callGetter(chainClient, contractAddress, dataHex, options);
   if (!data.ok) {
     throw new ChainError(
       'invalidReply',
@@ -105,19 +106,30 @@ export function readTokenBalance(
   return readUint(chainClient, contractAddress, encodeBalanceOfCall(address));
 }
 
+/** USDT only. */
+export async function readIsBlacklisted(
+  chainClient: ChainClient,
+  contractAddress: string,
+  address: string,
+  options?: RequestOptions,
+): Promise<boolean> {
+  const dataHex = encodeIsBlackListedCall(address);
+  return (
+    (await readUint(chainClient, contractAddress, dataHex, options)) !== 0n
+  );
+}
+
 /** USDT only. A dry run misses a listed recipient, who receives the tokens and cannot move them. */
 export async function readBlacklistStatus(
   chainClient: ChainClient,
   {contractAddress, ownerAddress, recipientAddress}: IntentOf<'tokenTransfer'>,
 ): Promise<BlacklistStatus> {
-  const readFlag = (address: string) =>
-    readUint(chainClient, contractAddress, encodeIsBlackListedCall(address));
-  const [senderFlag, recipientFlag] = await Promise.all([
-    readFlag(ownerAddress),
-    readFlag(recipientAddress),
+  const [isSenderListed, isRecipientListed] = await Promise.all([
+    readIsBlacklisted(chainClient, contractAddress, ownerAddress),
+    readIsBlacklisted(chainClient, contractAddress, recipientAddress),
   ]);
-  if (senderFlag !== 0n) {
+  if (isSenderListed) {
     return 'senderListed';
   }
-  return recipientFlag === 0n ? 'notListed' : 'recipientListed';
+  return isRecipientListed ? 'recipientListed' : 'notListed';
 }

@@ -6,10 +6,12 @@ import {
 } from '@app/core/transaction/facts';
 import type {IntentOf, TransactionIntent} from '@app/core/transaction/intent';
 import {encodeBalanceOfCall, encodeTransferCall} from '@app/core/trc20';
+import {findUsdt} from '@app/core/verified-tokens';
 import type {
   ChainClient,
   RequestOptions,
 } from '@app/services/chain/chain-client';
+import {readIsBlacklisted} from '@app/services/chain/token-contract';
 
 /** The facts that change with the sender's own activity. The other two can come from a cache. */
 export type SenderFacts = Omit<
@@ -122,18 +124,47 @@ export async function fetchSenderFacts(
   return {account, resources, ...operationFacts};
 }
 
+/**
+ * Detects a USDT recipient that was listed after the review; the dry run
+ * detects a listed sender. A failed read resolves `undefined`, which leaves
+ * the result that the review showed in force.
+ */
+async function fetchRecipientListing(
+  chainClient: ChainClient,
+  intent: TransactionIntent,
+  options: RequestOptions,
+): Promise<'recipientListed' | undefined> {
+  if (
+    intent.type !== 'tokenTransfer' ||
+    intent.contractAddress !== findUsdt(chainClient.networkId)?.id
+  ) {
+    return undefined;
+  }
+  return readIsBlacklisted(
+    chainClient,
+    intent.contractAddress,
+    intent.recipientAddress,
+    options,
+  ).then(
+    isListed => (isListed ? 'recipientListed' : undefined),
+    () => undefined,
+  );
+}
+
 /** Fetches every fact in one parallel round trip, with no cache. */
 export async function fetchTransactionFacts(
   chainClient: ChainClient,
   intent: TransactionIntent,
   options: RequestOptions,
 ): Promise<TransactionFacts> {
-  const [senderFacts, parameters, recipientAccount] = await Promise.all([
-    fetchSenderFacts(chainClient, intent, options),
-    chainClient.getChainParameters(options),
-    needsRecipientAccount(intent)
-      ? chainClient.getAccount(intent.recipientAddress, options)
-      : undefined,
-  ]);
-  return {...senderFacts, parameters, recipientAccount};
+  const [senderFacts, parameters, recipientAccount, blacklistStatus] =
+    await Promise.all([
+      fetchSenderFacts(chainClient, intent, options),
+      chainClient.getChainParameters(options),
+      needsRecipientAccount(intent)
+        ? chainClient.getAccount(intent.recipientAddress, options)
+        : undefined,
+      fetchRecipientListing(chainClient, intent, options),
+    ]);
+  return {...senderFacts, parameters, recipientAccount, blacklistStatus};
 }

@@ -29,6 +29,10 @@ function getMessage(
       return t(`review.issues.${issue.code}.message`, {
         amount: formatTrx(issue.missingSun),
       });
+    case 'feeUnpaidWithForeignKey':
+      return t(`review.issues.${issue.code}.message`, {
+        amount: formatTrx(issue.shortfallSun),
+      });
     case 'amountBelowMinimum':
       return t(`review.issues.${issue.code}.message`, {
         amount: formatTrx(issue.minimumSun),

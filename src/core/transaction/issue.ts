@@ -4,6 +4,8 @@ export type IntentIssue =
   | {code: 'cannotSign'}
   | {code: 'insufficientTrxForFee'; missingSun: bigint}
   | {code: 'senderNotActivated'; missingSun: bigint}
+  /** Replaces `insufficientTrxForFee` when a foreign key could take the added TRX. */
+  | {code: 'feeUnpaidWithForeignKey'; shortfallSun: bigint}
   | {code: 'amountZero'}
   | {code: 'amountBelowMinimum'; minimumSun: bigint}
   | {code: 'insufficientBalance'; availableSun: bigint}

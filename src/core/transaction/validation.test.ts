@@ -192,6 +192,21 @@ describe('validateIntent', () => {
     expect(issue).toEqual({code: 'cannotSign'});
   });
 
+  test('fault 19: a foreign key is reported instead of missing TRX', async () => {
+    const {activePermissions} = createSingleKeyPermissions(LANDLORD_ADDRESS);
+    models.node.updateAccount(TEST_ADDRESS, {
+      balanceSun: 0n,
+      activePermissions,
+    });
+
+    const {issue} = await models.reviewIntent(createUsdtTransfer());
+
+    expect(issue).toEqual({
+      code: 'feeUnpaidWithForeignKey',
+      shortfallSun: 6_428_500n,
+    });
+  });
+
   test('fault 23: a token sent to its own contract is blocked', async () => {
     const {issue} = await models.reviewIntent(
       createUsdtTransfer({recipientAddress: USDT.id}),

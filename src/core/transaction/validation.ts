@@ -1,4 +1,7 @@
-import {findSigningPermissionId} from '@app/core/permissions';
+import {
+  findForeignSigners,
+  findSigningPermissionId,
+} from '@app/core/permissions';
 
 import {findDelegateIssue, findUndelegateIssue} from './delegation-rules';
 import {type TransactionFacts, getBalanceSun} from './facts';
@@ -68,6 +71,12 @@ export function validateIntent(
     getSpentSun(intent) + estimate.totalFeeSun - getBalanceSun(facts);
   if (facts.account === null) {
     return {issue: {code: 'senderNotActivated', missingSun}, estimate};
+  }
+  if (missingSun > 0n && findForeignSigners(facts.account).length > 0) {
+    return {
+      issue: {code: 'feeUnpaidWithForeignKey', shortfallSun: missingSun},
+      estimate,
+    };
   }
   if (missingSun > 0n) {
     return {issue: {code: 'insufficientTrxForFee', missingSun}, estimate};

@@ -111,6 +111,15 @@ describe('after one payment to a forgery', () => {
     ).toBeNull();
   });
 
+  test('does not present the forgery as known to a recipient with equal payments', () => {
+    const known = createKnownAddresses({[landlord]: 1, [landlordLookalike]: 1});
+
+    expect(findImitatedAddress(landlord, known)).toEqual({
+      kind: 'similarRecipient',
+      address: landlordLookalike,
+    });
+  });
+
   test('does not offer the forgery for a contact', () => {
     const known = createKnownAddresses(
       {[landlordLookalike]: 1},

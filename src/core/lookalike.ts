@@ -12,8 +12,10 @@ export interface KnownAddresses {
   paymentCounts: ReadonlyMap<string, number>;
 }
 
+/** `similarRecipient` means that both addresses were paid, so either can be the forgery. */
 export type KnownAddress =
-  LabeledAddress | {kind: 'pastRecipient'; address: string};
+  | LabeledAddress
+  | {kind: 'pastRecipient' | 'similarRecipient'; address: string};
 
 /** Both texts have the same length. The prefix and the suffix do not overlap. */
 function measureSharedEnds(first: string, second: string) {
@@ -71,9 +73,8 @@ export function findImitatedAddress(
       ([known, count]) => count >= ownCount && isLookalike(address, known),
     )
     .sort(([, firstCount], [, secondCount]) => secondCount - firstCount);
-  return mostPaidMatch
-    ? {kind: 'pastRecipient', address: mostPaidMatch[0]}
-    : null;
+  const kind = ownCount === 0 ? 'pastRecipient' : 'similarRecipient';
+  return mostPaidMatch ? {kind, address: mostPaidMatch[0]} : null;
 }
 
 /** Splits `text` into the ends that it shares with `otherText` and the part between them. */

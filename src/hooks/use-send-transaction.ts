@@ -23,6 +23,7 @@ interface SendOptions {
   reason: string;
   reviewedFeeSun: bigint;
   reviewedFeeLimitSun: bigint;
+  acceptedMaxFeeSun: bigint | undefined;
   isDuplicateAccepted: boolean;
 }
 

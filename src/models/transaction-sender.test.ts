@@ -3,6 +3,7 @@ import {bytesToHex, hexToBytes} from '@noble/hashes/utils.js';
 
 import {decodeAddress} from '@app/core/address';
 import {TransactionSchema} from '@app/core/transaction/tron_pb';
+import {USDT} from '@dev/node/default-tokens';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {
   LANDLORD_ADDRESS,
@@ -118,6 +119,44 @@ describe('the path to the broadcast', () => {
 
     expect(result).toEqual({status: 'energyRose'});
     expect(models.signedTxIds).toEqual([]);
+  });
+
+  test('signs nothing when less staked energy raises the accepted maximum burn', async () => {
+    models.node.setStake(TEST_ADDRESS, 'energy', 100_000_000_000n);
+    const {estimate} = await models.reviewIntent(createUsdtTransfer());
+    // The rest covers the dry run's 64,285 energy, but not the fee limit's 160,712.
+    const {energy} = (await models.fetchFacts(createUsdtTransfer())).resources;
+    models.node.setUsage(TEST_ADDRESS, 'energy', energy.limit - 70_000n);
+
+    const result = await models.sendIntent(createUsdtTransfer(), {
+      reviewedFeeSun: estimate!.totalFeeSun,
+      reviewedFeeLimitSun: estimate!.feeLimitSun,
+      acceptedMaxFeeSun: estimate!.maxFeeSun,
+    });
+
+    expect(result).toEqual({status: 'energyRose'});
+  });
+
+  test('fault 16: signs nothing when the recipient was blacklisted since the review', async () => {
+    models.node.getToken(USDT_CONTRACT_ADDRESS).blacklist.add(LANDLORD_ADDRESS);
+
+    const result = await models.sendIntent(createUsdtTransfer());
+
+    expect(result).toEqual({
+      status: 'invalid',
+      issue: {code: 'recipientBlacklisted'},
+    });
+    expect(models.signedTxIds).toEqual([]);
+  });
+
+  test('an unreadable blacklist does not block the send', async () => {
+    models.node
+      .addToken({...USDT, hasBlacklist: false})
+      .addBalance(TEST_ADDRESS, 100_000_000n);
+
+    const result = await models.sendIntent(createUsdtTransfer());
+
+    expect(result.status).toBe('submitted');
   });
 
   test('signs nothing when the intent is no longer valid', async () => {

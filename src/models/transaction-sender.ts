@@ -37,6 +37,8 @@ export interface SendRequest {
   reviewedFeeSun: bigint;
   /** The fee limit of that estimate, which bounds what a contract can burn. */
   reviewedFeeLimitSun: bigint;
+  /** The maximum burn that the user acknowledged, if the fee needed that. */
+  acceptedMaxFeeSun?: bigint;
   /** True when the user chose to repeat a pending or recent payment. */
   isDuplicateAccepted: boolean;
   /** Returns the signature of the sender's key over a txID. */
@@ -70,6 +72,7 @@ export class TransactionSender {
       intent,
       reviewedFeeSun,
       reviewedFeeLimitSun,
+      acceptedMaxFeeSun,
       isDuplicateAccepted,
       signTxId,
     }: SendRequest,
@@ -114,6 +117,13 @@ export class TransactionSender {
     }
     // Staked energy can absorb a costlier dry run, so the fee alone does not show it.
     if (estimate.feeLimitSun > reviewedFeeLimitSun) {
+      return {status: 'energyRose'};
+    }
+    // Less staked energy raises the maximum while the fee and its limit stay equal.
+    if (
+      acceptedMaxFeeSun !== undefined &&
+      estimate.maxFeeSun > acceptedMaxFeeSun
+    ) {
       return {status: 'energyRose'};
     }
 

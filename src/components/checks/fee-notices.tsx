@@ -47,8 +47,7 @@ export function FreeLaterNotice({freeTimeMs}: {freeTimeMs: number}) {
   return (
     <Notice
       icon={Clock}
-      title={t('checks.freeLater.title')}
-      text={t('checks.freeLater.text', {time: formatDeadline(freeTimeMs)})}
+      text={t('checks.freeLater', {time: formatDeadline(freeTimeMs)})}
     />
   );
 }

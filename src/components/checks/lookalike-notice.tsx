@@ -87,9 +87,9 @@ export function LookalikeNotice({
           name={t(`checks.lookalike.known.${kind}`, values)}
           address={imitated.address}
           otherAddress={address}
-          differenceColor="accent"
+          differenceColor={kind === 'similarRecipient' ? 'error' : 'accent'}
         />
-        {onUseKnown && (
+        {onUseKnown && kind !== 'similarRecipient' && (
           <Button
             label={t(`checks.lookalike.use.${kind}`, values)}
             variant="secondary"

@@ -1,4 +1,3 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import type {
@@ -24,7 +23,7 @@ function describeRelation(relation: RecipientRelation): string {
 export function RecipientNotice({check, symbol}: RecipientNoticeProps) {
   const {relation, notes, warnings, failedChecks} = check;
   if (check.isPending) {
-    return <Notice icon={Hourglass} text={t('checks.pending')} />;
+    return null;
   }
   const lines = [
     ...(relation ? [describeRelation(relation)] : []),

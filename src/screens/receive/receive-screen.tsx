@@ -85,6 +85,7 @@ export const ReceiveScreen = observer(
           </ButtonRow>
         }>
         <PermissionNotice check={permissions} />
+        {hasCheckFailed && <Notice text={t('checks.permissions.failed')} />}
         <ReceiveCard
           colorIndex={wallets.selectedWallet?.colorIndex ?? 0}
           name={address.name}
@@ -98,7 +99,6 @@ export const ReceiveScreen = observer(
             )}
           />
         )}
-        {hasCheckFailed && <Notice text={t('checks.permissions.failed')} />}
         {account === null && <Notice text={t('receive.notActivated')} />}
       </Screen>
     );

@@ -2,15 +2,13 @@ import {
   FreeLaterNotice,
   HighFeeNotice,
 } from '@app/components/checks/fee-notices';
-import {
-  FailedChecksNotice,
-  RecipientNotice,
-} from '@app/components/checks/recipient-notice';
+import {FailedChecksNotice} from '@app/components/checks/recipient-notice';
 import {RecipientWarningNotice} from '@app/components/checks/recipient-warning-notice';
+import {Text} from '@app/components/ui/text';
 import {computeWaitUntilFreeMs} from '@app/core/transaction/fee-checks';
 import type {FeeEstimateQuery} from '@app/hooks/use-fee-estimate';
-import {useIsOnline} from '@app/hooks/use-is-online';
 import {useServices} from '@app/hooks/use-services';
+import {t} from '@app/i18n/i18n';
 
 import type {ReviewChecks} from './use-review-checks';
 
@@ -50,29 +48,30 @@ export function ReviewWarnings({
   );
 }
 
-interface ReviewFindingsProps extends Pick<
-  FeeEstimateQuery,
-  'estimate' | 'facts'
-> {
+interface ReviewHintProps extends Pick<FeeEstimateQuery, 'estimate' | 'facts'> {
   checks: ReviewChecks;
+  /** False when the footer already shows another reason why Confirm is disabled. */
+  isValid: boolean;
 }
 
-/** What the checks found that needs no acknowledgement. */
-export function ReviewFindings(props: ReviewFindingsProps) {
-  const {checks, estimate, facts} = props;
+/** One message beside Confirm, where no screen size hides it: what Confirm waits for, or when it is free. */
+export function ReviewHint({
+  checks,
+  isValid,
+  estimate,
+  facts,
+}: ReviewHintProps) {
   const {clock} = useServices();
-  // Offline, no check is in progress, and the footer says why.
-  const isPaused = !useIsOnline() && checks.isPending;
+  if (isValid && (checks.isPending || checks.needsAcknowledgement)) {
+    return (
+      <Text variant="caption" color="textSecondary" align="center">
+        {t(checks.isPending ? 'checks.pending' : 'checks.acknowledgeHint')}
+      </Text>
+    );
+  }
   const waitMs =
     estimate && facts && computeWaitUntilFreeMs(estimate, facts.resources);
-  return (
-    <>
-      {checks.recipientCheck && !isPaused && (
-        <RecipientNotice check={checks.recipientCheck} symbol={checks.symbol} />
-      )}
-      {waitMs !== null && (
-        <FreeLaterNotice freeTimeMs={clock.getWallTimeMs() + waitMs} />
-      )}
-    </>
+  return waitMs === null ? null : (
+    <FreeLaterNotice freeTimeMs={clock.getWallTimeMs() + waitMs} />
   );
 }

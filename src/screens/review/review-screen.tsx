@@ -1,13 +1,13 @@
 import {observer} from 'mobx-react-lite';
 import {useMemo, useState} from 'react';
 
+import {RecipientNotice} from '@app/components/checks/recipient-notice';
 import {DuplicateSheet} from '@app/components/review/duplicate-sheet';
 import {FeePanel, FeePanelSkeleton} from '@app/components/review/fee-panel';
 import {ReviewActions} from '@app/components/review/review-actions';
 import {ReviewNotice} from '@app/components/review/review-notice';
 import {Header} from '@app/components/ui/header';
 import {Screen} from '@app/components/ui/screen';
-import {Text} from '@app/components/ui/text';
 import {formatTokenAmount} from '@app/core/amount-format';
 import {TRX} from '@app/core/token';
 import {parseIntent, serializeIntent} from '@app/core/transaction/intent';
@@ -29,7 +29,7 @@ import type {RootScreenProps} from '@app/navigation/root-routes';
 import {NetworkBadge} from '@app/screens/common/network-badge';
 
 import {IntentSummary} from './intent-summary';
-import {ReviewFindings, ReviewWarnings} from './review-checks';
+import {ReviewHint, ReviewWarnings} from './review-checks';
 import {useReviewChecks} from './use-review-checks';
 import {useReviewNavigation} from './use-review-navigation';
 
@@ -92,6 +92,7 @@ export const ReviewScreen = observer(
           : t('review.signReason'),
         reviewedFeeSun: estimate.totalFeeSun,
         reviewedFeeLimitSun: estimate.feeLimitSun,
+        acceptedMaxFeeSun: checks.highFee ? estimate.maxFeeSun : undefined,
         isDuplicateAccepted,
       });
     };
@@ -132,11 +133,12 @@ export const ReviewScreen = observer(
               token={token ?? undefined}
               onRetry={retryLoad}
             />
-            {isValid && checks.needsAcknowledgement && (
-              <Text variant="caption" color="textSecondary" align="center">
-                {t('checks.acknowledgeHint')}
-              </Text>
-            )}
+            <ReviewHint
+              checks={checks}
+              isValid={isValid}
+              estimate={estimate}
+              facts={facts}
+            />
             <ReviewActions
               biometryType={session.isBiometricsEnabled ? biometryType : null}
               isConfirmEnabled={isConfirmEnabled}
@@ -164,7 +166,12 @@ export const ReviewScreen = observer(
         {facts === null && error === null && isOnline && (
           <FeePanelSkeleton hasEnergy={intent.type === 'tokenTransfer'} />
         )}
-        <ReviewFindings checks={checks} estimate={estimate} facts={facts} />
+        {checks.recipientCheck && (
+          <RecipientNotice
+            check={checks.recipientCheck}
+            symbol={checks.symbol}
+          />
+        )}
         <DuplicateSheet
           transaction={state.status === 'duplicate' ? state.transaction : null}
           amountText={amountText ?? ''}

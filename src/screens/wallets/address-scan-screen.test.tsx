@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {createFakeEnvironment} from '@dev/fakes/fake-services';
+import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
 import {applyScenarios} from '@dev/scenarios/scenarios';
 import {TEST_MNEMONIC, TEST_PASSCODE} from '@dev/test-credentials';
 import {
@@ -38,6 +39,14 @@ test('a restore offers the scan, which adds the active addresses', async () => {
       'Trellis checked 23 addresses and added 2 to Main wallet.',
     ),
   ).toBeOnTheScreen();
+});
+
+test('fault 19: the scan marks an address with changed permissions', async () => {
+  const {node} = await renderScenarios('funded', 'empty-wallet');
+  node.setControllingKey(DEMO_ADDRESSES.savings, DEMO_ADDRESSES.attacker);
+  await pressButton(/switch wallet/);
+  await pressButton(/Find active/);
+  expect(await screen.findByText('At risk')).toBeOnTheScreen();
 });
 
 test('the progress names the next address', async () => {

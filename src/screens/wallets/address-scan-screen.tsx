@@ -36,6 +36,12 @@ export const AddressScanScreen = observer(
     );
     const isNew = (address: WalletAddress) =>
       !initialAddresses.some(({id}) => id === address.id);
+    const renderBadge = (address: WalletAddress) =>
+      progress.changedPermissionIndices.includes(address.index) ? (
+        <Badge label={t('checks.permissions.scan.badge')} tone="error" />
+      ) : (
+        isNew(address) && <Badge label={t('wallets.scan.new')} tone="success" />
+      );
     const canResume = status === 'failed' || status === 'cancelled';
 
     return (
@@ -81,11 +87,7 @@ export const AddressScanScreen = observer(
               tile={<WalletThumbnail colorIndex={wallet.colorIndex} />}
               title={address.name}
               subtitle={shortenAddress(address.base58)}
-              trailing={
-                isNew(address) && (
-                  <Badge label={t('wallets.scan.new')} tone="success" />
-                )
-              }
+              trailing={renderBadge(address)}
             />
           )}
           ListHeaderComponent={

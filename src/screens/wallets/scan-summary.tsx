@@ -1,9 +1,11 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Search from 'lucide-react-native/icons/search';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import {StyleSheet, View} from 'react-native';
 
 import {Illustration} from '@app/components/ui/illustration';
 import {Meter} from '@app/components/ui/meter';
+import {Notice} from '@app/components/ui/notice';
 import {Text} from '@app/components/ui/text';
 import {useAnnouncement} from '@app/components/ui/use-announcement';
 import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
@@ -81,6 +83,7 @@ export function ScanSummary(props: ScanSummaryProps) {
     inactiveCount,
     limit: SCAN_GAP_LIMIT,
   });
+  const changedCount = props.progress.changedPermissionIndices.length;
   const illustrationWidth = useIsCompactHeight() ? 120 : 200;
   useAnnouncement(status === 'running' ? null : `${title}. ${text}`);
   return (
@@ -112,6 +115,16 @@ export function ScanSummary(props: ScanSummaryProps) {
           </Text>
         </View>
       )}
+      {changedCount > 0 && (
+        <View style={styles.notice}>
+          <Notice
+            tone="error"
+            icon={ShieldAlert}
+            title={t('checks.permissions.scan.title', {count: changedCount})}
+            text={t('checks.permissions.scan.text')}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -119,4 +132,5 @@ export function ScanSummary(props: ScanSummaryProps) {
 const styles = StyleSheet.create({
   summary: {gap: SPACING.sm, paddingVertical: SPACING.lg},
   progress: {gap: SPACING.sm, paddingTop: SPACING.sm},
+  notice: {paddingTop: SPACING.sm},
 });

@@ -82,13 +82,13 @@ test('an unused wallet costs two requests for each of 20 addresses', async () =>
 test('an address after 19 inactive ones is found', async () => {
   const {getProgress, runScan} = createScan(0, 20);
   await runScan();
-  expect(getProgress()).toEqual({nextIndex: 41, activeIndices: [0, 20]});
+  expect(getProgress()).toMatchObject({nextIndex: 41, activeIndices: [0, 20]});
 });
 
 test('the scan ends after 20 inactive addresses', async () => {
   const {getProgress, runScan} = createScan(0, 21);
   await runScan();
-  expect(getProgress()).toEqual({nextIndex: 21, activeIndices: [0]});
+  expect(getProgress()).toMatchObject({nextIndex: 21, activeIndices: [0]});
 });
 
 test('fault 14: an address that only received tokens is active', async () => {
@@ -149,7 +149,7 @@ test('a failed request stops the scan at its address and keeps the earlier resul
   const {failIndexRequests, getProgress, runScan} = createScan(4, 9);
   failIndexRequests(6);
   expect(await runScan()).toMatchObject({code: 'nodeError'});
-  expect(getProgress()).toEqual({nextIndex: 6, activeIndices: [4]});
+  expect(getProgress()).toMatchObject({nextIndex: 6, activeIndices: [4]});
 });
 
 test('a resumed scan reports each address once', async () => {

@@ -1,4 +1,5 @@
 import type {AddressDeriver} from '@app/core/derivation';
+import {checkPermissions} from '@app/core/permissions';
 
 import type {ChainClient, RequestOptions} from '../chain/chain-client';
 
@@ -14,11 +15,14 @@ export interface ScanProgress {
   nextIndex: number;
   /** The derivation indices of the active addresses, ascending. */
   activeIndices: readonly number[];
+  /** Those of `activeIndices` that the wallet's key does not control alone. */
+  changedPermissionIndices: readonly number[];
 }
 
 export const INITIAL_SCAN_PROGRESS: ScanProgress = {
   nextIndex: 0,
   activeIndices: [],
+  changedPermissionIndices: [],
 };
 
 interface ScanOptions {
@@ -38,20 +42,22 @@ export function getGapLength({nextIndex, activeIndices}: ScanProgress): number {
 }
 
 /** Any TRX transaction creates the account. A TRC20 transfer does not, so only the index knows of it. */
-async function isAddressActive(
+async function inspectAddress(
   chainClient: ChainClient,
   address: string,
   options: RequestOptions,
-): Promise<boolean> {
-  if ((await chainClient.getAccount(address, options)) !== null) {
-    return true;
+): Promise<{isActive: boolean; hasChangedPermissions: boolean}> {
+  const account = await chainClient.getAccount(address, options);
+  const hasChangedPermissions = checkPermissions(account).risk !== null;
+  if (account !== null) {
+    return {isActive: true, hasChangedPermissions};
   }
   const {rows, skippedRowCount} = await chainClient.getTokenEventPage(
     address,
     {limit: TOKEN_EVENT_LIMIT},
     options,
   );
-  return rows.length + skippedRowCount > 0;
+  return {isActive: rows.length + skippedRowCount > 0, hasChangedPermissions};
 }
 
 /** Reports in index order. Rejects at the first failed request or save, and when `signal` aborts. */
@@ -73,7 +79,7 @@ export async function scanAddresses({
     );
     const results = await Promise.allSettled(
       Array.from({length: batchSize}, (_, offset) =>
-        isAddressActive(
+        inspectAddress(
           chainClient,
           deriveAddress(firstIndex + offset),
           options,
@@ -84,13 +90,21 @@ export async function scanAddresses({
       if (result.status === 'rejected') {
         throw result.reason;
       }
-      const {nextIndex: index, activeIndices} = progress;
-      if (result.value) {
+      const {
+        nextIndex: index,
+        activeIndices,
+        changedPermissionIndices,
+      } = progress;
+      const {isActive, hasChangedPermissions} = result.value;
+      if (isActive) {
         await saveActiveAddress(index);
       }
       progress = {
         nextIndex: index + 1,
-        activeIndices: result.value ? [...activeIndices, index] : activeIndices,
+        activeIndices: isActive ? [...activeIndices, index] : activeIndices,
+        changedPermissionIndices: hasChangedPermissions
+          ? [...changedPermissionIndices, index]
+          : changedPermissionIndices,
       };
       onProgress(progress);
     }

@@ -4,6 +4,7 @@ import {BURN_ADDRESS, groupAddress} from '@app/core/address';
 import {createFakeEnvironment} from '@dev/fakes/fake-services';
 import {USDT} from '@dev/node/default-tokens';
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
+import {UNVERIFIED_TOKEN} from '@dev/scenarios/demo-tokens';
 import {TEST_ADDRESS, TEST_MNEMONIC} from '@dev/test-credentials';
 import {enterNewPasscode, submitPhrase} from '@test/support/onboarding-steps';
 import {
@@ -16,7 +17,7 @@ import {
   renderScenarios,
   selectTab,
 } from '@test/support/render-app';
-import {openReview, startPayment} from '@test/support/send-flow';
+import {openReview, startPayment, startSend} from '@test/support/send-flow';
 
 const {attacker, landlord, landlordLookalike, stranger} = DEMO_ADDRESSES;
 const CANNOT_SEND_TITLE = 'You can’t move funds from this address';
@@ -87,6 +88,32 @@ describe('recipient', () => {
     expect(getButton('Save')).toBeEnabled();
   });
 
+  test('a recipient that another own address paid is known', async () => {
+    await renderScenarios('demo');
+    // The recipient screen stores the selected address's payments.
+    await startSend('TRX');
+    await advanceTime(1000);
+    await pressButton('Back');
+    await pressButton('Close');
+    await pressButton('Next address');
+    await advanceTime(1000);
+
+    await openReview('TRX', stranger);
+
+    expect(screen.getByText(/^You have paid this address once/)).toBeVisible();
+  });
+
+  test('Confirm waits for a pending check', async () => {
+    const {node} = await renderScenarios('funded-wallet');
+    node.faults.interceptor = ({path}, respond) =>
+      path.endsWith('/transactions') ? new Promise(() => {}) : respond();
+
+    await openReview('TRX', stranger);
+
+    expect(screen.getByText('Checking this address…')).toBeVisible();
+    expect(getButton('Confirm')).toBeDisabled();
+  });
+
   test('fault 23: the burn address needs an acknowledgement', async () => {
     await renderScenarios('funded-wallet');
     await openReview('TRX', BURN_ADDRESS);
@@ -145,6 +172,24 @@ describe('fee', () => {
     expect(getButton('Confirm')).toBeDisabled();
   });
 
+  test('an unverified token that burns energy states the maximum burn', async () => {
+    const {node} = await renderScenarios('demo');
+    node
+      .addToken({
+        ...UNVERIFIED_TOKEN,
+        transferEnergy: {holder: 900_000n, nonHolder: 900_000n},
+      })
+      .addBalance(TEST_ADDRESS, 10n ** 20n);
+
+    await openReview(UNVERIFIED_TOKEN.symbol, stranger);
+
+    expect(screen.getByText(/^This unverified token asks/)).toBeVisible();
+    expect(
+      screen.getByRole('checkbox', {name: /up to .+ TRX can be burned/}),
+    ).toBeVisible();
+    expect(getButton('Confirm')).toBeDisabled();
+  });
+
   test('says when waiting makes the transfer free', async () => {
     const {node} = await renderScenarios('funded-wallet');
     node.updateAccount(stranger);
@@ -152,7 +197,7 @@ describe('fee', () => {
 
     await openReview('TRX', stranger);
 
-    expect(screen.getByText('No fee if you wait')).toBeVisible();
+    expect(screen.getByText(/^No fee if you wait until/)).toBeVisible();
   });
 });
 
@@ -187,6 +232,16 @@ describe('permissions', () => {
 
     expect(await screen.findByText(CANNOT_SEND_TITLE)).toBeVisible();
     expect(screen.queryByText(/(Add|Receive) TRX/)).toBeNull();
+  });
+
+  test('Receive says when it could not check the permissions', async () => {
+    await renderScenarios('funded-wallet', 'offline');
+
+    await pressButton('Receive');
+
+    expect(
+      screen.getByText(/^Couldn’t check whether this address’s/),
+    ).toBeVisible();
   });
 
   test('fault 19: Receive names a foreign key', async () => {

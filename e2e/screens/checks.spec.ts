@@ -3,6 +3,7 @@ import type {Page} from '@playwright/test';
 import {BURN_ADDRESS} from '@app/core/address';
 import {USDT} from '@dev/node/default-tokens';
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
+import {UNVERIFIED_TOKEN} from '@dev/scenarios/demo-tokens';
 import {TEST_MNEMONIC, TEST_PASSCODE} from '@dev/test-credentials';
 
 import {captureScreenWithText} from '../support/capture-screen';
@@ -98,6 +99,84 @@ test('contract and free later', async ({page}) => {
     'No fee if you wait',
     'checks-contract-free-later',
   );
+});
+
+test('unverified token fee', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await page.evaluate(tokenId => {
+    const {options} = window.preview.environment.node.getToken(tokenId);
+    options.transferEnergy = {holder: 900_000n, nonHolder: 900_000n};
+  }, UNVERIFIED_TOKEN.id);
+  await startSend(page, UNVERIFIED_TOKEN.symbol);
+  await fillRecipient(page, stranger);
+  await openReview(page);
+  await captureScreenWithText(page, 'Scam tokens', 'checks-unverified-fee');
+});
+
+test('pending check', async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet');
+  await page.evaluate(() => {
+    window.preview.environment.node.faults.interceptor = ({path}, respond) =>
+      path.endsWith('/transactions') ? new Promise(() => {}) : respond();
+  });
+  await startSend(page, 'TRX');
+  await fillRecipient(page, stranger);
+  await openReview(page);
+  await captureScreenWithText(page, 'Checking this address', 'checks-pending');
+});
+
+test('two paid addresses that look alike', async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet');
+  await page.evaluate(addresses => {
+    const {node} = window.preview.environment;
+    for (const address of [addresses.landlord, addresses.landlordLookalike]) {
+      node.fundTrx(address, 1_000_000n, {senderAddress: addresses.everyday});
+    }
+  }, DEMO_ADDRESSES);
+  await startSend(page, 'TRX');
+  await fillRecipient(page, landlordLookalike);
+  await openReview(page);
+  await captureScreenWithText(
+    page,
+    'Tick the box',
+    'checks-lookalike-both-paid',
+  );
+});
+
+test('missing fee with a foreign key', async ({page}) => {
+  await openUnlockedPreview(page, 'foreign-key');
+  await page.evaluate(
+    address =>
+      window.preview.environment.node.updateAccount(address, {balanceSun: 0n}),
+    everyday,
+  );
+  await startSend(page, 'USDT');
+  await fillRecipient(page, stranger);
+  await pressButton(page, 'Continue');
+  await pressKeys(page, '5');
+  await captureScreenWithText(page, 'The fee is', 'checks-foreign-key-fee');
+});
+
+test('unchecked permissions', async ({page}) => {
+  await openUnlockedPreview(page, 'funded-wallet', 'offline');
+  await pressButton(page, 'Receive');
+  await captureScreenWithText(
+    page,
+    'Couldn’t check',
+    'checks-permissions-failed',
+  );
+});
+
+test('scan with changed permissions', async ({page}) => {
+  await openUnlockedPreview(page, 'funded', 'empty-wallet');
+  await page.evaluate(
+    ({savings, attacker}) =>
+      window.preview.environment.node.setControllingKey(savings, attacker),
+    DEMO_ADDRESSES,
+  );
+  await pressButton(page, /switch wallet/);
+  await pressButton(page, /Find active/);
+  await captureScreenWithText(page, '3 active addresses', 'checks-scan');
 });
 
 test('failed check', async ({page}) => {

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import * as v from 'valibot';
 
 import type {ChainClient} from '@app/services/chain/chain-client';
+import type {CacheStorage} from '@app/services/storage/cache-storage';
 
 import {useServices} from './use-services';
 import {useStores} from './use-stores';
@@ -33,6 +34,18 @@ export interface CachedQuery<Data> {
   refetch: () => Promise<unknown>;
 }
 
+/** Reads what `useCachedQuery` stored for `queryKey`, which starts with the network ID. */
+export function readStoredQuery<Data>(
+  queryCache: CacheStorage,
+  queryKey: readonly string[],
+  schema: v.GenericSchema<unknown, Data>,
+) {
+  return queryCache.readEntry(
+    queryKey.join('/'),
+    v.object({data: schema, updatedTimeMs: v.number()}),
+  );
+}
+
 /**
  * A node query of the selected network whose last result persists across a restart.
  * Its React Query key is `[networkId, ...key]`.
@@ -47,10 +60,7 @@ export function useCachedQuery<Data>(
   const cacheKey = queryKey.join('/');
 
   const readStoredEntry = () =>
-    queryCache.readEntry(
-      cacheKey,
-      v.object({data: options.schema, updatedTimeMs: v.number()}),
-    );
+    readStoredQuery(queryCache, queryKey, options.schema);
 
   const nodeQuery = useQuery({
     queryKey,

@@ -35,7 +35,7 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
-/** A tinted inline message. Screen readers announce an error. */
+/** A tinted inline message. Screen readers announce an error, and a warning that has a title. */
 export function Notice({
   tone = 'neutral',
   title,
@@ -48,7 +48,8 @@ export function Notice({
   const {foreground, background} = TONE_COLORS[tone];
   const isLargeText = useIsLargeText();
   const isError = tone === 'error';
-  useAnnouncement(isError ? [title, text].filter(Boolean).join('. ') : null);
+  const isAnnounced = isError || (tone === 'warning' && title !== undefined);
+  useAnnouncement(isAnnounced ? [title, text].filter(Boolean).join('. ') : null);
   return (
     <View
       role={isError ? 'alert' : undefined}

@@ -120,5 +120,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   labels: {flexGrow: 1, flexBasis: 96, minWidth: 0, gap: 1},
   fullLine: {flexBasis: '100%'},
-  total: {flexShrink: 1},
+  total: {maxWidth: '100%'},
 }));

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Text} from '@app/components/ui/text';
 import {Touchable} from '@app/components/ui/touchable';
+import {useIsLargeText} from '@app/components/ui/use-is-large-text';
 import {shortenAddress} from '@app/core/address';
 import {formatRoundedAmount, formatTrx} from '@app/core/amount-format';
 import {
@@ -90,13 +91,22 @@ export function EntryRow(props: EntryRowProps) {
   const isStruckThrough = isUnsuccessful(entry);
   const isIncome = isConfirmed && getAmountSign(entry) === '+';
   const settledColor = isIncome ? 'accent' : 'textPrimary';
+  const isLargeText = useIsLargeText();
+  const lineStyle = !isLargeText && styles.line;
+  const lineCount = isLargeText ? 2 : 1;
+  const valueAlign = isLargeText ? 'left' : 'right';
   // Unlike in a `ListRow`, each line shares its own width, so a long amount leaves room for the name below it.
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      onPress={() => onPress()}
+      style={[styles.row, isLargeText && styles.stackedRow]}>
       <EntryTile entry={entry} />
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text weight="semibold" numberOfLines={1} style={styles.label}>
+        <View style={lineStyle}>
+          <Text
+            weight="semibold"
+            numberOfLines={lineCount}
+            style={!isLargeText && styles.label}>
             {getEntryTitle(entry)}
           </Text>
           {amountText !== null && (
@@ -107,19 +117,22 @@ export function EntryRow(props: EntryRowProps) {
                   ? 'textSecondary'
                   : settledColor
               }
-              align="right"
+              align={valueAlign}
               isTabular
-              style={[styles.value, isStruckThrough && styles.struckThrough]}>
+              style={[
+                !isLargeText && styles.value,
+                isStruckThrough && styles.struckThrough,
+              ]}>
               {maskAmount(amountText, areBalancesHidden)}
             </Text>
           )}
         </View>
-        <View style={styles.line}>
+        <View style={lineStyle}>
           <Text
             variant="secondary"
             color="textSecondary"
-            numberOfLines={1}
-            style={styles.label}>
+            numberOfLines={lineCount}
+            style={!isLargeText && styles.label}>
             {isConfirmed ? (
               timeText
             ) : (
@@ -132,9 +145,9 @@ export function EntryRow(props: EntryRowProps) {
           <Text
             variant="secondary"
             color="textSecondary"
-            align="right"
+            align={valueAlign}
             isTabular
-            style={styles.value}>
+            style={!isLargeText && styles.value}>
             {getSubvalue(props)}
           </Text>
         </View>
@@ -151,6 +164,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.row,
     paddingVertical: SPACING.sm,
   },
+  stackedRow: {alignItems: 'flex-start'},
   lines: {flex: 1, gap: 1},
   line: {flexDirection: 'row', gap: SPACING.sm},
   label: {flex: 1},

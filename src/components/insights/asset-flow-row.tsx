@@ -57,6 +57,7 @@ export function AssetFlowRow(props: AssetFlowRowProps) {
       <View style={styles.body}>
         <View style={styles.figures}>
           <Text
+            maxFontSizeMultiplier={1.5}
             variant="secondary"
             weight="medium"
             color={inBaseUnits > 0n ? 'accent' : 'textSecondary'}
@@ -64,6 +65,7 @@ export function AssetFlowRow(props: AssetFlowRowProps) {
             {texts.inValue}
           </Text>
           <Text
+            maxFontSizeMultiplier={1.5}
             variant="secondary"
             weight="medium"
             color={outBaseUnits > 0n ? 'textPrimary' : 'textSecondary'}

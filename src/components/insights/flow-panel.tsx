@@ -34,6 +34,7 @@ function FlowTotal({direction, text}: {direction: 'in' | 'out'; text: string}) {
       </Text>
       <Text
         variant="heading"
+        maxFontSizeMultiplier={1.4}
         color={direction === 'in' ? 'accent' : 'textPrimary'}
         align={align}>
         {text}

@@ -41,7 +41,11 @@ export function RecipientSummary({
           <Text weight="semibold" numberOfLines={1}>
             {label ?? t('send.recipient.unnamed')}
           </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="secondary"
+            maxFontSizeMultiplier={1.4}
+            color="textSecondary"
+            numberOfLines={1}>
             {shortenAddress(address, ADDRESS_EDGE_LENGTH)}
           </Text>
         </View>

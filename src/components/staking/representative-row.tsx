@@ -12,6 +12,7 @@ import {Button} from '../ui/button';
 import {Skeleton} from '../ui/skeleton';
 import {Text} from '../ui/text';
 import {Touchable} from '../ui/touchable';
+import {useIsLargeText} from '../ui/use-is-large-text';
 
 export interface RepresentativeRowProps {
   representative: RankedRepresentative;
@@ -54,6 +55,7 @@ export function RepresentativeRow({
   onOpen,
 }: RepresentativeRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const totalVotes = t('staking.voteCount', {
     count: Number(voteCount),
     number: formatCompactInteger(voteCount),
@@ -72,7 +74,10 @@ export function RepresentativeRow({
           </Text>
         </View>
         <View style={styles.labels}>
-          <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle">
+          <Text
+            weight="semibold"
+            numberOfLines={isLargeText ? undefined : 1}
+            ellipsizeMode="middle">
             {name}
           </Text>
           <View style={styles.figures}>

@@ -145,8 +145,14 @@ const styles = StyleSheet.create({
     rowGap: 6,
   },
   // The columns are side by side unless the phone is narrow or an amount is long.
-  legendColumn: {flexGrow: 1, gap: 6, minWidth: 136},
-  legendEntry: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  legendColumn: {flexGrow: 1, gap: 6, minWidth: 136, maxWidth: '100%'},
+  legendEntry: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+  },
   legendLabel: {flexGrow: 1},
   dot: {width: 8, height: 8, borderRadius: 4},
 });

@@ -15,6 +15,9 @@ import {Meter} from '../ui/meter';
 import {Panel} from '../ui/panel';
 import {Text} from '../ui/text';
 
+/** The panel stays above the list, and must leave room for it. */
+const MAX_FONT_SCALE = 1.3;
+
 interface VotePowerPanelProps {
   votes: readonly Vote[];
   votePower: bigint;
@@ -36,8 +39,13 @@ export function VotePowerPanel({
   return (
     <Panel style={styles.panel}>
       <View style={styles.line}>
-        <Text color="textSecondary" style={[styles.total, styles.heading]}>
-          <Text weight="semibold">{formatCount(givenCount)}</Text>{' '}
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          color="textSecondary"
+          style={[styles.total, styles.heading]}>
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} weight="semibold">
+            {formatCount(givenCount)}
+          </Text>{' '}
           {t('staking.vote.ofTotal', {
             votes: maskAmount(formatVoteCount(votePower), areBalancesHidden),
           })}
@@ -64,14 +72,21 @@ export function VotePowerPanel({
           />
         ) : (
           <View style={styles.line}>
-            <Text variant="caption" color="textSecondary" style={styles.total}>
+            <Text
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              variant="caption"
+              color="textSecondary"
+              style={styles.total}>
               {remainingCount === 0n
                 ? t('staking.vote.allGiven')
                 : t('staking.vote.remaining', {
                     number: formatCount(remainingCount),
                   })}
             </Text>
-            <Text variant="caption" color="textSecondary">
+            <Text
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              variant="caption"
+              color="textSecondary">
               {t('staking.vote.selectedCount', {
                 count: votes.length,
                 limit: MAX_VOTED_REPRESENTATIVE_COUNT,

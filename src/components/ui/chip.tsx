@@ -41,6 +41,7 @@ export function Chip({
       <View style={[styles.chip, isSelected && styles.selected]}>
         {leading}
         <Text
+          maxFontSizeMultiplier={1.5}
           variant="secondary"
           weight="semibold"
           color={isDisabled ? 'textDisabled' : enabledColor}

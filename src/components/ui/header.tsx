@@ -59,7 +59,7 @@ export function Header({
               role="heading"
               variant="heading"
               maxFontSizeMultiplier={1.5}
-adjustsFontSizeToFit
+              adjustsFontSizeToFit
               numberOfLines={1}
               style={styles.title}>
               {title}

@@ -49,7 +49,9 @@ export function Notice({
   const isLargeText = useIsLargeText();
   const isError = tone === 'error';
   const isAnnounced = isError || (tone === 'warning' && title !== undefined);
-  useAnnouncement(isAnnounced ? [title, text].filter(Boolean).join('. ') : null);
+  useAnnouncement(
+    isAnnounced ? [title, text].filter(Boolean).join('. ') : null,
+  );
   return (
     <View
       role={isError ? 'alert' : undefined}

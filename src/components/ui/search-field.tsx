@@ -25,6 +25,7 @@ export function SearchField({label, value, onChangeText}: SearchFieldProps) {
     <View style={styles.frame}>
       <Icon icon={Search} color="textSecondary" size={20} />
       <TextInput
+        maxFontSizeMultiplier={1.4}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -57,7 +57,9 @@ export function SegmentedControl<Value extends string | number>({
             variant="secondary"
             weight="semibold"
             align="center"
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={1}
+            adjustsFontSizeToFit
             color={option.value === value ? 'textPrimary' : 'textSecondary'}>
             {option.label}
           </Text>

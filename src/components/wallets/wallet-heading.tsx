@@ -26,7 +26,11 @@ export function WalletHeading({
           style={styles.name}>
           {name}
         </Text>
-        <Text variant="secondary" maxFontSizeMultiplier={1.3} color="textSecondary" style={styles.count}>
+        <Text
+          variant="secondary"
+          maxFontSizeMultiplier={1.3}
+          color="textSecondary"
+          style={styles.count}>
           · {t('wallets.wordCount', {count: wordCount})}
         </Text>
       </View>

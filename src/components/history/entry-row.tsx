@@ -23,6 +23,9 @@ import {SIZES, SPACING} from '@app/theme/metrics';
 import {EntryTile} from './entry-tile';
 import {STATUS_COLORS} from './status-colors';
 
+/** A longer amount gets its own line, so that it does not break between digits. */
+const MAX_INLINE_AMOUNT_LENGTH = 20;
+
 interface EntryRowProps {
   entry: HistoryEntry;
   timeText: string;
@@ -92,21 +95,26 @@ export function EntryRow(props: EntryRowProps) {
   const isIncome = isConfirmed && getAmountSign(entry) === '+';
   const settledColor = isIncome ? 'accent' : 'textPrimary';
   const isLargeText = useIsLargeText();
-  const lineStyle = !isLargeText && styles.line;
-  const lineCount = isLargeText ? 2 : 1;
-  const valueAlign = isLargeText ? 'left' : 'right';
+  const isAmountLong =
+    !areBalancesHidden &&
+    amountText !== null &&
+    amountText.length > MAX_INLINE_AMOUNT_LENGTH;
+  const isStacked = isLargeText || isAmountLong;
+  const lineStyle = !isStacked && styles.line;
+  const lineCount = isStacked ? 2 : 1;
+  const valueAlign = isStacked ? 'left' : 'right';
   // Unlike in a `ListRow`, each line shares its own width, so a long amount leaves room for the name below it.
   return (
     <Touchable
       onPress={() => onPress()}
-      style={[styles.row, isLargeText && styles.stackedRow]}>
+      style={[styles.row, isStacked && styles.stackedRow]}>
       <EntryTile entry={entry} />
       <View style={styles.lines}>
         <View style={lineStyle}>
           <Text
             weight="semibold"
             numberOfLines={lineCount}
-            style={!isLargeText && styles.label}>
+            style={!isStacked && styles.label}>
             {getEntryTitle(entry)}
           </Text>
           {amountText !== null && (
@@ -120,7 +128,7 @@ export function EntryRow(props: EntryRowProps) {
               align={valueAlign}
               isTabular
               style={[
-                !isLargeText && styles.value,
+                !isStacked && styles.value,
                 isStruckThrough && styles.struckThrough,
               ]}>
               {maskAmount(amountText, areBalancesHidden)}
@@ -132,7 +140,7 @@ export function EntryRow(props: EntryRowProps) {
             variant="secondary"
             color="textSecondary"
             numberOfLines={lineCount}
-            style={!isLargeText && styles.label}>
+            style={!isStacked && styles.label}>
             {isConfirmed ? (
               timeText
             ) : (
@@ -147,7 +155,7 @@ export function EntryRow(props: EntryRowProps) {
             color="textSecondary"
             align={valueAlign}
             isTabular
-            style={!isLargeText && styles.value}>
+            style={!isStacked && styles.value}>
             {getSubvalue(props)}
           </Text>
         </View>

@@ -62,8 +62,10 @@ export function RepresentativeRow({
   });
 
   return (
-    <View style={styles.row}>
-      <Touchable onPress={() => onOpen()} style={styles.details}>
+    <View style={[styles.row, isLargeText && styles.stackedRow]}>
+      <Touchable
+        onPress={() => onOpen()}
+        style={[styles.details, isLargeText && styles.fullLine]}>
         <View style={styles.rank}>
           <Text
             variant="secondary"
@@ -125,8 +127,11 @@ export function RepresentativeRow({
 
 const useStyles = createThemedStyles(colors => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  stackedRow: {flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0},
+  fullLine: {flexBasis: '100%'},
   details: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -95,8 +95,11 @@ class SimulatedApp {
     this.models = await launchTransactionModels(this.chain, wrapIo);
   }
 
+  /** A killed process stays killed: its pending requests and writes never settle. */
   scheduleKill(stepCount: number): void {
-    this.process.remainingStepCount = stepCount;
+    if (!this.isKilled()) {
+      this.process.remainingStepCount = stepCount;
+    }
   }
 
   /** Resolves `null` when the app was killed before it showed a result. */

@@ -92,6 +92,65 @@ test('Home says at once that the node is behind, and recovers by itself', async 
   expect(screen.queryByText(/The node is behind/)).toBeNull();
 });
 
+test('the first reply of a lagging node does not replace the balances on Home', async () => {
+  const {node} = await renderScenarios('funded-wallet');
+  await screen.findByText(FUNDED_TOTAL);
+
+  node.blocks.headLagMs = HOUR_MS;
+  node.fundTrx(TEST_ADDRESS, 1_000_000_000n);
+  await advanceTime(REFRESH_TIME_MS);
+
+  expect(screen.getByText(FUNDED_TOTAL)).toBeOnTheScreen();
+  expect(screen.getByText(/The node is behind/)).toBeOnTheScreen();
+});
+
+test('with a lagging solidity node, History keeps its rows, says why and recovers by itself', async () => {
+  const {node} = await renderScenarios('funded-wallet');
+  await selectTab('History');
+  await screen.findByText(/^\+500\.00/);
+
+  node.blocks.solidLagMs = HOUR_MS;
+  await advanceTime(REFRESH_TIME_MS);
+  expect(screen.getByText(/^\+500\.00/)).toBeOnTheScreen();
+  expect(screen.getByText(/The node is behind/)).toBeOnTheScreen();
+
+  node.blocks.solidLagMs = MINUTE_MS;
+  await advanceTime(REFRESH_TIME_MS);
+  expect(screen.queryByText(/The node is behind/)).toBeNull();
+});
+
+describe('when the index sends a malformed row', () => {
+  async function openTabWithMalformedRow(tabName: string) {
+    const environment = await renderScenarios('funded-wallet');
+    environment.node.faults.interceptor = ({path}, respond) =>
+      path.endsWith('/transactions')
+        ? new Response('{"data":[{"txID":7}],"meta":{}}')
+        : respond();
+    await selectTab(tabName);
+    await advanceTime(1000);
+    return environment;
+  }
+
+  test.each(['History', 'Insights'])('%s says so', async tabName => {
+    await openTabWithMalformedRow(tabName);
+
+    expect(await screen.findByText(/couldn’t be read/)).toBeOnTheScreen();
+  });
+
+  test('a restart reads the history again', async () => {
+    const environment = await openTabWithMalformedRow('History');
+    environment.node.clearFaults();
+    screen.unmount();
+
+    await renderUnlockedApp(environment);
+    await selectTab('History');
+    await advanceTime(1000);
+
+    expect(screen.getByText(/^\+1,000\.00/)).toBeOnTheScreen();
+    expect(screen.queryByText(/couldn’t be read/)).toBeNull();
+  });
+});
+
 describe('while only the index fails', () => {
   test('Home shows the TRX balance and says that tokens are missing', async () => {
     await renderScenarios('funded-wallet', 'index-down');

@@ -205,7 +205,15 @@ export class FakeNode {
     if (latencyMs > 0) {
       await new Promise(resolve => setTimeout(resolve, latencyMs));
     }
-    const respond = () => handleRequest(this.state, this.faults, request);
+    const respond = () => {
+      const response = handleRequest(this.state, this.faults, request);
+      // The client measures a node's lag against this header.
+      response.headers.set(
+        'Date',
+        new Date(this.clock.getTrueTimeMs()).toUTCString(),
+      );
+      return response;
+    };
     return interceptor ? interceptor(request, respond) : respond();
   }
 }

@@ -21,7 +21,12 @@ export function useAccount(address: string, options?: AccountQueryOptions) {
   return useCachedQuery({
     key: [address, 'account'],
     schema: nullableAccountSchema,
-    fetchData: chainClient => chainClient.getAccount(address),
+    fetchData: async chainClient => {
+      const account = await chainClient.getAccount(address);
+      // The reply has no time, and that of a lagging node must not replace the cache.
+      await chainClient.verifyNodeLag();
+      return account;
+    },
     staleTimeMs: STALE_TIME_MS,
     ...options,
   });

@@ -4,6 +4,7 @@ import {useMemo} from 'react';
 import type {HistorySources} from '@app/core/history/entry-builder';
 import {
   getCoveredTimeMs,
+  hasSkippedRows,
   hasUnconfirmedRows,
 } from '@app/core/history/index-history';
 import type {ClassifiedToken} from '@app/core/token-classification';
@@ -23,6 +24,8 @@ export interface HistoryQuery {
   updatedTimeMs: number | undefined;
   /** The history is complete from this time on: 0 when all is loaded, `Infinity` when nothing is. */
   coveredTimeMs: number;
+  /** True if the index sent a malformed row, which is left out. */
+  hasSkippedRows: boolean;
   /** The failure of the last refresh. The earlier rows stay. */
   error: Error | null;
   isFetching: boolean;
@@ -113,6 +116,7 @@ export function useHistory(
     isCacheRead,
     updatedTimeMs,
     coveredTimeMs: history ? getCoveredTimeMs(history) : Infinity,
+    hasSkippedRows: hasSkippedRows(history),
     error,
     isFetching,
     refetch,

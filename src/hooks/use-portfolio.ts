@@ -158,7 +158,7 @@ export function usePortfolio(
     fiat,
   ]);
 
-  // An account reply has no time, so the price request is the first to show that the node is behind.
+  // The price request can show the lag between two account requests.
   const lagError =
     fiat.error instanceof ChainError && fiat.error.code === 'nodeBehind'
       ? fiat.error

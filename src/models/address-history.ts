@@ -2,6 +2,7 @@ import {makeObservable, observable, observableRef, runInAction} from 'mobx';
 
 import {
   type IndexHistory,
+  hasSkippedRows,
   indexHistorySchema,
   truncateHistory,
 } from '@app/core/history/index-history';
@@ -16,6 +17,7 @@ const CACHED_ROW_COUNTS = [300, 25];
 export class AddressHistory {
   history: IndexHistory | null = null;
   isCacheRead = false;
+  private isRefreshed = false;
   private readonly queue = new SerialQueue();
 
   constructor(
@@ -27,7 +29,15 @@ export class AddressHistory {
   }
 
   refreshHistory(reader: HistoryReader): Promise<void> {
-    return this.queueUpdate(history => reader.refreshHistory(history));
+    return this.queueUpdate(async history => {
+      // A stored history that lacks rows is read again, since the index may have corrected them.
+      const shouldReload = !this.isRefreshed && hasSkippedRows(history);
+      const refreshed = await reader.refreshHistory(
+        shouldReload ? null : history,
+      );
+      this.isRefreshed = true;
+      return refreshed;
+    });
   }
 
   extendHistory(reader: HistoryReader, minTimeMs?: number): Promise<void> {

@@ -18,6 +18,8 @@ export interface TimedRow {
 export interface ListSegment<Row extends TimedRow> {
   rows: Row[];
   startTimeMs: number;
+  /** True if a page of the segment had a malformed row, which is left out. */
+  hasSkippedRows?: boolean;
 }
 
 /** What the device holds of the two index lists of an address. */
@@ -27,10 +29,12 @@ export const indexHistorySchema = v.object({
       v.variant('kind', [indexedTransactionSchema, internalTransferSchema]),
     ),
     startTimeMs: v.number(),
+    hasSkippedRows: v.optional(v.boolean()),
   }),
   tokenEvents: v.object({
     rows: v.array(tokenEventSchema),
     startTimeMs: v.number(),
+    hasSkippedRows: v.optional(v.boolean()),
   }),
   /** The solid block's time at the last refresh. A later row can still vanish. */
   solidTimeMs: v.number(),
@@ -72,6 +76,7 @@ export function joinSegments<Row extends TimedRow>(
       older.rows.filter(row => row.blockTimeMs < newer.startTimeMs),
     ),
     startTimeMs: Math.min(newer.startTimeMs, older.startTimeMs),
+    hasSkippedRows: newer.hasSkippedRows || older.hasSkippedRows,
   };
 }
 
@@ -81,7 +86,10 @@ function truncateSegment<Row extends TimedRow>(
 ): ListSegment<Row> {
   const firstExcessRow = segment.rows[maxRowCount];
   return firstExcessRow
-    ? createSegmentAfter(segment.rows, firstExcessRow.blockTimeMs)
+    ? {
+        ...segment,
+        ...createSegmentAfter(segment.rows, firstExcessRow.blockTimeMs),
+      }
     : segment;
 }
 
@@ -104,5 +112,11 @@ export function hasUnconfirmedRows({
 }: IndexHistory): boolean {
   return [transactions, tokenEvents].some(
     ({rows}) => (rows[0]?.blockTimeMs ?? 0) > solidTimeMs,
+  );
+}
+
+export function hasSkippedRows(history: IndexHistory | null): boolean {
+  return Boolean(
+    history?.transactions.hasSkippedRows || history?.tokenEvents.hasSkippedRows,
   );
 }

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {PagingFooter} from '@app/components/history/paging-footer';
 import {SuspiciousRow} from '@app/components/history/suspicious-row';
 import {List} from '@app/components/ui/list';
+import {Notice} from '@app/components/ui/notice';
 import {SectionHeader} from '@app/components/ui/section-header';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {useRefreshControl} from '@app/components/ui/use-refresh-control';
@@ -146,6 +147,9 @@ const AddressHistoryList = observer(
             {header}
             {!isFailureExplained && (
               <StaleDataNotice query={query} onRetry={query.refetch} />
+            )}
+            {query.hasSkippedRows && (
+              <Notice tone="warning" text={t('history.skippedRows')} />
             )}
           </View>
         }

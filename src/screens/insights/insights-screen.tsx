@@ -92,6 +92,9 @@ export const InsightsScreen = observer(() => {
         onChange={setPeriod}
       />
       <StaleDataNotice query={query} onRetry={query.refetch} />
+      {query.hasSkippedRows && (
+        <Notice tone="warning" text={t('insights.skippedRows')} />
+      )}
       {isIncomplete && (
         <IncompleteNotice query={query} onRetry={resumeLoading} />
       )}

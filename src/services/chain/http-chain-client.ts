@@ -1,6 +1,7 @@
 import type * as v from 'valibot';
 
 import type {BlockHeader} from '@app/core/block';
+import type {ContractCall} from '@app/core/contract-call';
 
 import {broadcastReplySchema, broadcastWithRetry} from './broadcast';
 import type {ChainClient, NodeType, RequestOptions} from './chain-client';
@@ -55,6 +56,7 @@ export function createHttpChainClient({
   }
   const transport = new HttpTransport(transportOptions);
   const lagMonitor = new NodeLagMonitor(transportOptions.clock);
+  const solidLagMonitor = new NodeLagMonitor(transportOptions.clock);
 
   /** An endpoint with no `parameters` reads `visible` only from the URL. */
   function createRequest<Value>(
@@ -79,16 +81,23 @@ export function createHttpChainClient({
     return (await transport.sendWithRetry(request, options)).value;
   }
 
-  async function getLatestBlock(
-    node: NodeType,
-    options?: RequestOptions,
-  ): Promise<BlockHeader> {
-    const {value: block, serverTimeMs} = await transport.sendWithRetry(
+  function requestLatestBlock(node: NodeType, options?: RequestOptions) {
+    return transport.sendWithRetry(
       createRequest(
         `${NODE_PATHS[node]}/getblock`,
         {detail: false},
         blockReplySchema,
       ),
+      options,
+    );
+  }
+
+  async function getLatestBlock(
+    node: NodeType,
+    options?: RequestOptions,
+  ): Promise<BlockHeader> {
+    const {value: block, serverTimeMs} = await requestLatestBlock(
+      node,
       options,
     );
     if (node === 'full') {
@@ -110,10 +119,35 @@ export function createHttpChainClient({
     return readNode(`wallet/${endpoint}`, parameters, schema, options);
   }
 
+  async function callContract(call: ContractCall, options?: RequestOptions) {
+    const {result, headLagMs} = await readState(
+      'triggerconstantcontract',
+      {
+        owner_address: call.ownerAddress,
+        contract_address: call.contractAddress,
+        data: call.dataHex,
+      },
+      contractCallReplySchema,
+      options,
+    );
+    if (headLagMs !== null) {
+      lagMonitor.checkLag(headLagMs);
+    }
+    return result;
+  }
+
   return {
     networkId: config.networkId,
     ...createIndexReader(config, transport),
     getLatestBlock,
+
+    async getRecentSolidBlock() {
+      const {value: block, serverTimeMs} = await requestLatestBlock('solidity');
+      solidLagMonitor.checkHeadBlock(block, serverTimeMs);
+      return block;
+    },
+
+    verifyNodeLag: () => lagMonitor.verifyLag(() => getLatestBlock('full')),
 
     getGenesisBlockId: options =>
       readNode(
@@ -142,22 +176,8 @@ export function createHttpChainClient({
         options,
       ),
 
-    async callContract(call, options) {
-      const {result, headLagMs} = await readState(
-        'triggerconstantcontract',
-        {
-          owner_address: call.ownerAddress,
-          contract_address: call.contractAddress,
-          data: call.dataHex,
-        },
-        contractCallReplySchema,
-        options,
-      );
-      if (headLagMs !== null) {
-        lagMonitor.checkLag(headLagMs);
-      }
-      return result;
-    },
+    callContract: (call, options) =>
+      lagMonitor.trackRequest(callContract(call, options)),
 
     getReceipt: (txId, node, options) =>
       readNode(

@@ -110,3 +110,25 @@ test('account reads succeed again when the node has caught up', async () => {
 
   expect(await client.getAccount(TEST_ADDRESS)).toBeNull();
 });
+
+test('verifyNodeLag rejects before any other measurement', async () => {
+  const {client} = createNodeFixture({lagMs: HOUR_MS});
+
+  await expect(client.verifyNodeLag()).rejects.toMatchObject(NODE_BEHIND);
+});
+
+test('verifyNodeLag uses a dry run in flight instead of a request', async () => {
+  const {client, requests} = createNodeFixture({});
+
+  await Promise.all([client.callContract(CALL), client.verifyNodeLag()]);
+
+  expect(requests).toHaveLength(1);
+});
+
+test('concurrent calls of verifyNodeLag share one request', async () => {
+  const {client, requests} = createNodeFixture({});
+
+  await Promise.all([client.verifyNodeLag(), client.verifyNodeLag()]);
+
+  expect(requests).toHaveLength(1);
+});

@@ -7,14 +7,39 @@ import type {Clock} from '@app/services/device/clock';
 /** 100 blocks: far more than a maintenance pause, and than the solidity node's usual minute. */
 export const MAX_NODE_LAG_MS = 5 * millisecondsInMinute;
 
+/** The price refresh interval, so on mainnet its dry run keeps the measurement recent. */
+const MAX_MEASUREMENT_AGE_MS = millisecondsInMinute;
+
 /** Decides whether the node is far behind. It never reads the device's wall clock, which can be wrong. */
 export class NodeLagMonitor {
   /** The result of the latest measurement. */
   isBehind = false;
   /** The largest head block time minus monotonic time so far. It is constant while the node keeps up. */
   private maxChainTimeOffsetMs = -Infinity;
+  private measurementTimeMs = -Infinity;
+  /** The latest request whose reply can show the lag. It never rejects. */
+  private latestRequest: Promise<unknown> = Promise.resolve();
+  private headRequest: Promise<unknown> | null = null;
 
   constructor(private readonly clock: Clock) {}
+
+  /** Makes `verifyLag` wait for `request`, which calls `checkLag` if its reply shows the lag. */
+  trackRequest<Value>(request: Promise<Value>): Promise<Value> {
+    this.latestRequest = request.catch(() => undefined);
+    return request;
+  }
+
+  /** Resolves if a recent measurement passed. Otherwise concurrent callers share one call of `measureHead`. */
+  async verifyLag(measureHead: () => Promise<unknown>): Promise<void> {
+    await this.latestRequest;
+    const ageMs = this.clock.getMonotonicTimeMs() - this.measurementTimeMs;
+    if (this.isBehind || ageMs >= MAX_MEASUREMENT_AGE_MS) {
+      this.headRequest ??= measureHead().finally(() => {
+        this.headRequest = null;
+      });
+      await this.headRequest;
+    }
+  }
 
   /** Without `serverTimeMs`, only a head that stops advancing or goes backwards is detected. */
   checkHeadBlock(head: BlockHeader, serverTimeMs: number | null): void {
@@ -29,6 +54,7 @@ export class NodeLagMonitor {
 
   /** Throws `ChainError` when `lagMs` exceeds the limit. */
   checkLag(lagMs: number): void {
+    this.measurementTimeMs = this.clock.getMonotonicTimeMs();
     this.isBehind = lagMs > MAX_NODE_LAG_MS;
     if (this.isBehind) {
       throw new ChainError(

@@ -28,7 +28,7 @@ export class HistoryReader {
 
   async refreshHistory(history: IndexHistory | null): Promise<IndexHistory> {
     const [solidBlock, transactions, tokenEvents] = await Promise.all([
-      this.chainClient.getLatestBlock('solidity'),
+      this.chainClient.getRecentSolidBlock(),
       refreshSegment(
         this.readTransactionPage,
         history?.transactions,

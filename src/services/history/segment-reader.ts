@@ -36,11 +36,13 @@ async function readSegment<Row extends TimedRow>(
   const rows: Row[] = [];
   let cursor: string | undefined;
   let receivedRowCount = 0;
+  let hasSkippedRows = false;
   for (let pageCount = 0; pageCount < MAX_PAGE_COUNT; pageCount++) {
     const page = await readPage({...paddedQuery, cursor});
     rows.push(...page.rows.filter(row => row.blockTimeMs >= minTimeMs));
+    hasSkippedRows ||= page.skippedRowCount > 0;
     if (page.nextCursor === null) {
-      return {rows, startTimeMs: minTimeMs};
+      return {rows, startTimeMs: minTimeMs, hasSkippedRows};
     }
     // A page with a cursor was full, including the rows that the client left out.
     receivedRowCount += query.limit;
@@ -49,7 +51,7 @@ async function readSegment<Row extends TimedRow>(
       // The next page may hold more rows of the oldest block.
       const segment = createSegmentAfter(rows, oldestRow.blockTimeMs);
       if (segment.rows.length > 0) {
-        return segment;
+        return {...segment, hasSkippedRows};
       }
     }
     cursor = page.nextCursor;

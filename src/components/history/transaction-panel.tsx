@@ -57,7 +57,7 @@ function CostRows({
   entry,
   estimatedFeeSun,
 }: Pick<TransactionPanelProps, 'entry' | 'estimatedFeeSun'>) {
-  if (entry.origin === 'foreign') {
+  if (entry.origin === 'foreign' && !entry.isSignerUnknown) {
     return (
       <DetailRow
         label={t('history.detail.fee')}

@@ -165,6 +165,10 @@ function buildGroupEntries(
 ): HistoryEntry[] {
   const {txId, timeMs} = group;
   const {status, failure, cost, withdrawnSun} = getOutcome(group, sources);
+  const isSignerUnknown =
+    !group.tracked &&
+    !group.indexed &&
+    Boolean(sources.history?.transactions.hasSkippedRows);
   return listActions(group, sources.address).map(
     ({operation, origin, declaredToken}, index) => {
       const tokenId = getOperationTokenId(operation);
@@ -174,6 +178,7 @@ function buildGroupEntries(
         timeMs,
         operation,
         origin,
+        isSignerUnknown,
         direction: getDirection(operation, sources.address),
         status,
         failure,

@@ -25,6 +25,8 @@ export interface HistoryEntry {
    * contract did during it, and `foreign` is part of another signer's transaction.
    */
   origin: 'signed' | 'effect' | 'foreign';
+  /** True when the row that names the signer may be among the malformed ones, so `foreign` is only assumed. */
+  isSignerUnknown: boolean;
   direction: 'in' | 'out' | 'self';
   status: TransactionOutcome['status'];
   failure: ExecutionFailure | null;
@@ -121,6 +123,7 @@ export function isSpenderTransfer(entry: HistoryEntry): boolean {
   return (
     entry.operation.type === 'tokenTransfer' &&
     entry.origin === 'foreign' &&
+    !entry.isSignerUnknown &&
     entry.direction === 'out' &&
     entry.status === 'confirmed' &&
     entry.suspicion === null

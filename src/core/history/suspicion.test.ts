@@ -52,6 +52,21 @@ test('real USDT that a spender took is not hidden', async () => {
   expect(isSpenderTransfer(entry)).toBe(true);
 });
 
+test('a payment whose transaction row is malformed is not attributed to a spender', async () => {
+  const {node, loadEntries} = createHistoryHarness();
+  node.addPastTransaction({operation: createUsdtTransfer()});
+  node.faults.interceptor = ({path}, respond) =>
+    path.endsWith('/transactions')
+      ? new Response('{"data":[{"txID":7}],"meta":{}}')
+      : respond();
+  node.blocks.solidLagMs = 0;
+
+  const [entry] = await loadEntries();
+
+  expect(entry).toMatchObject({direction: 'out', status: 'confirmed'});
+  expect(isSpenderTransfer(entry!)).toBe(false);
+});
+
 test('the recipient of a spender transfer cannot be saved as a contact', async () => {
   const entry = await loadUnsignedOutgoingEntry({
     amountBaseUnits: 500_000_000n,

@@ -17,7 +17,7 @@ import {
   renderScenarios,
   selectTab,
 } from '@test/support/render-app';
-import {openReview, startPayment, startSend} from '@test/support/send-flow';
+import {openReview, startPayment, startSend} from '@test/support/send-steps';
 
 const {attacker, landlord, landlordLookalike, stranger} = DEMO_ADDRESSES;
 const CANNOT_SEND_TITLE = 'You can’t move funds from this address';

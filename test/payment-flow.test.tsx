@@ -30,7 +30,7 @@ import {
   confirmWithPasscode,
   openReview,
   startPayment,
-} from '@test/support/send-flow';
+} from '@test/support/send-steps';
 
 const {stranger} = DEMO_ADDRESSES;
 const LATENCY_MS = 4000;

@@ -15,6 +15,7 @@ import {
   TEST_MNEMONIC,
   TEST_PASSCODE,
 } from '@dev/test-credentials';
+import {startPayment} from '@test/support/send-steps';
 
 import {
   answerQuiz,
@@ -30,8 +31,7 @@ import {
   renderApp,
   selectTab,
 } from './support/render-app';
-import {LANDLORD_ADDRESS} from './support/sample-addresses';
-import {startPayment} from './support/send-flow';
+import {COUNTERPARTY_ADDRESS} from './support/sample-addresses';
 
 const CONSOLE_METHODS = ['debug', 'error', 'info', 'log', 'warn'] as const;
 const PHRASE_FRAGMENT_WORD_COUNT = 3;
@@ -188,7 +188,7 @@ test('control: no secret leaks from restore, unlock, send, reveal or a passcode 
     () => selectTab('Home'),
   );
   await runSteps(
-    () => startPayment('TRX', LANDLORD_ADDRESS),
+    () => startPayment('TRX', COUNTERPARTY_ADDRESS),
     () => pressKeys('5'),
     () => advanceTime(1000),
     () => pressButton('Review'),

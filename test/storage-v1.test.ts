@@ -16,7 +16,7 @@ import {
 
 // Phones hold this format, so the fixture never changes. See docs/storage.md.
 import fixture from './fixtures/storage-v1.json';
-import {LANDLORD_ADDRESS} from './support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from './support/sample-addresses';
 import {createStubChainClient} from './support/stub-chain-client';
 
 /** Uses node:crypto, because the fake provider caps the scrypt cost. */
@@ -82,7 +82,7 @@ test('the lock keeps its attempt count and biometrics setting', async () => {
 test('the contacts open', async () => {
   const {contacts} = await loadFixture();
   expect(contacts.contacts).toMatchObject([
-    {label: 'Landlord', address: LANDLORD_ADDRESS},
+    {label: 'Landlord', address: COUNTERPARTY_ADDRESS},
   ]);
 });
 

@@ -3,7 +3,7 @@ import {TronWeb} from 'tronweb';
 
 import {SECOND_TEST_MNEMONIC, TEST_ADDRESS} from '@dev/test-credentials';
 import {
-  LANDLORD_ADDRESS as ADDRESS,
+  COUNTERPARTY_ADDRESS as ADDRESS,
   USDT_CONTRACT_ADDRESS as CONTRACT,
 } from '@test/support/sample-addresses';
 

@@ -1,7 +1,7 @@
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {createAccount} from '@test/support/account-fixtures';
 import {
-  LANDLORD_ADDRESS,
+  COUNTERPARTY_ADDRESS,
   USDT_CONTRACT_ADDRESS,
 } from '@test/support/sample-addresses';
 
@@ -32,7 +32,7 @@ function createAccountWithPermissions(
 
 describe('findSigningPermissionId', () => {
   const transferOnlyAccount = createAccountWithPermissions(
-    createPermission([LANDLORD_ADDRESS]),
+    createPermission([COUNTERPARTY_ADDRESS]),
     createPermission([TEST_ADDRESS], {id: 3, operationsHex: TRANSFER_ONLY_HEX}),
   );
 
@@ -44,7 +44,7 @@ describe('findSigningPermissionId', () => {
 
   test('fault 19: finds none when the own key is below the threshold', () => {
     const account = createAccountWithPermissions(
-      createPermission([TEST_ADDRESS, LANDLORD_ADDRESS], {threshold: 2n}),
+      createPermission([TEST_ADDRESS, COUNTERPARTY_ADDRESS], {threshold: 2n}),
     );
 
     expect(findSigningPermissionId(account, 'transfer')).toBeNull();
@@ -65,14 +65,14 @@ describe('findForeignSigners', () => {
   test('lists a foreign key in an active permission', () => {
     const account = createAccountWithPermissions(
       null,
-      createPermission([LANDLORD_ADDRESS], {id: 2}),
+      createPermission([COUNTERPARTY_ADDRESS], {id: 2}),
     );
 
-    expect(findForeignSigners(account)).toEqual([LANDLORD_ADDRESS]);
+    expect(findForeignSigners(account)).toEqual([COUNTERPARTY_ADDRESS]);
   });
 
   test('lists foreign keys that meet the threshold together', () => {
-    const foreignAddresses = [LANDLORD_ADDRESS, USDT_CONTRACT_ADDRESS];
+    const foreignAddresses = [COUNTERPARTY_ADDRESS, USDT_CONTRACT_ADDRESS];
     const account = createAccountWithPermissions(
       createPermission([TEST_ADDRESS, ...foreignAddresses], {threshold: 2n}),
     );
@@ -82,7 +82,7 @@ describe('findForeignSigners', () => {
 
   test('leaves out a foreign key that needs the own key', () => {
     const account = createAccountWithPermissions(
-      createPermission([TEST_ADDRESS, LANDLORD_ADDRESS], {threshold: 2n}),
+      createPermission([TEST_ADDRESS, COUNTERPARTY_ADDRESS], {threshold: 2n}),
     );
 
     expect(findForeignSigners(account)).toEqual([]);
@@ -90,7 +90,7 @@ describe('findForeignSigners', () => {
 });
 
 describe('checkPermissions', () => {
-  const foreignPermission = createPermission([LANDLORD_ADDRESS]);
+  const foreignPermission = createPermission([COUNTERPARTY_ADDRESS]);
 
   test('an unchanged account has no risk', () => {
     expect(
@@ -103,7 +103,7 @@ describe('checkPermissions', () => {
       checkPermissions(createAccountWithPermissions(foreignPermission)),
     ).toEqual({
       risk: 'cannotSend',
-      foreignSigners: [LANDLORD_ADDRESS],
+      foreignSigners: [COUNTERPARTY_ADDRESS],
       canSend: false,
       canStake: false,
     });

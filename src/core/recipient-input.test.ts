@@ -2,14 +2,14 @@ import fc from 'fast-check';
 import {TronWeb} from 'tronweb';
 
 import {SECOND_TEST_MNEMONIC} from '@dev/test-credentials';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 
 import {parseRecipientInput} from './recipient-input';
 
 test('reduces a payment request to its address', () => {
-  const text = `tron:${LANDLORD_ADDRESS}?amount=5`;
+  const text = `tron:${COUNTERPARTY_ADDRESS}?amount=5`;
 
-  expect(parseRecipientInput(text, 'pasted').text).toBe(LANDLORD_ADDRESS);
+  expect(parseRecipientInput(text, 'pasted').text).toBe(COUNTERPARTY_ADDRESS);
 });
 
 test('keeps invalid text so that it can be corrected', () => {
@@ -44,9 +44,9 @@ test('an address with any text spliced in gives an error or a valid address', ()
   fc.assert(
     fc.property(fc.nat(34), fc.nat(2), insertions, (index, count, text) => {
       const {request, error} = parseRecipientInput(
-        LANDLORD_ADDRESS.slice(0, index) +
+        COUNTERPARTY_ADDRESS.slice(0, index) +
           text +
-          LANDLORD_ADDRESS.slice(index + count),
+          COUNTERPARTY_ADDRESS.slice(index + count),
         'pasted',
       );
 

@@ -1,6 +1,6 @@
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {
-  LANDLORD_ADDRESS as address,
+  COUNTERPARTY_ADDRESS as address,
   USDT_CONTRACT_ADDRESS as contractAddress,
 } from '@test/support/sample-addresses';
 

@@ -1,11 +1,11 @@
 import {FakeDevice} from '@dev/fakes/fake-device';
 import {createFakeDeviceServices} from '@dev/fakes/fake-device-services';
 import {TEST_ADDRESS} from '@dev/test-credentials';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 
 import {ContactsStore} from './contacts-store';
 
-const LANDLORD = {label: 'Landlord', address: LANDLORD_ADDRESS};
+const LANDLORD = {label: 'Landlord', address: COUNTERPARTY_ADDRESS};
 
 async function createStoreWithLandlord() {
   const services = createFakeDeviceServices(new FakeDevice());
@@ -32,7 +32,7 @@ test('orders contacts by label, ignoring case', async () => {
 });
 
 test.each([
-  ['address', {label: 'Rent', address: LANDLORD_ADDRESS}],
+  ['address', {label: 'Rent', address: COUNTERPARTY_ADDRESS}],
   ['label', {label: 'LANDLORD', address: TEST_ADDRESS}],
 ])('returns the contact that has the same %s', async (field, fields) => {
   const {store, landlord} = await createStoreWithLandlord();

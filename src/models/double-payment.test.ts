@@ -1,4 +1,4 @@
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   type TransactionModels,
   createTrxTransfer,
@@ -55,7 +55,7 @@ describe('double payment', () => {
 
     await models.sendIntent(createTrxTransfer(), {isDuplicateAccepted: true});
 
-    expect(models.node.getBalanceSun(LANDLORD_ADDRESS)).toBe(120_000_000n);
+    expect(models.node.getBalanceSun(COUNTERPARTY_ADDRESS)).toBe(120_000_000n);
   });
 
   test.each([

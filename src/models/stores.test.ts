@@ -4,7 +4,7 @@ import {FakeDevice} from '@dev/fakes/fake-device';
 import {createFakeDeviceServices} from '@dev/fakes/fake-device-services';
 import {seedWallet} from '@dev/seed-wallet';
 import {TEST_ADDRESS} from '@dev/test-credentials';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {failWrite} from '@test/support/security-stores';
 import {createStubChainClient} from '@test/support/stub-chain-client';
 
@@ -39,7 +39,7 @@ async function loadStoresWithUserData() {
   const stores = await loadStores(services);
   await stores.contacts.saveContact({
     label: 'Landlord',
-    address: LANDLORD_ADDRESS,
+    address: COUNTERPARTY_ADDRESS,
   });
   await stores.transactions.addTransaction(PENDING_TRANSACTION);
   return {device, services, stores, wallet};

@@ -6,7 +6,7 @@ import {TransactionSchema} from '@app/core/transaction/tron_pb';
 import {USDT} from '@dev/node/default-tokens';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {
-  LANDLORD_ADDRESS,
+  COUNTERPARTY_ADDRESS,
   USDT_CONTRACT_ADDRESS,
 } from '@test/support/sample-addresses';
 import {
@@ -46,7 +46,7 @@ describe('the path to the broadcast', () => {
 
     expect(result.status).toBe('submitted');
     expect(
-      models.node.getTokenBalance(LANDLORD_ADDRESS, USDT_CONTRACT_ADDRESS),
+      models.node.getTokenBalance(COUNTERPARTY_ADDRESS, USDT_CONTRACT_ADDRESS),
     ).toBe(110_000_000n);
     expect(models.node.getBalanceSun(TEST_ADDRESS)).toBe(
       100_000_000n - 6_428_500n,
@@ -110,7 +110,7 @@ describe('the path to the broadcast', () => {
     const {estimate} = await models.reviewIntent(createUsdtTransfer());
     models.node
       .getToken(USDT_CONTRACT_ADDRESS)
-      .addBalance(LANDLORD_ADDRESS, -100_000_000n);
+      .addBalance(COUNTERPARTY_ADDRESS, -100_000_000n);
 
     const result = await models.sendIntent(createUsdtTransfer(), {
       reviewedFeeSun: 0n,
@@ -138,7 +138,9 @@ describe('the path to the broadcast', () => {
   });
 
   test('fault 16: signs nothing when the recipient was blacklisted since the review', async () => {
-    models.node.getToken(USDT_CONTRACT_ADDRESS).blacklist.add(LANDLORD_ADDRESS);
+    models.node
+      .getToken(USDT_CONTRACT_ADDRESS)
+      .blacklist.add(COUNTERPARTY_ADDRESS);
 
     const result = await models.sendIntent(createUsdtTransfer());
 
@@ -182,7 +184,7 @@ describe('the path to the broadcast', () => {
 
   test('signs under an active permission when the owner permission is foreign', async () => {
     const {activePermissions} = models.node.state.activateAccount(TEST_ADDRESS);
-    models.node.setControllingKey(TEST_ADDRESS, LANDLORD_ADDRESS);
+    models.node.setControllingKey(TEST_ADDRESS, COUNTERPARTY_ADDRESS);
     models.node.updateAccount(TEST_ADDRESS, {activePermissions});
 
     const result = await models.sendIntent(createTrxTransfer());
@@ -221,12 +223,12 @@ describe('control: an untrusted node', () => {
   test('gets no signature for a recipient that it swaps into its replies', async () => {
     const getAccountIdHex = (address: string) =>
       bytesToHex(decodeAddress(address).subarray(1));
-    const recipientHex = getAccountIdHex(LANDLORD_ADDRESS);
+    const recipientHex = getAccountIdHex(COUNTERPARTY_ADDRESS);
     models.node.faults.interceptor = async (_request, respond) =>
       new Response(
         (await respond().text())
           .replaceAll(recipientHex, 'ab'.repeat(20))
-          .replaceAll(LANDLORD_ADDRESS, USDT_CONTRACT_ADDRESS),
+          .replaceAll(COUNTERPARTY_ADDRESS, USDT_CONTRACT_ADDRESS),
       );
 
     await models.sendIntent(createUsdtTransfer());

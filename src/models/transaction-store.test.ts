@@ -1,7 +1,7 @@
 import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
 import {FakeItemStore} from '@dev/fakes/fake-item-store';
 import {TEST_ADDRESS} from '@dev/test-credentials';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 
 import {
   MAX_SETTLED_TRANSACTION_COUNT,
@@ -42,7 +42,7 @@ test('listBySender leaves out other networks and other senders', async () => {
   await store.addTransaction(createTransaction('nile', {networkId: 'nile'}));
   await store.addTransaction(
     createTransaction('other', {
-      intent: {type: 'claim', ownerAddress: LANDLORD_ADDRESS},
+      intent: {type: 'claim', ownerAddress: COUNTERPARTY_ADDRESS},
     }),
   );
 

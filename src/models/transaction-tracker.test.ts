@@ -1,6 +1,6 @@
 import {MAINNET_CONFIG, NILE_CONFIG} from '@app/services/chain/network-config';
 import {USDT} from '@dev/node/default-tokens';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   type TransactionModels,
   createTrxTransfer,
@@ -103,7 +103,7 @@ describe('status', () => {
 
   test('is confirmed when the recipient empties their balance after the estimate', async () => {
     changeChainAtBroadcast(() =>
-      models.node.getToken(USDT.id).balances.delete(LANDLORD_ADDRESS),
+      models.node.getToken(USDT.id).balances.delete(COUNTERPARTY_ADDRESS),
     );
     await models.sendIntent(createUsdtTransfer());
 

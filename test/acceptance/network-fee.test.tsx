@@ -7,7 +7,7 @@ import {
   pressKeys,
   renderScenarios,
 } from '@test/support/render-app';
-import {startPayment} from '@test/support/send-flow';
+import {startPayment} from '@test/support/send-steps';
 
 test.each(['no-trx', 'unactivated'] as const)(
   'acceptance check 4: with 0 TRX and 10 USDT (%s), the fee warning appears and Confirm is disabled',

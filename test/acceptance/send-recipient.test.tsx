@@ -7,7 +7,7 @@ import {
   pressButton,
   renderScenarios,
 } from '@test/support/render-app';
-import {startSend} from '@test/support/send-flow';
+import {startSend} from '@test/support/send-steps';
 
 test('acceptance check 5: "T123" shows "Invalid address" and disables Continue', async () => {
   await renderScenarios('funded-wallet');

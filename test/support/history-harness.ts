@@ -17,10 +17,10 @@ import {FakeNode} from '@dev/node/fake-node';
 import type {PastTransaction} from '@dev/node/past-transaction';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 
-import {LANDLORD_ADDRESS} from './sample-addresses';
+import {COUNTERPARTY_ADDRESS} from './sample-addresses';
 
 export const INCOMING = {
-  ownerAddress: LANDLORD_ADDRESS,
+  ownerAddress: COUNTERPARTY_ADDRESS,
   recipientAddress: TEST_ADDRESS,
 };
 
@@ -39,7 +39,7 @@ export function createTransferLog(fields: Partial<TokenLog> = {}): TokenLog {
     type: 'Transfer',
     contractAddress: USDT.id,
     senderAddress: TEST_ADDRESS,
-    recipientAddress: LANDLORD_ADDRESS,
+    recipientAddress: COUNTERPARTY_ADDRESS,
     amountBaseUnits: 10_000_000n,
     ...fields,
   };

@@ -1,7 +1,7 @@
 // Synthetic rows in the shapes that the TronGrid index documents.
 import {TEST_ADDRESS} from '@dev/test-credentials';
 
-import {LANDLORD_ADDRESS, USDT_CONTRACT_ADDRESS} from './sample-addresses';
+import {COUNTERPARTY_ADDRESS, USDT_CONTRACT_ADDRESS} from './sample-addresses';
 
 export const ROW_TX_ID = 'ab'.repeat(32);
 export const ROW_TIME_MS = 1_757_590_707_000;
@@ -25,7 +25,7 @@ export function createTransactionRow(
 }
 
 export const TRANSFER_ROW = createTransactionRow('TransferContract', {
-  to_address: LANDLORD_ADDRESS,
+  to_address: COUNTERPARTY_ADDRESS,
   amount: 5,
 });
 
@@ -48,7 +48,7 @@ export const TOKEN_EVENT_ROW = {
     name: 'Tether USD',
     decimals: 6,
   },
-  from: LANDLORD_ADDRESS,
+  from: COUNTERPARTY_ADDRESS,
   to: TEST_ADDRESS,
   value: '10000',
 };

@@ -22,7 +22,7 @@ import {FakeDevice} from '@dev/fakes/fake-device';
 import {FakeNode} from '@dev/node/fake-node';
 import {TEST_ADDRESS, TEST_MNEMONIC} from '@dev/test-credentials';
 
-import {LANDLORD_ADDRESS, USDT_CONTRACT_ADDRESS} from './sample-addresses';
+import {COUNTERPARTY_ADDRESS, USDT_CONTRACT_ADDRESS} from './sample-addresses';
 
 const {privateKey} = HDKey.fromMasterSeed(
   mnemonicToSeedSync(TEST_MNEMONIC),
@@ -34,7 +34,7 @@ export function createTrxTransfer(
   return {
     type: 'transfer',
     ownerAddress: TEST_ADDRESS,
-    recipientAddress: LANDLORD_ADDRESS,
+    recipientAddress: COUNTERPARTY_ADDRESS,
     amountSun: 10_000_000n,
     ...fields,
   };
@@ -46,7 +46,7 @@ export function createUsdtTransfer(
   return {
     type: 'tokenTransfer',
     ownerAddress: TEST_ADDRESS,
-    recipientAddress: LANDLORD_ADDRESS,
+    recipientAddress: COUNTERPARTY_ADDRESS,
     contractAddress: USDT_CONTRACT_ADDRESS,
     amountBaseUnits: 10_000_000n,
     ...fields,
@@ -60,7 +60,7 @@ export type IoWrapper = <Value>(run: () => Promise<Value>) => Promise<Value>;
 export function createFundedChain() {
   const device = new FakeDevice();
   const node = new FakeNode(device.clock);
-  for (const address of [TEST_ADDRESS, LANDLORD_ADDRESS]) {
+  for (const address of [TEST_ADDRESS, COUNTERPARTY_ADDRESS]) {
     node.updateAccount(address, {balanceSun: 100_000_000n});
     node.getToken(USDT_CONTRACT_ADDRESS).addBalance(address, 100_000_000n);
   }

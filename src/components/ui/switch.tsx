@@ -34,7 +34,6 @@ export function Switch({label, isOn, onChange}: SwitchProps) {
       role="switch"
       aria-label={label}
       aria-checked={isOn}
-
       onPress={() => {
         playHaptic('selection');
         onChange(!isOn);
@@ -54,7 +53,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.textDisabled,
   },
   on: {backgroundColor: colors.chartPrimary},
-
   thumb: {
     width: 27,
     height: 27,

@@ -10,7 +10,7 @@ import {
   createTransferLog,
   listEntries,
 } from '@test/support/history-harness';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   createTrxTransfer,
   createUsdtTransfer,
@@ -69,11 +69,11 @@ test.each([
 
 test('identical transfers in one hash are separate entries', async () => {
   const log = createTransferLog({
-    senderAddress: LANDLORD_ADDRESS,
+    senderAddress: COUNTERPARTY_ADDRESS,
     recipientAddress: TEST_ADDRESS,
   });
   node.addPastTransaction({
-    operation: createContractCall(LANDLORD_ADDRESS),
+    operation: createContractCall(COUNTERPARTY_ADDRESS),
     logs: [log, log, log],
   });
 
@@ -116,7 +116,7 @@ test('fault 22: an unlimited approval is one approval and no transfer', async ()
     type: 'approval',
     ownerAddress: TEST_ADDRESS,
     contractAddress: USDT.id,
-    spenderAddress: LANDLORD_ADDRESS,
+    spenderAddress: COUNTERPARTY_ADDRESS,
     amountBaseUnits: 2n ** 256n - 1n,
   } as const;
   node.addPastTransaction({operation});
@@ -127,11 +127,11 @@ test('fault 22: an unlimited approval is one approval and no transfer', async ()
 test('an allowance that another address gave is left out', async () => {
   const log = createTransferLog({
     type: 'Approval',
-    senderAddress: LANDLORD_ADDRESS,
+    senderAddress: COUNTERPARTY_ADDRESS,
     recipientAddress: TEST_ADDRESS,
   });
   node.addPastTransaction({
-    operation: createContractCall(LANDLORD_ADDRESS),
+    operation: createContractCall(COUNTERPARTY_ADDRESS),
     logs: [log],
   });
 
@@ -149,7 +149,7 @@ test('an incoming TRC10 transfer is left out', async () => {
 test('an unknown type that the address signed is listed with no asset', async () => {
   const parties = {
     ownerAddress: TEST_ADDRESS,
-    recipientAddress: LANDLORD_ADDRESS,
+    recipientAddress: COUNTERPARTY_ADDRESS,
   };
   node.addPastTransaction({
     operation: {type: 'trc10Transfer', ...parties, amountBaseUnits: 88n},

@@ -7,7 +7,7 @@ import {
   createTrackedTransaction,
   createTransferLog,
 } from '@test/support/history-harness';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   createTrxTransfer,
   createUsdtTransfer,
@@ -36,7 +36,7 @@ test('TRX and token payments count toward their recipient', async () => {
   );
 
   expect(countPaymentsByRecipient(payments)).toEqual(
-    new Map([[LANDLORD_ADDRESS, 2]]),
+    new Map([[COUNTERPARTY_ADDRESS, 2]]),
   );
 });
 
@@ -44,7 +44,7 @@ test.each<[string, PastTransaction]>([
   [
     'a forged event',
     {
-      operation: createContractCall(LANDLORD_ADDRESS),
+      operation: createContractCall(COUNTERPARTY_ADDRESS),
       logs: [createTransferLog()],
     },
   ],

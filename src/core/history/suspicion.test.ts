@@ -8,7 +8,7 @@ import {
   createHistoryHarness,
   createTransferLog,
 } from '@test/support/history-harness';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   createTrxTransfer,
   createUsdtTransfer,
@@ -27,7 +27,7 @@ async function loadEntry(past: PastTransaction) {
 
 function loadUnsignedOutgoingEntry(fields: Partial<TokenLog>) {
   return loadEntry({
-    operation: createContractCall(LANDLORD_ADDRESS),
+    operation: createContractCall(COUNTERPARTY_ADDRESS),
     logs: [createTransferLog(fields)],
   });
 }

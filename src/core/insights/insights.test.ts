@@ -11,7 +11,7 @@ import {
   createHistoryHarness,
   createTransferLog,
 } from '@test/support/history-harness';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   createTrxTransfer,
   createUsdtTransfer,
@@ -46,7 +46,7 @@ test('fault 20: a forged outgoing transfer is not a flow', async () => {
   ];
 
   const insights = await loadInsights({
-    operation: createContractCall(LANDLORD_ADDRESS),
+    operation: createContractCall(COUNTERPARTY_ADDRESS),
     logs,
   });
 
@@ -77,7 +77,7 @@ test('an unpriced token has amounts and no value', async () => {
 
   expect(insights).toMatchObject({
     assets: [{inBaseUnits: 10_000_000n, outBaseUnits: 0n, values: null}],
-    topCounterparties: [{address: LANDLORD_ADDRESS, volume: null}],
+    topCounterparties: [{address: COUNTERPARTY_ADDRESS, volume: null}],
     largestEntries: [],
   });
 });

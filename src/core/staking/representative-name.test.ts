@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 
 import {getRepresentativeName} from './representative-name';
 
 const SHORT_ADDRESS = 'TSeJ…NQZK';
 
 function getName(url: string) {
-  return getRepresentativeName({address: LANDLORD_ADDRESS, url});
+  return getRepresentativeName({address: COUNTERPARTY_ADDRESS, url});
 }
 
 test.each([

@@ -2,7 +2,7 @@ import {getOwnedSun, getTotalStakedSun} from '@app/core/account';
 import {getVotePower} from '@app/core/staking-limits';
 import {HOUR_MS} from '@dev/node/time-units';
 import {TEST_ADDRESS} from '@dev/test-credentials';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   type TransactionModels,
   installFakeTimers,
@@ -21,7 +21,7 @@ const owner = {ownerAddress: TEST_ADDRESS} as const;
 const energy = {...owner, resource: 'energy'} as const;
 const delegation = {
   ...energy,
-  recipientAddress: LANDLORD_ADDRESS,
+  recipientAddress: COUNTERPARTY_ADDRESS,
   amountSun: 60_000_000n,
 };
 

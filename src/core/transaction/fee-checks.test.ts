@@ -2,7 +2,7 @@ import {USDT} from '@dev/node/default-tokens';
 import {HOUR_MS} from '@dev/node/time-units';
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
 import {TEST_ADDRESS} from '@dev/test-credentials';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   type TransactionModels,
   createTrxTransfer,
@@ -96,7 +96,7 @@ describe('computeWaitUntilFreeMs', () => {
   });
 
   test.each([
-    {recipientAddress: LANDLORD_ADDRESS, memo: 'Rent'},
+    {recipientAddress: COUNTERPARTY_ADDRESS, memo: 'Rent'},
     {recipientAddress: DEMO_ADDRESSES.stranger},
   ])('a memo or activation fee remains after any wait: %o', async fields => {
     models.node.setUsage(TEST_ADDRESS, 'freeBandwidth', 600n);

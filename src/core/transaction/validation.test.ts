@@ -2,7 +2,7 @@ import {createSingleKeyPermissions} from '@dev/node/account-state';
 import {USDD, USDT} from '@dev/node/default-tokens';
 import {generateAddress} from '@dev/node/generated-values';
 import {TEST_ADDRESS} from '@dev/test-credentials';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   type TransactionModels,
   createTrxTransfer,
@@ -75,7 +75,7 @@ describe('energy', () => {
     async (recipientBalance, expectedUnits) => {
       models.node
         .getToken(USDT.id)
-        .balances.set(LANDLORD_ADDRESS, recipientBalance);
+        .balances.set(COUNTERPARTY_ADDRESS, recipientBalance);
 
       const {estimate} = await models.reviewIntent(createUsdtTransfer());
 
@@ -143,7 +143,7 @@ describe('energy', () => {
 describe('Max', () => {
   test('fault 4: subtracts the activation of a recipient that holds only tokens', async () => {
     setBalance(10_000_000n);
-    models.node.state.accounts.delete(LANDLORD_ADDRESS);
+    models.node.state.accounts.delete(COUNTERPARTY_ADDRESS);
 
     expect(await computeMax()).toBe(8_900_000n);
   });
@@ -176,7 +176,7 @@ describe('validateIntent', () => {
       createUsdtTransfer({contractAddress: USDD.id, amountBaseUnits}),
     );
 
-    expect(models.node.getTokenBalance(LANDLORD_ADDRESS, USDD.id)).toBe(
+    expect(models.node.getTokenBalance(COUNTERPARTY_ADDRESS, USDD.id)).toBe(
       amountBaseUnits,
     );
   });
@@ -184,7 +184,7 @@ describe('validateIntent', () => {
   test('fault 19: a key that cannot sign is reported instead of missing TRX', async () => {
     models.node.updateAccount(TEST_ADDRESS, {
       balanceSun: 0n,
-      ...createSingleKeyPermissions(LANDLORD_ADDRESS),
+      ...createSingleKeyPermissions(COUNTERPARTY_ADDRESS),
     });
 
     const {issue} = await models.reviewIntent(createUsdtTransfer());
@@ -193,7 +193,8 @@ describe('validateIntent', () => {
   });
 
   test('fault 19: a foreign key is reported instead of missing TRX', async () => {
-    const {activePermissions} = createSingleKeyPermissions(LANDLORD_ADDRESS);
+    const {activePermissions} =
+      createSingleKeyPermissions(COUNTERPARTY_ADDRESS);
     models.node.updateAccount(TEST_ADDRESS, {
       balanceSun: 0n,
       activePermissions,

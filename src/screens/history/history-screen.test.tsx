@@ -20,7 +20,7 @@ import {
   renderUnlockedApp,
   selectTab,
 } from '@test/support/render-app';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   createTrxTransfer,
   createUsdtTransfer,
@@ -73,7 +73,7 @@ test('fault 9: a failed transfer shows its reason and fee', async () => {
 test('fault 20: a forged transfer is hidden until Show', async () => {
   const logs = [createTransferLog({amountBaseUnits: 0n})];
   environment.node.addPastTransaction({
-    operation: createContractCall(LANDLORD_ADDRESS),
+    operation: createContractCall(COUNTERPARTY_ADDRESS),
     logs,
   });
   await openHistory();
@@ -93,7 +93,7 @@ test('fault 22: an unlimited approval opens a warning', async () => {
       type: 'approval',
       ownerAddress: TEST_ADDRESS,
       contractAddress: USDT.id,
-      spenderAddress: LANDLORD_ADDRESS,
+      spenderAddress: COUNTERPARTY_ADDRESS,
       amountBaseUnits: 2n ** 256n - 1n,
     },
   });

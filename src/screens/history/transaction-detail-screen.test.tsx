@@ -13,7 +13,7 @@ import {
   renderUnlockedApp,
   selectTab,
 } from '@test/support/render-app';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   createTrxTransfer,
   createUsdtTransfer,
@@ -156,7 +156,9 @@ test('Save contact opens the form with the counterparty', async () => {
 
   await pressButton('Save contact');
 
-  expect(await screen.findByDisplayValue(LANDLORD_ADDRESS)).toBeOnTheScreen();
+  expect(
+    await screen.findByDisplayValue(COUNTERPARTY_ADDRESS),
+  ).toBeOnTheScreen();
 });
 
 test('a saved contact labels the transaction that it was saved from', async () => {

@@ -12,7 +12,7 @@ import {
   pressKeys,
   renderScenarios,
 } from '@test/support/render-app';
-import {confirmWithPasscode, openReview} from '@test/support/send-flow';
+import {confirmWithPasscode, openReview} from '@test/support/send-steps';
 
 /** Holds no USDT, so a transfer to it costs 130,285 energy. */
 const {stranger} = DEMO_ADDRESSES;

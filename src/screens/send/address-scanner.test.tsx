@@ -9,7 +9,7 @@ import {
   pressButton,
   renderScenarios,
 } from '@test/support/render-app';
-import {startSend} from '@test/support/send-flow';
+import {startSend} from '@test/support/send-steps';
 
 const {landlord} = DEMO_ADDRESSES;
 

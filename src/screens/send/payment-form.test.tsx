@@ -11,7 +11,7 @@ import {
   pressKeys,
   renderScenarios,
 } from '@test/support/render-app';
-import {startPayment, startSend} from '@test/support/send-flow';
+import {startPayment, startSend} from '@test/support/send-steps';
 
 /** The address has no account and no USDT. */
 const {stranger} = DEMO_ADDRESSES;

@@ -10,7 +10,7 @@ import {
   pressButton,
   renderScenarios,
 } from '@test/support/render-app';
-import {startPayment, startSend} from '@test/support/send-flow';
+import {startPayment, startSend} from '@test/support/send-steps';
 
 const {landlord, stranger} = DEMO_ADDRESSES;
 

@@ -11,8 +11,8 @@ import {
   selectOption,
   selectTab,
 } from '@test/support/render-app';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
-import {startPayment} from '@test/support/send-flow';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
+import {startPayment} from '@test/support/send-steps';
 import {
   OWN_NODE,
   openNetworkSettings,
@@ -103,7 +103,7 @@ describe('on Nile', () => {
   });
 
   test('Send and Review have the badge', async () => {
-    await startPayment('TRX', LANDLORD_ADDRESS);
+    await startPayment('TRX', COUNTERPARTY_ADDRESS);
     expect(screen.getByText('Nile testnet')).toBeOnTheScreen();
     await pressKeys('5');
     await advanceTime(1000);

@@ -14,7 +14,7 @@ import {
   renderUnlockedApp,
   selectTab,
 } from '@test/support/render-app';
-import {countRequests, renderStaker} from '@test/support/staking-flow';
+import {countRequests, renderStaker} from '@test/support/staking-steps';
 
 test('offline, the cached stake stays and every action is disabled', async () => {
   const {device} = await renderScenarios('demo');

@@ -14,7 +14,7 @@ import {
   renderUnlockedApp,
   selectTab,
 } from '@test/support/render-app';
-import {countRequests, renderStaker} from '@test/support/staking-flow';
+import {countRequests, renderStaker} from '@test/support/staking-steps';
 
 /** Gives `counts` to the representatives in rank order: cedar-node, harbor-stake, north-labs and so on. */
 function createVotes(node: FakeNode, counts: bigint[]) {

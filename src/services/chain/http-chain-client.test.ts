@@ -1,5 +1,5 @@
 import {TEST_ADDRESS} from '@dev/test-credentials';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   createClientWithReply,
   createStubChainClient,
@@ -160,7 +160,7 @@ describe('replies', () => {
     ],
     [
       'getDelegations',
-      client => client.getDelegations(TEST_ADDRESS, LANDLORD_ADDRESS),
+      client => client.getDelegations(TEST_ADDRESS, COUNTERPARTY_ADDRESS),
     ],
     ['getTokenBalances', client => client.getTokenBalances(TEST_ADDRESS)],
     [
@@ -180,7 +180,7 @@ describe('replies', () => {
 
   test('the account of another address is invalid', async () => {
     await expect(
-      createClientWithReply(ACCOUNT_REPLY).getAccount(LANDLORD_ADDRESS),
+      createClientWithReply(ACCOUNT_REPLY).getAccount(COUNTERPARTY_ADDRESS),
     ).rejects.toMatchObject({code: 'invalidReply'});
   });
 

@@ -1,7 +1,7 @@
 import {encodeAddress} from '@app/core/address';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {
-  LANDLORD_ADDRESS,
+  COUNTERPARTY_ADDRESS,
   USDT_CONTRACT_ADDRESS,
 } from '@test/support/sample-addresses';
 import {
@@ -41,7 +41,7 @@ describe('token balances', () => {
   test('an address that was never activated gets every page of its balances', async () => {
     const replies = [
       {data: []},
-      {data: [{[LANDLORD_ADDRESS]: '1'}], meta: {fingerprint: 'second'}},
+      {data: [{[COUNTERPARTY_ADDRESS]: '1'}], meta: {fingerprint: 'second'}},
       {data: [USDT_BALANCE_ROW]},
     ];
     const {client} = createStubChainClient(
@@ -49,7 +49,7 @@ describe('token balances', () => {
     );
 
     expect(await client.getTokenBalances(TEST_ADDRESS)).toEqual([
-      {contractAddress: LANDLORD_ADDRESS, amountBaseUnits: 1n},
+      {contractAddress: COUNTERPARTY_ADDRESS, amountBaseUnits: 1n},
       USDT_BALANCE,
     ]);
   });
@@ -70,7 +70,7 @@ describe('token balances', () => {
       null,
       {},
       {Tinvalid: '1'},
-      {[LANDLORD_ADDRESS]: '-1'},
+      {[COUNTERPARTY_ADDRESS]: '-1'},
       USDT_BALANCE_ROW,
     ];
     const client = createClientWithReply({
@@ -81,7 +81,9 @@ describe('token balances', () => {
   });
 
   test('the balances of another address are invalid', async () => {
-    const client = createClientWithReply({data: [{address: LANDLORD_ADDRESS}]});
+    const client = createClientWithReply({
+      data: [{address: COUNTERPARTY_ADDRESS}],
+    });
 
     await expect(client.getTokenBalances(TEST_ADDRESS)).rejects.toMatchObject({
       code: 'invalidReply',
@@ -125,13 +127,16 @@ describe('token metadata', () => {
   ])('leaves out %s', async (_name, changes) => {
     const client = createClientWithReply({
       data: [
-        {...usdtRow, contract_address: LANDLORD_ADDRESS, ...changes},
+        {...usdtRow, contract_address: COUNTERPARTY_ADDRESS, ...changes},
         usdtRow,
       ],
     });
 
     expect(
-      await client.getTokenMetadata([LANDLORD_ADDRESS, USDT_CONTRACT_ADDRESS]),
+      await client.getTokenMetadata([
+        COUNTERPARTY_ADDRESS,
+        USDT_CONTRACT_ADDRESS,
+      ]),
     ).toEqual([
       {
         id: USDT_CONTRACT_ADDRESS,

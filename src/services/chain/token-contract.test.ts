@@ -1,7 +1,7 @@
 import {validateIntent} from '@app/core/transaction/validation';
 import {USDT} from '@dev/node/default-tokens';
 import {TEST_ADDRESS} from '@dev/test-credentials';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   createUsdtTransfer,
   installFakeTimers,
@@ -14,7 +14,7 @@ beforeEach(() => installFakeTimers());
 
 test.each([
   {listedAddress: TEST_ADDRESS, expectedCode: 'senderBlacklisted'},
-  {listedAddress: LANDLORD_ADDRESS, expectedCode: 'recipientBlacklisted'},
+  {listedAddress: COUNTERPARTY_ADDRESS, expectedCode: 'recipientBlacklisted'},
 ])(
   'fault 16: a listed party gives the issue $expectedCode',
   async ({listedAddress, expectedCode}) => {

@@ -17,7 +17,7 @@ import {
   createTransferLog,
   listEntries,
 } from '@test/support/history-harness';
-import {LANDLORD_ADDRESS} from '@test/support/sample-addresses';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   createTrxTransfer,
   createUsdtTransfer,
@@ -44,13 +44,13 @@ function addBurst(node: FakeNode, {kind, ageMinutes, size}: Burst): Transfer[] {
   const timeMs = node.blocks.getHeadTimeMs() - ageMinutes * MINUTE_MS;
   if (kind === 'batch') {
     const log = createTransferLog({
-      senderAddress: LANDLORD_ADDRESS,
+      senderAddress: COUNTERPARTY_ADDRESS,
       recipientAddress: TEST_ADDRESS,
     });
     const logs = Array.from({length: size}, () => log);
     const txId = node.addPastTransaction({
       timeMs,
-      operation: createContractCall(LANDLORD_ADDRESS),
+      operation: createContractCall(COUNTERPARTY_ADDRESS),
       logs,
     });
     return logs.map(() => ({txId, timeMs}));

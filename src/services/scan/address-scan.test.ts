@@ -3,7 +3,7 @@ import {TronWeb} from 'tronweb';
 import {FakeClock} from '@dev/fakes/fake-clock';
 import {FakeNode} from '@dev/node/fake-node';
 import {
-  LANDLORD_ADDRESS,
+  COUNTERPARTY_ADDRESS,
   USDT_CONTRACT_ADDRESS,
 } from '@test/support/sample-addresses';
 import {installFakeTimers} from '@test/support/transaction-harness';
@@ -101,8 +101,8 @@ test('fault 14: an address that only received tokens is active', async () => {
 test('an address with no account whose tokens have all left is active', async () => {
   const {node, getProgress, runScan} = createScan();
   const transfers = [
-    {ownerAddress: LANDLORD_ADDRESS, recipientAddress: deriveAddress(2)},
-    {ownerAddress: deriveAddress(2), recipientAddress: LANDLORD_ADDRESS},
+    {ownerAddress: COUNTERPARTY_ADDRESS, recipientAddress: deriveAddress(2)},
+    {ownerAddress: deriveAddress(2), recipientAddress: COUNTERPARTY_ADDRESS},
   ];
   for (const parties of transfers) {
     node.addPastTransaction({

@@ -8,7 +8,7 @@ import {
   createTransactionRow,
 } from '@test/support/index-rows';
 import {
-  LANDLORD_ADDRESS,
+  COUNTERPARTY_ADDRESS,
   USDT_CONTRACT_ADDRESS,
 } from '@test/support/sample-addresses';
 import {createClientWithReply} from '@test/support/stub-chain-client';
@@ -81,7 +81,7 @@ describe('transaction rows', () => {
     ],
   ])('decodes %s', async (_name, value, operation) => {
     const row = createTransactionRow('TriggerSmartContract', {
-      contract_address: LANDLORD_ADDRESS,
+      contract_address: COUNTERPARTY_ADDRESS,
       ...value,
     });
 
@@ -101,7 +101,7 @@ describe('transaction rows', () => {
 
   test('a lock with no period lasts 3 days', async () => {
     const row = createTransactionRow('DelegateResourceContract', {
-      receiver_address: LANDLORD_ADDRESS,
+      receiver_address: COUNTERPARTY_ADDRESS,
       balance: 1,
       lock: true,
     });
@@ -114,7 +114,7 @@ describe('transaction rows', () => {
   test('a binary memo is left out, and its transfer stays', async () => {
     const row = createTransactionRow(
       'TransferContract',
-      {to_address: LANDLORD_ADDRESS, amount: 1},
+      {to_address: COUNTERPARTY_ADDRESS, amount: 1},
       'fffe',
     );
 

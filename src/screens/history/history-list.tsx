@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {type ReactNode, useMemo, useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {PagingFooter} from '@app/components/history/paging-footer';
@@ -9,13 +9,7 @@ import {Notice} from '@app/components/ui/notice';
 import {SectionHeader} from '@app/components/ui/section-header';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {useRefreshControl} from '@app/components/ui/use-refresh-control';
-import {buildHistoryEntries} from '@app/core/history/entry-builder';
-import {
-  type HistoryFilter,
-  type HistoryItem,
-  buildHistoryItems,
-  matchesFilter,
-} from '@app/core/history/history-items';
+import type {HistoryFilter, HistoryItem} from '@app/core/history/history-items';
 import {useFiat} from '@app/hooks/use-fiat';
 import {useHistory, useHistorySources} from '@app/hooks/use-history';
 import {useIsOnline} from '@app/hooks/use-is-online';
@@ -35,6 +29,7 @@ import {SPACING} from '@app/theme/metrics';
 import {HistoryEmptyState} from './history-empty-state';
 import {HistoryPlaceholder} from './history-placeholder';
 import {HistoryRow} from './history-row';
+import {useHistoryItems} from './use-history-items';
 import {useHistoryPaging} from './use-history-paging';
 
 interface HistoryListProps {
@@ -65,13 +60,16 @@ const AddressHistoryList = observer(
     const fiat = useFiat({isCacheOnly});
 
     const [expandedDays, setExpandedDays] = useState<number[]>([]);
-    const items = useMemo(() => {
-      const entries = buildHistoryEntries(sources).filter(entry =>
-        matchesFilter(entry, filter),
-      );
-      return buildHistoryItems(entries, expandedDays);
-    }, [sources, filter, expandedDays]);
+    const {items, isTruncated, raiseRowLimit} = useHistoryItems(
+      sources,
+      filter,
+      expandedDays,
+    );
     const paging = useHistoryPaging(query, items.length);
+    // React renders again before any effect runs, so the rows in memory are listed before a page is requested.
+    if (paging.isSearching && isTruncated) {
+      raiseRowLimit();
+    }
 
     // A refetch is paused while offline, and would keep the spinner turning.
     const refreshControl = useRefreshControl(

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {
   type FakeEnvironment,
@@ -135,6 +135,19 @@ test('the search for a rare asset pauses, and continues on request', async () =>
   await screen.findByText(/^Searched back to/);
 
   await pressButton('Search older');
+
+  expect(await screen.findByText('+10.00 USDT')).toBeOnTheScreen();
+});
+
+test('rows that Insights loaded are listed offline', async () => {
+  addRareUsdtTransfer(250);
+  await renderUnlockedApp(environment);
+  await selectTab('Insights');
+  await advanceTime(5000);
+  act(() => environment.device.connectivity.setValue(false));
+  await selectTab('History');
+
+  await selectAsset('USDT');
 
   expect(await screen.findByText('+10.00 USDT')).toBeOnTheScreen();
 });

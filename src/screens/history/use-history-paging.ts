@@ -50,6 +50,7 @@ export function useHistoryPaging(query: HistoryQuery, itemCount: number) {
   const targetItemCount = itemCount + SEARCH_ITEM_COUNT;
   return {
     status,
+    isSearching,
     handleEndReached() {
       if (!isSearching) {
         setSearch({targetItemCount, pageCount: 0});

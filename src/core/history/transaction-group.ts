@@ -32,13 +32,11 @@ export function groupByTransaction(
 ): Map<string, TransactionGroup> {
   const groups = new Map<string, TransactionGroup>();
   function ensureGroup(txId: string, timeMs: number): TransactionGroup {
-    const group = groups.get(txId) ?? {
-      txId,
-      timeMs,
-      internalTransfers: [],
-      tokenEvents: [],
-    };
-    groups.set(txId, group);
+    let group = groups.get(txId);
+    if (group === undefined) {
+      group = {txId, timeMs, internalTransfers: [], tokenEvents: []};
+      groups.set(txId, group);
+    }
     return group;
   }
 

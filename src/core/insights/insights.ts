@@ -55,22 +55,27 @@ export interface Insights {
   feesBurnedSun: bigint;
 }
 
+type FlowGroup = [Flow, ...Flow[]];
+
 function groupFlows<Key>(
   flows: readonly Flow[],
   getKey: (flow: Flow) => Key,
-): Map<Key, Flow[]> {
-  const groups = new Map<Key, Flow[]>();
+): Map<Key, FlowGroup> {
+  const groups = new Map<Key, FlowGroup>();
   for (const flow of flows) {
     const key = getKey(flow);
-    const group = groups.get(key) ?? [];
-    group.push(flow);
-    groups.set(key, group);
+    const group = groups.get(key);
+    if (group) {
+      group.push(flow);
+    } else {
+      groups.set(key, [flow]);
+    }
   }
   return groups;
 }
 
 function sumAmounts(flows: readonly Flow[]): bigint {
-  return sumBigInts(flows.map(flow => flow.amountBaseUnits));
+  return flows.reduce((sum, flow) => sum + flow.amountBaseUnits, 0n);
 }
 
 function selectDirection(
@@ -120,19 +125,17 @@ function sortByValue<Item>(
 }
 
 function listAssets(
-  flows: readonly Flow[],
+  flowsByToken: readonly FlowGroup[],
   getValue: ValueGetter,
 ): AssetFlows[] {
-  const tokensById = new Map(flows.map(({token}) => [token.id, token]));
-  const flowsByTokenId = groupFlows(flows, flow => flow.token.id);
-  const assets = [...tokensById.values()].map(token => {
-    const tokenFlows = flowsByTokenId.get(token.id) ?? [];
-    return {
-      token,
-      inBaseUnits: sumAmounts(selectDirection(tokenFlows, 'in')),
-      outBaseUnits: sumAmounts(selectDirection(tokenFlows, 'out')),
-      values: getValue(token.id, 0n) && computeValues(tokenFlows, getValue),
-    };
+  const assets = flowsByToken.map(tokenFlows => {
+    const [{token}] = tokenFlows;
+    const inBaseUnits = sumAmounts(selectDirection(tokenFlows, 'in'));
+    const outBaseUnits = sumAmounts(selectDirection(tokenFlows, 'out'));
+    const inValue = getValue(token.id, inBaseUnits);
+    const outValue = getValue(token.id, outBaseUnits);
+    const values = inValue && outValue && {inValue, outValue};
+    return {token, inBaseUnits, outBaseUnits, values};
   });
   return sortByValue(
     assets,
@@ -163,20 +166,30 @@ function listTopCounterparties(
   );
 }
 
+/** Descending. One pass, because sorting thousands of flows is slow. */
+function selectLargestAmounts(tokenFlows: readonly Flow[]): Flow[] {
+  let largestFlows: Flow[] = [];
+  for (const flow of tokenFlows) {
+    const lastFlow = largestFlows[RANKING_LENGTH - 1];
+    if (!lastFlow || flow.amountBaseUnits > lastFlow.amountBaseUnits) {
+      largestFlows = [...largestFlows, flow]
+        .sort((first, second) =>
+          Number(second.amountBaseUnits - first.amountBaseUnits),
+        )
+        .slice(0, RANKING_LENGTH);
+    }
+  }
+  return largestFlows;
+}
+
 function listLargestEntries(
-  flows: readonly Flow[],
+  flowsByToken: readonly FlowGroup[],
   getValue: ValueGetter,
 ): HistoryEntry[] {
   const getFlowValue = (flow: Flow) =>
     getValue(flow.token.id, flow.amountBaseUnits);
-  const candidates = [...groupFlows(flows, flow => flow.token.id).values()]
-    .flatMap(tokenFlows =>
-      tokenFlows
-        .sort((first, second) =>
-          Number(second.amountBaseUnits - first.amountBaseUnits),
-        )
-        .slice(0, RANKING_LENGTH),
-    )
+  const candidates = flowsByToken
+    .flatMap(selectLargestAmounts)
     .filter(flow => getFlowValue(flow) !== null);
   return sortByValue(candidates, getFlowValue)
     .slice(0, RANKING_LENGTH)
@@ -211,15 +224,22 @@ export function computeInsights(
     descendingTimesMs.find(timeMs => timeMs <= entry.timeMs),
   );
 
+  const flowsByToken = [...groupFlows(flows, flow => flow.token.id).values()];
+  const assets = listAssets(flowsByToken, getValue);
+  const assetValues = assets.flatMap(({values}) => values ?? []);
+
   return {
-    totals: computeValues(flows, getValue),
+    totals: {
+      inValue: sumFiatValues(assetValues.map(({inValue}) => inValue)),
+      outValue: sumFiatValues(assetValues.map(({outValue}) => outValue)),
+    },
     buckets: bucketStartTimesMs.map(startTimeMs => ({
       startTimeMs,
       ...computeValues(flowsByBucket.get(startTimeMs) ?? [], getValue),
     })),
-    assets: listAssets(flows, getValue),
+    assets,
     topCounterparties: listTopCounterparties(flows, getValue),
-    largestEntries: listLargestEntries(flows, getValue),
+    largestEntries: listLargestEntries(flowsByToken, getValue),
     feesBurnedSun: sumFees(entries),
   };
 }

@@ -1,38 +1,34 @@
-import {useNavigation} from '@react-navigation/native';
-import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 
 import {InsightsSkeleton} from '@app/components/insights/insights-skeleton';
-import {EmptyState} from '@app/components/ui/empty-state';
 import {Header} from '@app/components/ui/header';
 import {Notice} from '@app/components/ui/notice';
 import {Screen} from '@app/components/ui/screen';
 import {SegmentedControl} from '@app/components/ui/segmented-control';
 import {INSIGHTS_PERIODS, type InsightsPeriod} from '@app/core/insights/period';
-import {useInsights} from '@app/hooks/use-insights';
+import {useFiat} from '@app/hooks/use-fiat';
 import {useIsOnline} from '@app/hooks/use-is-online';
+import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
+import {usePeriodEntries} from '@app/hooks/use-period-entries';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
 import {NetworkBadge} from '@app/screens/common/network-badge';
 import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 import {HistoryPlaceholder} from '@app/screens/history/history-placeholder';
 
-import {FeesRow} from './fees-row';
 import {IncompleteNotice} from './incomplete-notice';
-import {InsightsReport} from './insights-report';
+import {InsightsBody} from './insights-body';
 
 export const InsightsScreen = observer(() => {
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [period, setPeriod] = useState<InsightsPeriod>('7d');
-  const {insights, isIncomplete, resumeLoading, query, fiat} = useInsights(
-    useSelectedAddress().base58,
-    period,
-  );
+  const {entries, endTimeMs, isIncomplete, resumeLoading, query} =
+    usePeriodEntries(useSelectedAddress().base58, period);
+  const fiat = useFiat({isCacheOnly: !useIsScreenActive()});
 
   function renderBody() {
-    if (insights === undefined) {
+    if (endTimeMs === undefined) {
       return (
         <HistoryPlaceholder
           query={query}
@@ -44,34 +40,16 @@ export const InsightsScreen = observer(() => {
     if (isOnline && fiat.isLoading) {
       return <InsightsSkeleton />;
     }
-    if (insights.assets.length > 0) {
-      return <InsightsReport insights={insights} period={period} fiat={fiat} />;
-    }
-    if (isIncomplete) {
-      return isOnline && !query.olderError && <InsightsSkeleton />;
-    }
     return (
-      <>
-        <EmptyState
-          icon={ChartNoAxesColumn}
-          title={t('insights.empty.title')}
-          text={t(`insights.empty.${period}`)}
-          action={
-            period === '24h'
-              ? {
-                  label: t('insights.empty.showWeek'),
-                  onPress: () => setPeriod('7d'),
-                }
-              : {
-                  label: t('insights.empty.receive'),
-                  onPress: () => navigation.navigate('Receive'),
-                }
-          }
-        />
-        {insights.feesBurnedSun > 0n && (
-          <FeesRow feesBurnedSun={insights.feesBurnedSun} fiat={fiat} />
-        )}
-      </>
+      <InsightsBody
+        entries={entries}
+        period={period}
+        endTimeMs={endTimeMs}
+        fiat={fiat}
+        isIncomplete={isIncomplete}
+        isLoadingOlder={isOnline && !query.olderError}
+        onShowWeek={() => setPeriod('7d')}
+      />
     );
   }
 
@@ -98,7 +76,7 @@ export const InsightsScreen = observer(() => {
       {isIncomplete && (
         <IncompleteNotice query={query} onRetry={resumeLoading} />
       )}
-      {insights && isOnline && fiat.error && !query.error && (
+      {endTimeMs !== undefined && isOnline && fiat.error && !query.error && (
         <Notice
           text={t('insights.pricesFailed')}
           action={{label: t('common.retry'), onPress: fiat.refetch}}

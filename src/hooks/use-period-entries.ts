@@ -1,24 +1,21 @@
 import {useEffect, useMemo} from 'react';
 
 import {buildHistoryEntries} from '@app/core/history/entry-builder';
-import {computeInsights} from '@app/core/insights/insights';
 import {
   type InsightsPeriod,
   getPeriodStartTimeMs,
 } from '@app/core/insights/period';
 
-import {useFiat} from './use-fiat';
 import {useHistory, useHistorySources} from './use-history';
 import {useIsOnline} from './use-is-online';
 import {useIsScreenActive} from './use-is-screen-active';
 
 /** Loads the whole period. It ends at the solid block of the last refresh, whatever the device clock says. */
-export function useInsights(address: string, period: InsightsPeriod) {
+export function usePeriodEntries(address: string, period: InsightsPeriod) {
   const isOnline = useIsOnline();
   const isActive = useIsScreenActive();
   const query = useHistory(address, {isCacheOnly: !isActive});
   const sources = useHistorySources(address);
-  const fiat = useFiat({isCacheOnly: !isActive});
 
   const endTimeMs = sources.history?.solidTimeMs;
   const startTimeMs =
@@ -43,20 +40,12 @@ export function useInsights(address: string, period: InsightsPeriod) {
   }, [coveredTimeMs, loadOlder, shouldLoad, startTimeMs]);
 
   const entries = useMemo(() => buildHistoryEntries(sources), [sources]);
-  const {getValue} = fiat;
-  const insights = useMemo(
-    () =>
-      endTimeMs === undefined
-        ? undefined
-        : computeInsights(entries, {period, endTimeMs, getValue}),
-    [endTimeMs, entries, getValue, period],
-  );
 
   return {
-    insights,
+    entries,
+    endTimeMs,
     isIncomplete,
     resumeLoading: () => loadOlder(startTimeMs),
     query,
-    fiat,
   };
 }

@@ -1,5 +1,13 @@
+const {dependencies} = require('./package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      // Without the runtime's version, Babel copies newer helpers into every module.
+      {enableBabelRuntime: dependencies['@babel/runtime']},
+    ],
+  ],
   plugins: [
     [
       'module-resolver',

@@ -113,7 +113,7 @@ export function EntryRow(props: EntryRowProps) {
         <View style={lineStyle}>
           <Text
             weight="semibold"
-            numberOfLines={lineCount}
+            numberOfLines={2}
             style={!isStacked && styles.label}>
             {getEntryTitle(entry)}
           </Text>
@@ -129,7 +129,7 @@ export function EntryRow(props: EntryRowProps) {
               isTabular
               style={[
                 !isStacked && styles.value,
-                isStruckThrough && styles.struckThrough,
+                isStruckThrough && !areBalancesHidden && styles.struckThrough,
               ]}>
               {maskAmount(amountText, areBalancesHidden)}
             </Text>

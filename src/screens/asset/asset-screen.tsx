@@ -18,6 +18,7 @@ import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {usePollingOptions} from '@app/hooks/use-polling-options';
 import {getBalanceError, usePortfolio} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {useStores} from '@app/hooks/use-stores';
 import {
   type TokenQuery,
   useToken,
@@ -61,6 +62,7 @@ export const AssetScreen = observer(
   ({navigation, route}: RootScreenProps<'Asset'>) => {
     const {tokenId} = route.params;
     const isOnline = useIsOnline();
+    const {isMainnet} = useStores().network;
     const address = useSelectedAddress().base58;
     const {canSend} = usePermissionCheck(address);
     const portfolio = usePortfolio(address, usePollingOptions());
@@ -100,7 +102,8 @@ export const AssetScreen = observer(
                 />
               )
             }>
-            <TokenIcon token={token} size={HEADER_ICON_SIZE} />
+            {/* An icon beside the network badge would push the title off centre. */}
+            {isMainnet && <TokenIcon token={token} size={HEADER_ICON_SIZE} />}
           </Header>
         }
         layout="list"

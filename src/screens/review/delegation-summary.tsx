@@ -44,7 +44,8 @@ export const DelegationSummary = observer(
             label={
               isDelegating ? t('review.to') : t('staking.review.undelegateFrom')
             }
-            value={recipientLabel}>
+            value={recipientLabel ?? t('review.unnamedRecipient')}
+            valueColor={recipientLabel ? 'textPrimary' : 'textSecondary'}>
             <AddressText address={recipientAddress} />
           </DetailRow>
           {units !== null && (

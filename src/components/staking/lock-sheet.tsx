@@ -1,10 +1,10 @@
 import {millisecondsInDay} from 'date-fns/constants';
-import {View} from 'react-native';
 
 import {t} from '@app/i18n/i18n';
 import {formatDeadline} from '@app/i18n/time-format';
 
 import {OptionRow} from '../ui/option-row';
+import {Panel} from '../ui/panel';
 import {Sheet} from '../ui/sheet';
 import {Text} from '../ui/text';
 
@@ -49,7 +49,7 @@ export function LockSheet({
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
       <Text color="textSecondary">{t('staking.delegate.lockText')}</Text>
-      <View role="radiogroup" aria-label={title}>
+      <Panel padding="rows" role="radiogroup" aria-label={title}>
         {[null, ...optionDays].map(days => (
           <OptionRow
             key={days ?? 'none'}
@@ -62,7 +62,7 @@ export function LockSheet({
             }}
           />
         ))}
-      </View>
+      </Panel>
     </Sheet>
   );
 }

@@ -14,6 +14,9 @@ import {t} from '@app/i18n/i18n';
 import {RADII, SIZES, SPACING} from '@app/theme/metrics';
 import {createThemedStyles} from '@app/theme/themed-styles';
 
+/** A longer total is set smaller, so that 13 digits stay on one line at 320 points. */
+const MAX_FULL_SIZE_TOTAL_LENGTH = 16;
+
 export interface WalletAddressRowProps {
   address: WalletAddress;
   colorIndex: number;
@@ -36,6 +39,7 @@ export function WalletAddressRow({
 }: WalletAddressRowProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isTotalLong = totalText.length > MAX_FULL_SIZE_TOTAL_LENGTH;
   return (
     <View style={[styles.row, isFirst && styles.firstRow]}>
       <Touchable
@@ -64,7 +68,11 @@ export function WalletAddressRow({
               {shortenAddress(base58)}
             </Text>
           </View>
-          <Text weight="medium" isTabular style={styles.total}>
+          <Text
+            variant={isTotalLong ? 'caption' : 'body'}
+            weight="medium"
+            isTabular
+            style={styles.total}>
             {totalText}
           </Text>
         </View>

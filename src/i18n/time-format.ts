@@ -70,13 +70,16 @@ export function formatDeadline(timeMs: number): string {
   return `${formatDate(timeMs, timeMs)}, ${formatTime(timeMs)}`;
 }
 
-/** "Updated 09:12". An earlier day is named, so old data cannot pass for today's. */
+/** "09:12" or "8 January, 09:12", within a sentence. An earlier day is named, so old data cannot pass for today's. */
+export function formatPastTime(timeMs: number, nowMs: number): string {
+  return differenceInCalendarDays(nowMs, timeMs) === 0
+    ? formatTime(timeMs)
+    : `${formatDate(timeMs, nowMs)}, ${formatTime(timeMs)}`;
+}
+
+/** "Updated 09:12" */
 export function formatUpdatedTime(timeMs: number, nowMs: number): string {
-  const time =
-    differenceInCalendarDays(nowMs, timeMs) === 0
-      ? formatTime(timeMs)
-      : `${formatDate(timeMs, nowMs)}, ${formatTime(timeMs)}`;
-  return t('common.time.updated', {time});
+  return t('common.time.updated', {time: formatPastTime(timeMs, nowMs)});
 }
 
 /** "9d 4h 12m", "4h 12m", "12m 5s" or "30s". Seconds round up, so "0s" means that the time has come. */

@@ -59,7 +59,9 @@ function BalanceNotice({token, portfolio}: AssetOverviewProps) {
       <Notice
         tone="error"
         title={t('asset.balanceFailed')}
-        text={isOnline ? getChainErrorMessage(error) : t('common.offline')}
+        text={
+          isOnline ? getChainErrorMessage(error) : t('common.offlineAdvice')
+        }
         action={
           isOnline ? {label: t('common.retry'), onPress: refetch} : undefined
         }

@@ -52,7 +52,7 @@ function TokenPlaceholder({token, error, refetch}: TokenQuery) {
   return (
     <ErrorState
       title={t('asset.loadFailed')}
-      text={isOnline ? getChainErrorMessage(error) : t('common.offline')}
+      text={isOnline ? getChainErrorMessage(error) : t('common.offlineAdvice')}
       onRetry={refetch}
     />
   );

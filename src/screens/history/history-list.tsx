@@ -19,8 +19,8 @@ import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import {
-  formatDateTime,
   formatDayHeading,
+  formatPastTime,
   formatTime,
 } from '@app/i18n/time-format';
 import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
@@ -128,7 +128,7 @@ const AddressHistoryList = observer(
       return (
         <PagingFooter
           status={paging.status}
-          coveredTimeText={formatDateTime(query.coveredTimeMs, nowMs)}
+          coveredTimeText={formatPastTime(query.coveredTimeMs, nowMs)}
           onResume={paging.resumePaging}
         />
       );

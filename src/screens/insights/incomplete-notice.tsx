@@ -6,7 +6,7 @@ import type {HistoryQuery} from '@app/hooks/use-history';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useServices} from '@app/hooks/use-services';
 import {t} from '@app/i18n/i18n';
-import {formatDateTime} from '@app/i18n/time-format';
+import {formatPastTime} from '@app/i18n/time-format';
 
 /** Says how far back the figures go while the period is only partly loaded. */
 export function IncompleteNotice({
@@ -19,7 +19,7 @@ export function IncompleteNotice({
   const {clock} = useServices();
   const isOnline = useIsOnline();
   const text = t('insights.incomplete.text', {
-    time: formatDateTime(query.coveredTimeMs, clock.getWallTimeMs()),
+    time: formatPastTime(query.coveredTimeMs, clock.getWallTimeMs()),
   });
   if (!isOnline) {
     return (

@@ -7,7 +7,7 @@ export function describeLoadFailure(
   isOnline: boolean,
 ): string | null {
   if (!isOnline) {
-    return t('staking.offlineAdvice');
+    return t('common.offlineAdvice');
   }
   return error && getChainErrorMessage(error);
 }

@@ -64,7 +64,10 @@ const UnidentifiedToken = observer(({tokenId}: {tokenId: string}) => {
   }
   if (!isOnline) {
     return (
-      <Notice title={t('tokens.unknownToken')} text={t('common.offline')} />
+      <Notice
+        title={t('tokens.unknownToken')}
+        text={t('common.offlineAdvice')}
+      />
     );
   }
   if (error) {

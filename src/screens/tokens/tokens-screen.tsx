@@ -164,7 +164,9 @@ export const TokensScreen = observer(
       return isStale ? (
         <ErrorState
           title={t('tokens.loadFailed')}
-          text={isOnline ? getChainErrorMessage(error) : t('common.offline')}
+          text={
+            isOnline ? getChainErrorMessage(error) : t('common.offlineAdvice')
+          }
           onRetry={refetch}
           isRetrying={isOnline && isFetching}
         />

@@ -7,3 +7,8 @@ export function getChainErrorMessage(error: unknown): string {
   const code = error instanceof ChainError ? error.code : 'unknown';
   return t(`network.errors.${code}`);
 }
+
+/** Why a screen's data did not load. Queries pause while offline, so there may be no `error`. */
+export function getLoadErrorMessage(error: unknown, isOnline: boolean): string {
+  return isOnline ? getChainErrorMessage(error) : t('common.offlineAdvice');
+}

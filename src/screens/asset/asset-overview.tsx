@@ -24,7 +24,7 @@ import {
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useServices} from '@app/hooks/use-services';
 import {useStores} from '@app/hooks/use-stores';
-import {getChainErrorMessage} from '@app/i18n/chain-error-message';
+import {getLoadErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/mask-amount';
 import {getRateDateText} from '@app/i18n/rate-date-text';
@@ -59,9 +59,7 @@ function BalanceNotice({token, portfolio}: AssetOverviewProps) {
       <Notice
         tone="error"
         title={t('asset.balanceFailed')}
-        text={
-          isOnline ? getChainErrorMessage(error) : t('common.offlineAdvice')
-        }
+        text={getLoadErrorMessage(error, isOnline)}
         action={
           isOnline ? {label: t('common.retry'), onPress: refetch} : undefined
         }

@@ -24,7 +24,7 @@ import {
   useToken,
   useTokenClassifier,
 } from '@app/hooks/use-token';
-import {getChainErrorMessage} from '@app/i18n/chain-error-message';
+import {getLoadErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
 import {NetworkBadge} from '@app/screens/common/network-badge';
@@ -52,7 +52,7 @@ function TokenPlaceholder({token, error, refetch}: TokenQuery) {
   return (
     <ErrorState
       title={t('asset.loadFailed')}
-      text={isOnline ? getChainErrorMessage(error) : t('common.offlineAdvice')}
+      text={getLoadErrorMessage(error, isOnline)}
       onRetry={refetch}
     />
   );

@@ -1,13 +1,10 @@
-import {getChainErrorMessage} from '@app/i18n/chain-error-message';
-import {t} from '@app/i18n/i18n';
+import {getLoadErrorMessage} from '@app/i18n/chain-error-message';
 
 /** Why data is missing. Returns `null` while it is still loading. */
 export function describeLoadFailure(
   error: Error | null,
   isOnline: boolean,
 ): string | null {
-  if (!isOnline) {
-    return t('common.offlineAdvice');
-  }
-  return error && getChainErrorMessage(error);
+  const isLoading = isOnline && error === null;
+  return isLoading ? null : getLoadErrorMessage(error, isOnline);
 }

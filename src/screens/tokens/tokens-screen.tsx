@@ -25,7 +25,10 @@ import {usePollingOptions} from '@app/hooks/use-polling-options';
 import {type Portfolio, usePortfolio} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useTokenDiscovery} from '@app/hooks/use-token-discovery';
-import {getChainErrorMessage} from '@app/i18n/chain-error-message';
+import {
+  getChainErrorMessage,
+  getLoadErrorMessage,
+} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
 import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
@@ -164,9 +167,7 @@ export const TokensScreen = observer(
       return isStale ? (
         <ErrorState
           title={t('tokens.loadFailed')}
-          text={
-            isOnline ? getChainErrorMessage(error) : t('common.offlineAdvice')
-          }
+          text={getLoadErrorMessage(error, isOnline)}
           onRetry={refetch}
           isRetrying={isOnline && isFetching}
         />

@@ -1,4 +1,4 @@
-import type {Wallet} from '@app/core/wallet';
+import type {Wallet} from '@app/core/keys/wallet';
 import {WalletStore} from '@app/models/wallet-store';
 import type {AppServices} from '@app/services/app-services';
 import type {Authorization} from '@app/services/security/authorization';

@@ -1,5 +1,5 @@
-import {MAINNET_ID} from '@app/core/network';
-import {getVerifiedTokens} from '@app/core/verified-tokens';
+import {MAINNET_ID} from '@app/core/chain/network';
+import {getVerifiedTokens} from '@app/core/tokens/verified-tokens';
 import {USDT} from '@dev/node/default-tokens';
 import {FakeOracle} from '@test/support/fake-oracle';
 

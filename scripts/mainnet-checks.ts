@@ -1,20 +1,24 @@
 import {millisecondsInHour} from 'date-fns/constants';
 
-import {decodeRevertReason, decodeString, decodeUint} from '@app/core/abi';
-import type {Subcall} from '@app/core/multicall';
-import {MAINNET_ID} from '@app/core/network';
+import {
+  decodeRevertReason,
+  decodeString,
+  decodeUint,
+} from '@app/core/chain/abi';
+import type {Subcall} from '@app/core/chain/multicall';
+import {MAINNET_ID} from '@app/core/chain/network';
 import {
   FEED_SELECTORS,
   decodeRound,
   isUsableRound,
-} from '@app/core/oracle-round';
+} from '@app/core/prices/oracle-round';
 import {
   PRICED_SYMBOLS,
   type PriceFeed,
   getPriceFeeds,
-} from '@app/core/price-feeds';
-import {TRX, type Token} from '@app/core/token';
-import {getVerifiedTokens} from '@app/core/verified-tokens';
+} from '@app/core/prices/price-feeds';
+import {TRX, type Token} from '@app/core/tokens/token';
+import {getVerifiedTokens} from '@app/core/tokens/verified-tokens';
 import type {ChainClient} from '@app/services/chain/chain-client';
 import {readTokenContract} from '@app/services/chain/token-contract';
 import {

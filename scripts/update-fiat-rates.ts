@@ -7,8 +7,8 @@ import {join} from 'node:path';
 
 import * as v from 'valibot';
 
-import {rateTableSchema} from '@app/core/fx-rates';
-import {FIAT_CURRENCIES} from '@app/core/price';
+import {rateTableSchema} from '@app/core/prices/fx-rates';
+import {FIAT_CURRENCIES} from '@app/core/prices/price';
 
 const PACKAGE_NAME = '@fawazahmed0/currency-api';
 const USD_RATES_PATH = 'package/v1/currencies/usd.json';

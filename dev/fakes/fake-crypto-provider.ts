@@ -5,7 +5,7 @@ import {sha256, sha512} from '@noble/hashes/sha2.js';
 import {randomBytes} from '@noble/hashes/utils.js';
 import {getPublicKey} from '@noble/secp256k1';
 
-import type {CryptoProvider} from '@app/core/crypto-provider';
+import type {CryptoProvider} from '@app/core/keys/crypto-provider';
 
 /** The app's scrypt cost takes seconds in JavaScript, so the fake caps it. Lower costs are exact. */
 const MAX_SCRYPT_COST = 16;

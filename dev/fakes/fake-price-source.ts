@@ -1,6 +1,6 @@
 import Decimal from 'decimal.js';
 
-import {ChainError} from '@app/core/chain-error';
+import {ChainError} from '@app/core/chain/chain-error';
 import {
   CHART_DURATION_MS,
   type ChartPoint,
@@ -9,7 +9,7 @@ import {
   type FiatCurrency,
   type FxRate,
   type Price,
-} from '@app/core/price';
+} from '@app/core/prices/price';
 import type {PriceSource} from '@app/services/prices/price-source';
 
 import type {FakeClock} from './fake-clock';

@@ -1,6 +1,6 @@
-import type {Permission, Resource} from '@app/core/account';
-import type {Delegation} from '@app/core/delegation';
-import {SUN_PER_TRX} from '@app/core/token';
+import type {Permission, Resource} from '@app/core/chain/account';
+import type {Delegation} from '@app/core/chain/delegation';
+import {SUN_PER_TRX} from '@app/core/tokens/token';
 
 import type {AccountState} from './account-state';
 import type {ChainState} from './chain-state';

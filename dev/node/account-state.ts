@@ -1,4 +1,9 @@
-import type {Permission, Resource, Unstake, Vote} from '@app/core/account';
+import type {
+  Permission,
+  Resource,
+  Unstake,
+  Vote,
+} from '@app/core/chain/account';
 
 const DEFAULT_OPERATIONS_HEX = '7fff1fc0033ec30f'.padEnd(64, '0');
 

@@ -1,5 +1,5 @@
-import type {Resource} from '@app/core/account';
-import type {Delegation} from '@app/core/delegation';
+import type {Resource} from '@app/core/chain/account';
+import type {Delegation} from '@app/core/chain/delegation';
 
 import {type AccountState, createAccountState} from './account-state';
 import type {BlockSchedule} from './block-schedule';

@@ -2,8 +2,8 @@ import {fromBinary, toBinary} from '@bufbuild/protobuf';
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, hexToBytes} from '@noble/hashes/utils.js';
 
-import type {Resource} from '@app/core/account';
 import {encodeAddress} from '@app/core/address';
+import type {Resource} from '@app/core/chain/account';
 import * as pb from '@app/core/transaction/tron_pb';
 
 import type {NodeOperation} from './node-operation';

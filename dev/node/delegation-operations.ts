@@ -1,5 +1,5 @@
-import type {Delegation} from '@app/core/delegation';
-import {SUN_PER_TRX} from '@app/core/token';
+import type {Delegation} from '@app/core/chain/delegation';
+import {SUN_PER_TRX} from '@app/core/tokens/token';
 import type {IntentOf} from '@app/core/transaction/intent';
 
 import {BLOCK_INTERVAL_MS} from './block-schedule';

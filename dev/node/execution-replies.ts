@@ -1,4 +1,4 @@
-import {encodeAddressWord, encodeUintWord} from '@app/core/abi';
+import {encodeAddressWord, encodeUintWord} from '@app/core/chain/abi';
 
 import type {BlockSchedule} from './block-schedule';
 import {type ContractResult, type TokenLog, getEnergyUsed} from './contract';

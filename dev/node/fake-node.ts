@@ -1,5 +1,5 @@
-import type {Resource, Vote} from '@app/core/account';
-import type {Delegation} from '@app/core/delegation';
+import type {Resource, Vote} from '@app/core/chain/account';
+import type {Delegation} from '@app/core/chain/delegation';
 import type {FakeClock} from '@dev/fakes/fake-clock';
 
 import {

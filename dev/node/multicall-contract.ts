@@ -8,7 +8,7 @@ import {
   encodeArrayTail,
   encodeBytesTail,
   encodeUintWord,
-} from '@app/core/abi';
+} from '@app/core/chain/abi';
 
 import type {ContractHandler, ContractResult} from './contract';
 

@@ -1,7 +1,7 @@
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
 
-import {encodeAddressWord, encodeUintWord} from '@app/core/abi';
-import type {Operation} from '@app/core/index-records';
+import {encodeAddressWord, encodeUintWord} from '@app/core/chain/abi';
+import type {Operation} from '@app/core/chain/index-records';
 import type {IntentOf} from '@app/core/transaction/intent';
 
 import type {ChainState} from './chain-state';

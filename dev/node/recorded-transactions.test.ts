@@ -3,7 +3,7 @@ import {join} from 'node:path';
 
 import type * as v from 'valibot';
 
-import type {Account} from '@app/core/account';
+import type {Account} from '@app/core/chain/account';
 import {parseReply} from '@app/services/chain/http-transport';
 import {createAccountReplySchema} from '@app/services/chain/replies/account-reply';
 import {

@@ -1,5 +1,5 @@
-import type {Resource} from '@app/core/account';
-import {SUN_PER_TRX} from '@app/core/token';
+import type {Resource} from '@app/core/chain/account';
+import {SUN_PER_TRX} from '@app/core/tokens/token';
 
 import type {AccountState, ResourcePool} from './account-state';
 import type {ChainState} from './chain-state';

@@ -1,4 +1,4 @@
-import type {Vote} from '@app/core/account';
+import type {Vote} from '@app/core/chain/account';
 
 import type {AccountState} from './account-state';
 import type {ChainState} from './chain-state';

@@ -1,4 +1,4 @@
-import {SUN_PER_TRX} from '@app/core/token';
+import {SUN_PER_TRX} from '@app/core/tokens/token';
 import type {IntentOf} from '@app/core/transaction/intent';
 
 import type {ExecutionContext} from './execution-context';

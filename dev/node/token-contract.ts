@@ -7,8 +7,8 @@ import {
   decodeUint,
   encodeBytesTail,
   encodeUintWord,
-} from '@app/core/abi';
-import type {Token} from '@app/core/token';
+} from '@app/core/chain/abi';
+import type {Token} from '@app/core/tokens/token';
 
 import type {ContractResult} from './contract';
 

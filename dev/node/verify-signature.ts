@@ -1,8 +1,8 @@
 import {concatBytes, hexToBytes} from '@noble/hashes/utils.js';
 import {recoverPublicKey} from '@noble/secp256k1';
 
-import type {Permission} from '@app/core/account';
 import {computeAddress} from '@app/core/address';
+import type {Permission} from '@app/core/chain/account';
 
 import {createSingleKeyPermissions} from './account-state';
 import type {ChainState} from './chain-state';

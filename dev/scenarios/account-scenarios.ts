@@ -1,4 +1,4 @@
-import {MAINNET_ID} from '@app/core/network';
+import {MAINNET_ID} from '@app/core/chain/network';
 import {TransactionStore} from '@app/models/transaction-store';
 import {createSingleKeyPermissions} from '@dev/node/account-state';
 import {USDT} from '@dev/node/default-tokens';

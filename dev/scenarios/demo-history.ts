@@ -1,5 +1,5 @@
-import type {Vote} from '@app/core/account';
-import {TRX, type Token} from '@app/core/token';
+import type {Vote} from '@app/core/chain/account';
+import {TRX, type Token} from '@app/core/tokens/token';
 import type {TokenLog} from '@dev/node/contract';
 import {JST, USDD, USDT} from '@dev/node/default-tokens';
 import type {FakeNode} from '@dev/node/fake-node';

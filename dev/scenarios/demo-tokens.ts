@@ -1,4 +1,4 @@
-import type {Token} from '@app/core/token';
+import type {Token} from '@app/core/tokens/token';
 import {generateAddress} from '@dev/node/generated-values';
 
 export const FAKE_USDT: Token = {

@@ -1,4 +1,4 @@
-import type {Token} from '@app/core/token';
+import type {Token} from '@app/core/tokens/token';
 import {JST, USDD, USDT} from '@dev/node/default-tokens';
 import {generateAddress} from '@dev/node/generated-values';
 import {HOUR_MS} from '@dev/node/time-units';

@@ -2,7 +2,7 @@ import {hexToBytes} from '@noble/hashes/utils.js';
 import {entropyToMnemonic} from '@scure/bip39';
 import {wordlist} from '@scure/bip39/wordlists/english.js';
 
-import {SUN_PER_TRX} from '@app/core/token';
+import {SUN_PER_TRX} from '@app/core/tokens/token';
 import {ContactsStore} from '@app/models/contacts-store';
 import {USDT} from '@dev/node/default-tokens';
 import {generateAddress, generateHash} from '@dev/node/generated-values';

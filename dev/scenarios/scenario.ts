@@ -1,6 +1,6 @@
 import Decimal from 'decimal.js';
 
-import {TRX} from '@app/core/token';
+import {TRX} from '@app/core/tokens/token';
 import {WalletStore} from '@app/models/wallet-store';
 import {Vault} from '@app/services/security/vault';
 import type {FakeDevice} from '@dev/fakes/fake-device';

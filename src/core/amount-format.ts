@@ -1,4 +1,4 @@
-import {TRX, type Token} from './token';
+import {TRX, type Token} from './tokens/token';
 
 const MIN_FRACTION_DIGIT_COUNT = 2;
 const MAX_ROUNDED_FRACTION_DIGIT_COUNT = 6;

@@ -1,6 +1,6 @@
-import {MAX_UINT256} from './abi';
-import {stripInvisibleCharacters} from './invisible-characters';
+import {MAX_UINT256} from './chain/abi';
 import type {Result} from './result';
+import {stripInvisibleCharacters} from './text/invisible-characters';
 
 /** Fits the 78 digits of a uint256, its separators and a symbol. */
 const MAX_AMOUNT_TEXT_LENGTH = 160;

@@ -1,7 +1,7 @@
 import {sha256} from '@noble/hashes/sha2.js';
 import englishWords from 'bip39/src/wordlists/english.json';
 
-import type {CryptoProvider} from './crypto-provider';
+import type {CryptoProvider} from './keys/crypto-provider';
 import type {Result} from './result';
 
 export const MAX_MNEMONIC_TEXT_LENGTH = 1000;

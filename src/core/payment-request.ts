@@ -1,10 +1,14 @@
-import {MAX_UINT256} from './abi';
 import {isValidAddress} from './address';
-import {type AddressError, extractAddress, parseAddress} from './address-input';
-import {stripInvisibleCharacters} from './invisible-characters';
-import {isMemoTooLong, normalizeMemo} from './memo';
+import {MAX_UINT256} from './chain/abi';
+import {
+  type AddressError,
+  extractAddress,
+  parseAddress,
+} from './recipients/address-input';
 import type {Result} from './result';
-import {TRX} from './token';
+import {stripInvisibleCharacters} from './text/invisible-characters';
+import {TRX} from './tokens/token';
+import {isMemoTooLong, normalizeMemo} from './transaction/memo';
 
 /** The limit for a pasted recipient and for a QR payload, in UTF-16 code units. */
 const MAX_PAYMENT_REQUEST_LENGTH = 2048;

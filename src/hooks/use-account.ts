@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import {accountSchema} from '@app/core/account';
-import {accountResourcesSchema} from '@app/core/resources';
-import {tokenBalanceSchema} from '@app/core/token';
+import {accountSchema} from '@app/core/chain/account';
+import {accountResourcesSchema} from '@app/core/chain/resources';
+import {tokenBalanceSchema} from '@app/core/tokens/token';
 
 import {type CachedQueryOptions, useCachedQuery} from './use-cached-query';
 

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import type {RecipientWarning} from '@app/core/recipient-check';
+import type {RecipientWarning} from '@app/core/recipients/recipient-check';
 
 /** Each acknowledgement covers one warning about one address, so a change of either resets it. */
 export function useAcknowledgements(address: string) {

@@ -1,4 +1,4 @@
-import type {LabeledAddress} from '@app/core/labeled-address';
+import type {LabeledAddress} from '@app/core/recipients/labeled-address';
 
 import {useStores} from './use-stores';
 

@@ -1,6 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 
-import type {WalletAddress} from '@app/core/wallet';
+import type {WalletAddress} from '@app/core/keys/wallet';
 
 import {useStores} from './use-stores';
 

@@ -1,4 +1,4 @@
-import {TRX} from '@app/core/token';
+import {TRX} from '@app/core/tokens/token';
 import {getAvailableBalance} from '@app/core/transaction/available-balance';
 
 import {useAccount, useTokenBalances} from './use-account';

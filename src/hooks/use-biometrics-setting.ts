@@ -1,4 +1,4 @@
-import type {BiometryType} from '@app/core/biometry-type';
+import type {BiometryType} from '@app/core/lock/biometry-type';
 import {getBiometryName} from '@app/i18n/biometry-name';
 import {t} from '@app/i18n/i18n';
 

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 
-import type {BiometryType} from '@app/core/biometry-type';
+import type {BiometryType} from '@app/core/lock/biometry-type';
 
 import {useServices} from './use-services';
 

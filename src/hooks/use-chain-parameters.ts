@@ -1,6 +1,6 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 
-import {chainParametersSchema} from '@app/core/chain-parameters';
+import {chainParametersSchema} from '@app/core/chain/chain-parameters';
 
 import {useCachedQuery} from './use-cached-query';
 

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import * as v from 'valibot';
 
-import type {Delegation} from '@app/core/delegation';
+import type {Delegation} from '@app/core/chain/delegation';
 
 import {useCachedQuery} from './use-cached-query';
 import {useStores} from './use-stores';

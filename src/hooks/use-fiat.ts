@@ -3,17 +3,17 @@ import Decimal from 'decimal.js';
 import {useMemo} from 'react';
 import * as v from 'valibot';
 
-import {computeFiatValue, convertUsd, formatFiat} from '@app/core/fiat';
-import {BUNDLED_RATE_TABLE, getFxRate} from '@app/core/fx-rates';
-import {MAINNET_ID} from '@app/core/network';
-import type {TokenPrice} from '@app/core/portfolio';
+import {MAINNET_ID} from '@app/core/chain/network';
+import {computeFiatValue, convertUsd, formatFiat} from '@app/core/prices/fiat';
+import {BUNDLED_RATE_TABLE, getFxRate} from '@app/core/prices/fx-rates';
 import {
   type FiatCurrency,
   type Price,
   fxRateSchema,
   priceSchema,
-} from '@app/core/price';
-import {PRICED_SYMBOLS, findPricedToken} from '@app/core/price-feeds';
+} from '@app/core/prices/price';
+import {PRICED_SYMBOLS, findPricedToken} from '@app/core/prices/price-feeds';
+import type {TokenPrice} from '@app/core/tokens/portfolio';
 
 import {useCachedQuery} from './use-cached-query';
 import {usePriceSource} from './use-price-source';

@@ -7,7 +7,7 @@ import {
   hasSkippedRows,
   hasUnconfirmedRows,
 } from '@app/core/history/index-history';
-import type {ClassifiedToken} from '@app/core/token-classification';
+import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 import {HistoryReader} from '@app/services/history/history-reader';
 
 import {useServices} from './use-services';

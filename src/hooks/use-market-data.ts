@@ -1,8 +1,8 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 import * as v from 'valibot';
 
-import {type ChartRange, chartPointSchema} from '@app/core/price';
-import {TRX} from '@app/core/token';
+import {type ChartRange, chartPointSchema} from '@app/core/prices/price';
+import {TRX} from '@app/core/tokens/token';
 import {readTotalSupply} from '@app/services/chain/token-contract';
 
 import {useCachedQuery} from './use-cached-query';

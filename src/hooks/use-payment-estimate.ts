@@ -1,9 +1,12 @@
 import {useState} from 'react';
 
-import {type PaymentFields, createPaymentIntent} from '@app/core/send-draft';
-import {TRX} from '@app/core/token';
+import {TRX} from '@app/core/tokens/token';
 import {getBalanceSun} from '@app/core/transaction/facts';
 import {computeMaxAmountSun} from '@app/core/transaction/max-amount';
+import {
+  type PaymentFields,
+  createPaymentIntent,
+} from '@app/core/transaction/send-draft';
 
 import {useAvailableBalance} from './use-available-balance';
 import {useDebouncedValue} from './use-debounced-value';

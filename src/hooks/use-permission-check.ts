@@ -1,4 +1,7 @@
-import {type PermissionCheck, checkPermissions} from '@app/core/permissions';
+import {
+  type PermissionCheck,
+  checkPermissions,
+} from '@app/core/chain/permissions';
 
 import {useAccount} from './use-account';
 

@@ -1,5 +1,5 @@
-import type {AccountResources} from '@app/core/resources';
-import {findUsdt} from '@app/core/verified-tokens';
+import type {AccountResources} from '@app/core/chain/resources';
+import {findUsdt} from '@app/core/tokens/verified-tokens';
 
 import {useAccountResources} from './use-account';
 import type {CachedQuery} from './use-cached-query';

@@ -2,7 +2,7 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {act, render, screen} from '@testing-library/react-native';
 import {observer} from 'mobx-react-lite';
 
-import {TRX, type Token} from '@app/core/token';
+import {TRX, type Token} from '@app/core/tokens/token';
 import {type Stores, loadStores} from '@app/models/stores';
 import {
   type FakeEnvironment,

@@ -1,9 +1,9 @@
 import type Decimal from 'decimal.js';
 import {useMemo} from 'react';
 
-import {getOwnedSun} from '@app/core/account';
-import {ChainError} from '@app/core/chain-error';
-import type {FiatChange} from '@app/core/fiat';
+import {getOwnedSun} from '@app/core/chain/account';
+import {ChainError} from '@app/core/chain/chain-error';
+import type {FiatChange} from '@app/core/prices/fiat';
 import {
   type Asset,
   type Holding,
@@ -11,8 +11,8 @@ import {
   computeTotal,
   createAsset,
   sortAssets,
-} from '@app/core/portfolio';
-import {TRX} from '@app/core/token';
+} from '@app/core/tokens/portfolio';
+import {TRX} from '@app/core/tokens/token';
 
 import {
   type AccountQueryOptions,

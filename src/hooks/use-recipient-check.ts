@@ -1,7 +1,13 @@
 import {useMemo} from 'react';
 
-import {type KnownAddress, findImitatedAddress} from '@app/core/lookalike';
-import {type RecipientCheck, checkRecipient} from '@app/core/recipient-check';
+import {
+  type KnownAddress,
+  findImitatedAddress,
+} from '@app/core/recipients/lookalike';
+import {
+  type RecipientCheck,
+  checkRecipient,
+} from '@app/core/recipients/recipient-check';
 import type {TransactionIntent} from '@app/core/transaction/intent';
 import {isPayment} from '@app/core/transaction/payment';
 

@@ -2,7 +2,7 @@ import {millisecondsInHour} from 'date-fns/constants';
 import {useMemo} from 'react';
 import * as v from 'valibot';
 
-import {representativeSchema} from '@app/core/representative';
+import {representativeSchema} from '@app/core/chain/representative';
 import {
   type RankedRepresentative,
   rankRepresentatives,

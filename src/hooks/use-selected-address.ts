@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import type {WalletAddress} from '@app/core/wallet';
+import type {WalletAddress} from '@app/core/keys/wallet';
 
 import {useStores} from './use-stores';
 

@@ -1,8 +1,11 @@
 import {skipToken, useQuery} from '@tanstack/react-query';
 
-import type {BlacklistStatus, FetchedFact} from '@app/core/recipient-check';
+import type {
+  BlacklistStatus,
+  FetchedFact,
+} from '@app/core/recipients/recipient-check';
+import {findUsdt} from '@app/core/tokens/verified-tokens';
 import type {TransactionIntent} from '@app/core/transaction/intent';
-import {findUsdt} from '@app/core/verified-tokens';
 import {
   readBlacklistStatus,
   readTokenBalance,

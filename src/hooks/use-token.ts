@@ -2,12 +2,12 @@ import {millisecondsInHour} from 'date-fns/constants';
 import {useMemo} from 'react';
 import * as v from 'valibot';
 
-import {type Token, tokenSchema} from '@app/core/token';
+import {type Token, tokenSchema} from '@app/core/tokens/token';
 import {
   type ClassifiedToken,
   classifyToken,
-} from '@app/core/token-classification';
-import {findVerifiedToken} from '@app/core/verified-tokens';
+} from '@app/core/tokens/token-classification';
+import {findVerifiedToken} from '@app/core/tokens/verified-tokens';
 import {getMetadataKey} from '@app/models/token-metadata-store';
 import {readTokenContract} from '@app/services/chain/token-contract';
 

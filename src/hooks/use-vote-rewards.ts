@@ -1,4 +1,4 @@
-import type {Vote} from '@app/core/account';
+import type {Vote} from '@app/core/chain/account';
 import {
   type RankedRepresentative,
   computeRewardPerVoteSun,

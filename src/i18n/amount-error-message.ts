@@ -1,5 +1,5 @@
 import type {AmountError} from '@app/core/amount';
-import type {Token} from '@app/core/token';
+import type {Token} from '@app/core/tokens/token';
 
 import {t} from './i18n';
 

@@ -1,4 +1,4 @@
-import {ChainError} from '@app/core/chain-error';
+import {ChainError} from '@app/core/chain/chain-error';
 
 import {t} from './i18n';
 

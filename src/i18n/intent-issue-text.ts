@@ -6,7 +6,7 @@ import {
   formatTokenAmount,
   formatTrx,
 } from '@app/core/amount-format';
-import type {Token} from '@app/core/token';
+import type {Token} from '@app/core/tokens/token';
 import type {IntentIssue} from '@app/core/transaction/issue';
 
 import {t} from './i18n';

@@ -1,4 +1,4 @@
-import {type LabelError, MAX_LABEL_LENGTH} from '@app/core/label';
+import {type LabelError, MAX_LABEL_LENGTH} from '@app/core/text/label';
 
 import {t} from './i18n';
 

@@ -1,4 +1,4 @@
-import {MAINNET_ID, NILE_ID, type NetworkId} from '@app/core/network';
+import {MAINNET_ID, NILE_ID, type NetworkId} from '@app/core/chain/network';
 
 import {t} from './i18n';
 

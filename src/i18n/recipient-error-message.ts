@@ -1,5 +1,5 @@
 import type {PaymentRequest} from '@app/core/payment-request';
-import type {RecipientInput} from '@app/core/recipient-input';
+import type {RecipientInput} from '@app/core/recipients/recipient-input';
 
 import {t} from './i18n';
 

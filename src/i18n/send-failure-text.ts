@@ -1,5 +1,5 @@
 import {formatTrx} from '@app/core/amount-format';
-import {ChainError} from '@app/core/chain-error';
+import {ChainError} from '@app/core/chain/chain-error';
 import type {SendFailure} from '@app/core/transaction/send-result';
 
 import {getChainErrorMessage} from './chain-error-message';

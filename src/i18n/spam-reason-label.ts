@@ -1,4 +1,4 @@
-import type {SpamReason} from '@app/core/spam';
+import type {SpamReason} from '@app/core/tokens/spam';
 
 import {t} from './i18n';
 

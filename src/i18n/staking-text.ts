@@ -1,9 +1,9 @@
 import Decimal from 'decimal.js';
 
-import type {Resource} from '@app/core/account';
 import {formatInteger, formatRoundedAmount} from '@app/core/amount-format';
-import {formatPercent} from '@app/core/fiat';
-import {SUN_PER_TRX, TRX} from '@app/core/token';
+import type {Resource} from '@app/core/chain/account';
+import {formatPercent} from '@app/core/prices/fiat';
+import {SUN_PER_TRX, TRX} from '@app/core/tokens/token';
 
 import {createCountOptions} from './count-options';
 import {t} from './i18n';

@@ -1,4 +1,4 @@
-import type {Wallet} from '@app/core/wallet';
+import type {Wallet} from '@app/core/keys/wallet';
 
 import {AddressDirectory} from './address-directory';
 

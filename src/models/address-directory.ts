@@ -1,6 +1,6 @@
 import {computed, makeObservable} from 'mobx';
 
-import type {LabeledAddress} from '@app/core/labeled-address';
+import type {LabeledAddress} from '@app/core/recipients/labeled-address';
 
 import type {ContactsStore} from './contacts-store';
 import type {WalletStore} from './wallet-store';

@@ -7,7 +7,7 @@ import {
   type ContactFields,
   contactSchema,
   findContactConflict,
-} from '@app/core/contact';
+} from '@app/core/recipients/contact';
 import type {AppServices} from '@app/services/app-services';
 
 import {StoredState} from './stored-state';

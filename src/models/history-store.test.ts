@@ -1,6 +1,6 @@
 import {when} from 'mobx';
 
-import {MAINNET_ID, NILE_ID} from '@app/core/network';
+import {MAINNET_ID, NILE_ID} from '@app/core/chain/network';
 import {MINUTE_MS} from '@dev/node/time-units';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {

@@ -1,4 +1,4 @@
-import type {NetworkId} from '@app/core/network';
+import type {NetworkId} from '@app/core/chain/network';
 import type {KeyValueStorage} from '@app/services/device/key-value-storage';
 import {CacheStorage} from '@app/services/storage/cache-storage';
 

@@ -2,7 +2,11 @@ import {bytesToHex} from '@noble/hashes/utils.js';
 import {makeObservable, observableRef, runInAction} from 'mobx';
 import * as v from 'valibot';
 
-import {MAINNET_ID, type NetworkId, networkIdSchema} from '@app/core/network';
+import {
+  MAINNET_ID,
+  type NetworkId,
+  networkIdSchema,
+} from '@app/core/chain/network';
 import type {AppServices} from '@app/services/app-services';
 import type {ChainClient} from '@app/services/chain/chain-client';
 import {

@@ -6,7 +6,7 @@ import {
   runInAction,
 } from 'mobx';
 
-import {type ClockReading, shouldAutoLock} from '@app/core/auto-lock';
+import {type ClockReading, shouldAutoLock} from '@app/core/lock/auto-lock';
 import type {AppServices} from '@app/services/app-services';
 import type {LifecycleState} from '@app/services/device/app-lifecycle';
 import type {BiometricPrompt} from '@app/services/device/biometrics';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import {APPEARANCES} from '@app/core/appearance';
-import {fiatCurrencySchema} from '@app/core/price';
+import {fiatCurrencySchema} from '@app/core/prices/price';
 import type {KeyValueStorage} from '@app/services/device/key-value-storage';
 
 import {StoredState} from './stored-state';

@@ -1,9 +1,9 @@
 import {makeObservable, observableRef, runInAction} from 'mobx';
 import * as v from 'valibot';
 
-import type {NetworkId} from '@app/core/network';
-import {type Token, tokenSchema} from '@app/core/token';
-import {sanitizeToken} from '@app/core/token-text';
+import type {NetworkId} from '@app/core/chain/network';
+import {type Token, tokenSchema} from '@app/core/tokens/token';
+import {sanitizeToken} from '@app/core/tokens/token-text';
 import type {ChainClient} from '@app/services/chain/chain-client';
 import type {CacheStorage} from '@app/services/storage/cache-storage';
 

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
-import type {NetworkId} from '@app/core/network';
-import {type Token, tokenSchema} from '@app/core/token';
+import type {NetworkId} from '@app/core/chain/network';
+import {type Token, tokenSchema} from '@app/core/tokens/token';
 import {
   type TokenOverride,
   tokenOverrideSchema,
-} from '@app/core/token-classification';
+} from '@app/core/tokens/token-classification';
 import type {KeyValueStorage} from '@app/services/device/key-value-storage';
 
 import {StoredState} from './stored-state';

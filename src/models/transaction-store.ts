@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type {NetworkId} from '@app/core/network';
+import type {NetworkId} from '@app/core/chain/network';
 import {
   type TrackedTransaction,
   type TransactionOutcome,

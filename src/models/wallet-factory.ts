@@ -1,6 +1,9 @@
-import type {CryptoProvider} from '@app/core/crypto-provider';
-import {type AddressDeriver, createAddressDeriver} from '@app/core/derivation';
-import type {Wallet, WalletAddress} from '@app/core/wallet';
+import type {CryptoProvider} from '@app/core/keys/crypto-provider';
+import {
+  type AddressDeriver,
+  createAddressDeriver,
+} from '@app/core/keys/derivation';
+import type {Wallet, WalletAddress} from '@app/core/keys/wallet';
 import {
   type WalletDescriptor,
   getMnemonicRef,

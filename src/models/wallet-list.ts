@@ -1,7 +1,7 @@
 import {computed, makeObservable, observableRef, runInAction} from 'mobx';
 import * as v from 'valibot';
 
-import {type Wallet, walletSchema} from '@app/core/wallet';
+import {type Wallet, walletSchema} from '@app/core/keys/wallet';
 import type {AppServices} from '@app/services/app-services';
 import {DamagedRecordError} from '@app/services/security/keystore-record';
 import {

@@ -6,8 +6,8 @@ import {
   type AddressDeriver,
   createAddressDeriver,
   deriveAccountPublicKey,
-} from '@app/core/derivation';
-import type {Wallet, WalletAddress} from '@app/core/wallet';
+} from '@app/core/keys/derivation';
+import type {Wallet, WalletAddress} from '@app/core/keys/wallet';
 import type {AppServices} from '@app/services/app-services';
 import type {Authorization} from '@app/services/security/authorization';
 import type {Vault} from '@app/services/security/vault';

@@ -1,6 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
-import type {BiometryType} from '@app/core/biometry-type';
+import type {BiometryType} from '@app/core/lock/biometry-type';
 
 /** The mnemonic and the passcode are never parameters: they stay out of the navigation state. */
 export type OnboardingRoutes = {

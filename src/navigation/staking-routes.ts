@@ -1,6 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
-import type {Resource} from '@app/core/account';
+import type {Resource} from '@app/core/chain/account';
 
 /** The order or filter of the list on the Vote screen. */
 export type RepresentativeView = 'rank' | 'apr' | 'selected';

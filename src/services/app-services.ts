@@ -1,5 +1,5 @@
 import type {Appearance} from '@app/core/appearance';
-import type {CryptoProvider} from '@app/core/crypto-provider';
+import type {CryptoProvider} from '@app/core/keys/crypto-provider';
 
 import type {ChainClient} from './chain/chain-client';
 import type {NetworkConfig} from './chain/network-config';

@@ -8,9 +8,9 @@ import {
   createAddressDeriver,
   deriveAccountPublicKey,
   derivePrivateKey,
-} from '@app/core/derivation';
-import {computeFiatValue, formatFiat} from '@app/core/fiat';
+} from '@app/core/keys/derivation';
 import {parseMnemonic} from '@app/core/mnemonic';
+import {computeFiatValue, formatFiat} from '@app/core/prices/fiat';
 import {
   computeTxId,
   encodeSignedTransaction,

@@ -1,4 +1,4 @@
-import {getTotalStakedSun} from '@app/core/account';
+import {getTotalStakedSun} from '@app/core/chain/account';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {
   loadRecording,

@@ -2,7 +2,6 @@ import {bytesToHex} from '@noble/hashes/utils.js';
 import {HDKey} from '@scure/bip32';
 import {mnemonicToSeedSync} from '@scure/bip39';
 
-import {isMemoTooLong} from '@app/core/memo';
 import {
   computeTxId,
   encodeSignedTransaction,
@@ -11,6 +10,7 @@ import {
 import {computeBandwidthUnits, estimateFee} from '@app/core/transaction/fee';
 import type {IntentOf} from '@app/core/transaction/intent';
 import {computeMaxAmountSun} from '@app/core/transaction/max-amount';
+import {isMemoTooLong} from '@app/core/transaction/memo';
 import {signTransaction} from '@app/core/transaction/signature';
 import {validateIntent} from '@app/core/transaction/validation';
 import {TEST_MNEMONIC} from '@dev/test-credentials';

@@ -1,4 +1,4 @@
-import {TRX} from '@app/core/token';
+import {TRX} from '@app/core/tokens/token';
 import type {IntentIssue} from '@app/core/transaction/issue';
 import {validateIntent} from '@app/core/transaction/validation';
 import {describeIntentIssue} from '@app/i18n/intent-issue-text';

@@ -3,13 +3,13 @@ import {join} from 'node:path';
 
 import * as v from 'valibot';
 
-import {encodeUintWord} from '@app/core/abi';
+import {encodeUintWord} from '@app/core/chain/abi';
+import {TRC20_SELECTORS} from '@app/core/chain/trc20';
 import type {TransactionHeader} from '@app/core/transaction/encoding';
 import {
   type TransactionIntent,
   transactionIntentSchema,
 } from '@app/core/transaction/intent';
-import {TRC20_SELECTORS} from '@app/core/trc20';
 import {fetchTransactionFacts} from '@app/services/transactions/transaction-facts';
 import witnessList from '@test/fixtures/node-recordings/endpoints/listwitnesses.json';
 import {

@@ -1,4 +1,4 @@
-import type {Account} from '@app/core/account';
+import type {Account} from '@app/core/chain/account';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 
 const NO_STAKE = {

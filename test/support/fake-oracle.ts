@@ -2,8 +2,8 @@
 // codec inside tronweb, so it checks the app's own encoder and selectors.
 import {TronWeb, utils} from 'tronweb';
 
-import {MAINNET_ID} from '@app/core/network';
-import {PRICED_SYMBOLS, getPriceFeeds} from '@app/core/price-feeds';
+import {MAINNET_ID} from '@app/core/chain/network';
+import {PRICED_SYMBOLS, getPriceFeeds} from '@app/core/prices/price-feeds';
 import {createHttpChainClient} from '@app/services/chain/http-chain-client';
 import {
   type OraclePriceSourceOptions,

@@ -1,12 +1,12 @@
+import {MAINNET_ID} from '@app/core/chain/network';
 import {buildHistoryEntries} from '@app/core/history/entry-builder';
 import {
   type IndexHistory,
   getCoveredTimeMs,
 } from '@app/core/history/index-history';
-import {MAINNET_ID} from '@app/core/network';
-import {classifyToken} from '@app/core/token-classification';
+import {classifyToken} from '@app/core/tokens/token-classification';
+import {findVerifiedToken} from '@app/core/tokens/verified-tokens';
 import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
-import {findVerifiedToken} from '@app/core/verified-tokens';
 import {createHttpChainClient} from '@app/services/chain/http-chain-client';
 import {MAINNET_CONFIG} from '@app/services/chain/network-config';
 import {HistoryReader} from '@app/services/history/history-reader';

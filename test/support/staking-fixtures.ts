@@ -1,4 +1,4 @@
-import type {AccountResources} from '@app/core/resources';
+import type {AccountResources} from '@app/core/chain/resources';
 
 const EMPTY_POOL = {limit: 0n, used: 0n};
 

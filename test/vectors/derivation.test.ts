@@ -14,12 +14,12 @@ import {
   computeExtendedPublicKey,
   createPublicChildDeriver,
   deriveExtendedPrivateKey,
-} from '@app/core/bip32';
+} from '@app/core/keys/bip32';
 import {
   createAddressDeriver,
   deriveAccountPublicKey,
   deriveSeed,
-} from '@app/core/derivation';
+} from '@app/core/keys/derivation';
 import {encodeMnemonic, parseMnemonic} from '@app/core/mnemonic';
 import {createFakeCryptoProvider} from '@dev/fakes/fake-crypto-provider';
 

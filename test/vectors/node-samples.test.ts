@@ -3,7 +3,7 @@ import {join} from 'node:path';
 
 import {TronWeb} from 'tronweb';
 
-import {getTotalStakedSun} from '@app/core/account';
+import {getTotalStakedSun} from '@app/core/chain/account';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {USDT_CONTRACT_ADDRESS} from '@test/support/sample-addresses';
 import {createClientWithReply} from '@test/support/stub-chain-client';

@@ -7,6 +7,7 @@ import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, hexToBytes} from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 
+import {encodeTransferCall} from '@app/core/chain/trc20';
 import {
   type TransactionHeader,
   computeTxId,
@@ -19,7 +20,6 @@ import {
 } from '@app/core/transaction/intent';
 import {signTransaction} from '@app/core/transaction/signature';
 import {RawTransactionSchema} from '@app/core/transaction/tron_pb';
-import {encodeTransferCall} from '@app/core/trc20';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {createClientWithReply} from '@test/support/stub-chain-client';
 

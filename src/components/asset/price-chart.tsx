@@ -16,8 +16,11 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 
-import {computeChartGeometry, findNearestIndex} from '@app/core/chart-geometry';
-import type {ChartPoint} from '@app/core/price';
+import {
+  computeChartGeometry,
+  findNearestIndex,
+} from '@app/core/prices/chart-geometry';
+import type {ChartPoint} from '@app/core/prices/price';
 import {DURATIONS_MS} from '@app/theme/metrics';
 import {useTheme} from '@app/theme/theme';
 

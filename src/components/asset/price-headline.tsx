@@ -8,9 +8,9 @@ import {
   formatPrice,
   formatPriceChange,
   getChangeDirection,
-} from '@app/core/fiat';
-import type {TokenPrice} from '@app/core/portfolio';
-import type {FiatCurrency} from '@app/core/price';
+} from '@app/core/prices/fiat';
+import type {FiatCurrency} from '@app/core/prices/price';
+import type {TokenPrice} from '@app/core/tokens/portfolio';
 import {t} from '@app/i18n/i18n';
 import {formatDateTime, formatUpdatedTime} from '@app/i18n/time-format';
 import {CHANGE_COLORS} from '@app/theme/colors';

@@ -3,14 +3,14 @@ import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {convertUsd, formatPrice} from '@app/core/fiat';
-import type {TokenPrice} from '@app/core/portfolio';
+import {convertUsd, formatPrice} from '@app/core/prices/fiat';
 import {
   CHART_RANGES,
   type ChartPoint,
   type ChartRange,
   type FiatCurrency,
-} from '@app/core/price';
+} from '@app/core/prices/price';
+import type {TokenPrice} from '@app/core/tokens/portfolio';
 import {t} from '@app/i18n/i18n';
 import {RADII, SPACING} from '@app/theme/metrics';
 

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import type {ClassifiedToken} from '@app/core/token-classification';
+import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
 

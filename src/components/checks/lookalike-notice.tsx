@@ -2,7 +2,10 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {groupAddress} from '@app/core/address';
-import {type KnownAddress, splitAtDifference} from '@app/core/lookalike';
+import {
+  type KnownAddress,
+  splitAtDifference,
+} from '@app/core/recipients/lookalike';
 import {t} from '@app/i18n/i18n';
 import type {ColorToken} from '@app/theme/colors';
 import {RADII, SPACING} from '@app/theme/metrics';

@@ -2,7 +2,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import {StyleSheet, View} from 'react-native';
 
 import {groupAddress} from '@app/core/address';
-import type {PermissionCheck} from '@app/core/permissions';
+import type {PermissionCheck} from '@app/core/chain/permissions';
 import {t} from '@app/i18n/i18n';
 import {TONE_COLORS} from '@app/theme/colors';
 import {SPACING} from '@app/theme/metrics';

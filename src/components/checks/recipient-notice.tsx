@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {
   RecipientCheck,
   RecipientRelation,
-} from '@app/core/recipient-check';
+} from '@app/core/recipients/recipient-check';
 import {t} from '@app/i18n/i18n';
 
 import {Notice} from '../ui/notice';

@@ -1,4 +1,4 @@
-import type {RecipientWarning} from '@app/core/recipient-check';
+import type {RecipientWarning} from '@app/core/recipients/recipient-check';
 import {t} from '@app/i18n/i18n';
 
 import {LookalikeNotice} from './lookalike-notice';

@@ -11,7 +11,7 @@ import {Button} from '@app/components/ui/button';
 import {ButtonRow} from '@app/components/ui/button-row';
 import {Panel} from '@app/components/ui/panel';
 import {Sheet} from '@app/components/ui/sheet';
-import type {Contact} from '@app/core/contact';
+import type {Contact} from '@app/core/recipients/contact';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
 

@@ -2,7 +2,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 
 import {TokenIcon} from '@app/components/tokens/token-icon';
 import {Chip} from '@app/components/ui/chip';
-import type {Token} from '@app/core/token';
+import type {Token} from '@app/core/tokens/token';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
 

@@ -8,14 +8,14 @@ import {Text} from '@app/components/ui/text';
 import {Touchable} from '@app/components/ui/touchable';
 import {shortenAddress} from '@app/core/address';
 import {formatInteger, formatTrx} from '@app/core/amount-format';
+import type {Operation} from '@app/core/chain/index-records';
 import {
   type HistoryEntry,
   type TransactionCost,
   isPayoutOperation,
 } from '@app/core/history/history-entry';
-import type {Operation} from '@app/core/index-records';
-import {sanitizeDisplayText} from '@app/core/invisible-characters';
-import type {LabeledAddress} from '@app/core/labeled-address';
+import type {LabeledAddress} from '@app/core/recipients/labeled-address';
+import {sanitizeDisplayText} from '@app/core/text/invisible-characters';
 import {t} from '@app/i18n/i18n';
 import {formatDateTime} from '@app/i18n/time-format';
 

@@ -4,7 +4,7 @@ import {
   type HistoryEntry,
   getTargetAddress,
 } from '@app/core/history/history-entry';
-import type {LabeledAddress} from '@app/core/labeled-address';
+import type {LabeledAddress} from '@app/core/recipients/labeled-address';
 import {t} from '@app/i18n/i18n';
 import {formatVoteCount} from '@app/i18n/staking-text';
 

@@ -12,7 +12,7 @@ import {Text} from '@app/components/ui/text';
 import {Touchable} from '@app/components/ui/touchable';
 import {WalletCard} from '@app/components/ui/wallet-card';
 import {shortenAddress} from '@app/core/address';
-import type {WalletAddress} from '@app/core/wallet';
+import type {WalletAddress} from '@app/core/keys/wallet';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
 

@@ -8,9 +8,9 @@ import {
   formatPrice,
   formatSignedPercent,
   getChangeDirection,
-} from '@app/core/fiat';
-import type {Asset} from '@app/core/portfolio';
-import type {FiatCurrency} from '@app/core/price';
+} from '@app/core/prices/fiat';
+import type {FiatCurrency} from '@app/core/prices/price';
+import type {Asset} from '@app/core/tokens/portfolio';
 import {maskAmount} from '@app/i18n/mask-amount';
 import {CHANGE_COLORS} from '@app/theme/colors';
 

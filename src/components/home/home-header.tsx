@@ -10,7 +10,7 @@ import {Icon} from '@app/components/ui/icon';
 import {IconButton} from '@app/components/ui/icon-button';
 import {Text} from '@app/components/ui/text';
 import {Touchable} from '@app/components/ui/touchable';
-import {MAINNET_ID, type NetworkId} from '@app/core/network';
+import {MAINNET_ID, type NetworkId} from '@app/core/chain/network';
 import {t} from '@app/i18n/i18n';
 import {getNetworkName} from '@app/i18n/network-name';
 

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '@app/components/ui/button';
 import {IconTile} from '@app/components/ui/icon-tile';
 import {Screen} from '@app/components/ui/screen';
-import {isGuessablePasscode} from '@app/core/passcode';
+import {isGuessablePasscode} from '@app/core/lock/passcode';
 import {t} from '@app/i18n/i18n';
 import {SIZES} from '@app/theme/metrics';
 

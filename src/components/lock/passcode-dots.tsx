@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import {PASSCODE_LENGTH} from '@app/core/passcode';
+import {PASSCODE_LENGTH} from '@app/core/lock/passcode';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
 import {createThemedStyles} from '@app/theme/themed-styles';

@@ -1,5 +1,5 @@
-import type {Resource} from '@app/core/account';
 import {MINUS_SIGN, formatInteger} from '@app/core/amount-format';
+import type {Resource} from '@app/core/chain/account';
 import {t} from '@app/i18n/i18n';
 
 import {DetailRow} from '../ui/detail-row';

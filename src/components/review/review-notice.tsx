@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 
-import {TRX, type Token} from '@app/core/token';
+import {TRX, type Token} from '@app/core/tokens/token';
 import type {IntentIssue} from '@app/core/transaction/issue';
 import type {SendFailure} from '@app/core/transaction/send-result';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';

@@ -4,7 +4,7 @@ import {AddressText} from '@app/components/ui/address-text';
 import {Badge} from '@app/components/ui/badge';
 import {Panel} from '@app/components/ui/panel';
 import {Text} from '@app/components/ui/text';
-import type {LabeledAddress} from '@app/core/labeled-address';
+import type {LabeledAddress} from '@app/core/recipients/labeled-address';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
 

@@ -15,7 +15,7 @@ import {useToast} from '@app/components/ui/use-toast';
 import {parseAmount} from '@app/core/amount';
 import {formatPlainAmount} from '@app/core/amount-format';
 import {appendAmountCharacter} from '@app/core/amount-text';
-import type {Token} from '@app/core/token';
+import type {Token} from '@app/core/tokens/token';
 import {getAmountErrorMessage} from '@app/i18n/amount-error-message';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';

@@ -5,7 +5,7 @@ import Zap from 'lucide-react-native/icons/zap';
 
 import {Notice} from '@app/components/ui/notice';
 import {formatTrx} from '@app/core/amount-format';
-import type {Token} from '@app/core/token';
+import type {Token} from '@app/core/tokens/token';
 import type {FeeEstimate} from '@app/core/transaction/fee';
 import {type IntentIssue, isMissingTrxIssue} from '@app/core/transaction/issue';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';

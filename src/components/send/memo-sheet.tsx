@@ -6,12 +6,12 @@ import {Notice} from '@app/components/ui/notice';
 import {Sheet} from '@app/components/ui/sheet';
 import {TextField} from '@app/components/ui/text-field';
 import {formatTrx} from '@app/core/amount-format';
+import {parseMnemonic} from '@app/core/mnemonic';
 import {
   MAX_MEMO_BYTE_COUNT,
   isMemoTooLong,
   normalizeMemo,
-} from '@app/core/memo';
-import {parseMnemonic} from '@app/core/mnemonic';
+} from '@app/core/transaction/memo';
 import {t} from '@app/i18n/i18n';
 
 interface MemoFieldProps {

@@ -2,9 +2,9 @@ import {DetailRow} from '@app/components/ui/detail-row';
 import {Panel} from '@app/components/ui/panel';
 import {SectionHeader} from '@app/components/ui/section-header';
 import {formatExactAmount, groupDigits} from '@app/core/amount-format';
-import {sanitizeDisplayText} from '@app/core/invisible-characters';
 import type {PaymentRequest} from '@app/core/payment-request';
-import type {Token} from '@app/core/token';
+import {sanitizeDisplayText} from '@app/core/text/invisible-characters';
+import type {Token} from '@app/core/tokens/token';
 import {t} from '@app/i18n/i18n';
 
 interface PaymentRequestPanelProps {

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import {List} from '@app/components/ui/list';
 import {SectionHeader} from '@app/components/ui/section-header';
-import type {LabeledAddress} from '@app/core/labeled-address';
+import type {LabeledAddress} from '@app/core/recipients/labeled-address';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
 

@@ -5,7 +5,7 @@ import {Panel} from '@app/components/ui/panel';
 import {Text} from '@app/components/ui/text';
 import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
 import {shortenAddress} from '@app/core/address';
-import {sanitizeDisplayText} from '@app/core/invisible-characters';
+import {sanitizeDisplayText} from '@app/core/text/invisible-characters';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
 

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {TokenIcon} from '@app/components/tokens/token-icon';
 import {Chip} from '@app/components/ui/chip';
 import {Icon} from '@app/components/ui/icon';
-import type {Token} from '@app/core/token';
+import type {Token} from '@app/core/tokens/token';
 import {t} from '@app/i18n/i18n';
 
 interface TokenChipProps {

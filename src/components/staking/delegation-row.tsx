@@ -1,9 +1,9 @@
-import type {Delegation} from '@app/core/delegation';
+import type {Delegation} from '@app/core/chain/delegation';
 import {
   type NetworkSupply,
   convertStakeToUnits,
 } from '@app/core/staking/resource-conversion';
-import {isDelegationLocked} from '@app/core/staking-limits';
+import {isDelegationLocked} from '@app/core/staking/staking-limits';
 import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/mask-amount';
 import {formatResourceUnits, formatShortTrx} from '@app/i18n/staking-text';

@@ -1,4 +1,4 @@
-import {RESOURCES} from '@app/core/account';
+import {RESOURCES} from '@app/core/chain/account';
 import type {StakePlan} from '@app/core/staking/planner';
 import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/mask-amount';

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
-import type {Resource} from '@app/core/account';
 import {formatCompactInteger} from '@app/core/amount-format';
 import {sumBigInts} from '@app/core/bigint-math';
-import {type ResourcePool, getAvailableUnits} from '@app/core/resources';
+import type {Resource} from '@app/core/chain/account';
+import {type ResourcePool, getAvailableUnits} from '@app/core/chain/resources';
 import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/mask-amount';
 import {SPACING} from '@app/theme/metrics';

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import type {ResourcePool} from '@app/core/resources';
+import type {ResourcePool} from '@app/core/chain/resources';
 import {renderComponent} from '@test/support/render-component';
 import {
   USDT_TRANSFER_COST,

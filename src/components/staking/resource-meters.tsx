@@ -1,6 +1,9 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 
-import {type AccountResources, getAvailableUnits} from '@app/core/resources';
+import {
+  type AccountResources,
+  getAvailableUnits,
+} from '@app/core/chain/resources';
 import {
   type ResourceCost,
   computeRecoveryDurationMs,

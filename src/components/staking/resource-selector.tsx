@@ -1,4 +1,4 @@
-import {RESOURCES, type Resource} from '@app/core/account';
+import {RESOURCES, type Resource} from '@app/core/chain/account';
 import {t} from '@app/i18n/i18n';
 
 import {SegmentedControl} from '../ui/segmented-control';

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import type {Account} from '@app/core/account';
-import {getNextClaimTimeMs} from '@app/core/staking-limits';
+import type {Account} from '@app/core/chain/account';
+import {getNextClaimTimeMs} from '@app/core/staking/staking-limits';
 import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/mask-amount';
 import {formatShortTrx} from '@app/i18n/staking-text';

@@ -6,7 +6,7 @@ import {
   getStakedSun,
   getTotalStakedSun,
   sumUnstakes,
-} from '@app/core/account';
+} from '@app/core/chain/account';
 import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/mask-amount';
 import {formatShortAmount, formatShortTrx} from '@app/i18n/staking-text';

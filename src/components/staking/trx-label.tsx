@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {TRX} from '@app/core/token';
+import {TRX} from '@app/core/tokens/token';
 
 import {TokenIcon} from '../tokens/token-icon';
 import {Text} from '../ui/text';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {type Unstake, sumUnstakes} from '@app/core/account';
+import {type Unstake, sumUnstakes} from '@app/core/chain/account';
 import {partitionUnstakes} from '@app/core/staking/stake-effects';
 import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/mask-amount';

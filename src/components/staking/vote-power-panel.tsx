@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
-import type {Vote} from '@app/core/account';
 import {formatInteger} from '@app/core/amount-format';
+import type {Vote} from '@app/core/chain/account';
+import {MAX_VOTED_REPRESENTATIVE_COUNT} from '@app/core/staking/staking-limits';
 import {sumVotes} from '@app/core/staking/votes';
-import {MAX_VOTED_REPRESENTATIVE_COUNT} from '@app/core/staking-limits';
 import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/mask-amount';
 import {formatVoteCount} from '@app/i18n/staking-text';

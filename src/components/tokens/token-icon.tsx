@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {SvgXml} from 'react-native-svg';
 
-import {MAINNET_ID, NILE_ID} from '@app/core/network';
-import type {Token} from '@app/core/token';
-import {getVerifiedTokens} from '@app/core/verified-tokens';
+import {MAINNET_ID, NILE_ID} from '@app/core/chain/network';
+import type {Token} from '@app/core/tokens/token';
+import {getVerifiedTokens} from '@app/core/tokens/verified-tokens';
 import {SIZES} from '@app/theme/metrics';
 import logos from '@assets/tokens/logos.json';
 

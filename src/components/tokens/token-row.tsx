@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import {shortenAddress} from '@app/core/address';
-import {TRX} from '@app/core/token';
-import type {ClassifiedToken} from '@app/core/token-classification';
+import {TRX} from '@app/core/tokens/token';
+import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 import {t} from '@app/i18n/i18n';
 import {getSpamReasonLabel} from '@app/i18n/spam-reason-label';
 

@@ -1,4 +1,4 @@
-import type {ClassifiedToken} from '@app/core/token-classification';
+import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 
 import {TokenBadge} from './token-badge';
 import {TokenIcon} from './token-icon';

@@ -1,4 +1,4 @@
-import type {ClassifiedToken} from '@app/core/token-classification';
+import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 import {t} from '@app/i18n/i18n';
 import {getSpamReasonLabel} from '@app/i18n/spam-reason-label';
 

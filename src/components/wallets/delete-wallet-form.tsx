@@ -4,7 +4,7 @@ import {Button} from '@app/components/ui/button';
 import {Checkbox} from '@app/components/ui/checkbox';
 import {Notice} from '@app/components/ui/notice';
 import {Text} from '@app/components/ui/text';
-import type {Wallet} from '@app/core/wallet';
+import type {Wallet} from '@app/core/keys/wallet';
 import {t} from '@app/i18n/i18n';
 
 interface DeleteWalletFormProps {

@@ -2,7 +2,7 @@ import {useState} from 'react';
 
 import {Button} from '@app/components/ui/button';
 import {TextField} from '@app/components/ui/text-field';
-import {MAX_LABEL_TEXT_LENGTH, parseLabel} from '@app/core/label';
+import {MAX_LABEL_TEXT_LENGTH, parseLabel} from '@app/core/text/label';
 import {t} from '@app/i18n/i18n';
 import {getLabelErrorMessage} from '@app/i18n/label-error-message';
 

@@ -9,7 +9,7 @@ import {Touchable} from '@app/components/ui/touchable';
 import {useIsLargeText} from '@app/components/ui/use-is-large-text';
 import {WalletThumbnail} from '@app/components/ui/wallet-thumbnail';
 import {shortenAddress} from '@app/core/address';
-import type {WalletAddress} from '@app/core/wallet';
+import type {WalletAddress} from '@app/core/keys/wallet';
 import {t} from '@app/i18n/i18n';
 import {RADII, SIZES, SPACING} from '@app/theme/metrics';
 import {createThemedStyles} from '@app/theme/themed-styles';

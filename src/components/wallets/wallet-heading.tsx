@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {IconButton} from '@app/components/ui/icon-button';
 import {Text} from '@app/components/ui/text';
-import type {Wallet} from '@app/core/wallet';
+import type {Wallet} from '@app/core/keys/wallet';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
 

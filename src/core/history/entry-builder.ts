@@ -2,9 +2,9 @@ import type {
   InternalTransfer,
   Operation,
   TokenEvent,
-} from '@app/core/index-records';
-import type {Token} from '@app/core/token';
-import type {ClassifiedToken} from '@app/core/token-classification';
+} from '@app/core/chain/index-records';
+import type {Token} from '@app/core/tokens/token';
+import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 import {
   type TrackedTransaction,
   isPending,

@@ -1,5 +1,5 @@
-import {TRX} from '@app/core/token';
-import type {ClassifiedToken} from '@app/core/token-classification';
+import {TRX} from '@app/core/tokens/token';
+import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 import {getPaymentTokenId, isPayment} from '@app/core/transaction/payment';
 
 import type {HistorySources} from './entry-builder';

@@ -1,6 +1,6 @@
-import type {Operation} from '@app/core/index-records';
-import {TRX} from '@app/core/token';
-import type {ClassifiedToken} from '@app/core/token-classification';
+import type {Operation} from '@app/core/chain/index-records';
+import {TRX} from '@app/core/tokens/token';
+import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 import {STAKING_TYPES} from '@app/core/transaction/intent';
 import {isPayment} from '@app/core/transaction/payment';
 import type {ExecutionFailure, Receipt} from '@app/core/transaction/receipt';

@@ -4,7 +4,7 @@ import {
   indexedTransactionSchema,
   internalTransferSchema,
   tokenEventSchema,
-} from '@app/core/index-records';
+} from '@app/core/chain/index-records';
 
 export interface TimedRow {
   blockTimeMs: number;

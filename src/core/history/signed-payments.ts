@@ -4,7 +4,7 @@ import type {
   IndexedTransaction,
   InternalTransfer,
   Operation,
-} from '@app/core/index-records';
+} from '@app/core/chain/index-records';
 import {getPaymentBaseUnits, isPayment} from '@app/core/transaction/payment';
 import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
 

@@ -2,7 +2,7 @@ import type {
   IndexedTransaction,
   InternalTransfer,
   TokenEvent,
-} from '@app/core/index-records';
+} from '@app/core/chain/index-records';
 import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
 
 import type {IndexHistory} from './index-history';

@@ -5,7 +5,7 @@ import {
   isTransferOperation,
 } from '@app/core/history/history-entry';
 import {isDustAmount} from '@app/core/history/suspicion';
-import type {ClassifiedToken} from '@app/core/token-classification';
+import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 
 /** A confirmed transfer into or out of the address. */
 export interface Flow {

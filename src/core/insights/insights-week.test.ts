@@ -3,8 +3,8 @@
 import type Decimal from 'decimal.js';
 import fc from 'fast-check';
 
-import {computeFiatValue} from '@app/core/fiat';
-import {TRX} from '@app/core/token';
+import {computeFiatValue} from '@app/core/prices/fiat';
+import {TRX} from '@app/core/tokens/token';
 import {USDT} from '@dev/node/default-tokens';
 import {generateAddress} from '@dev/node/generated-values';
 import type {PastTransaction} from '@dev/node/past-transaction';

@@ -1,6 +1,6 @@
-import {computeFiatValue} from '@app/core/fiat';
 import {getEntryAmount} from '@app/core/history/history-entry';
-import {TRX} from '@app/core/token';
+import {computeFiatValue} from '@app/core/prices/fiat';
+import {TRX} from '@app/core/tokens/token';
 import {USDT} from '@dev/node/default-tokens';
 import type {PastTransaction} from '@dev/node/past-transaction';
 import {FAKE_USDT, UNVERIFIED_TOKEN} from '@dev/scenarios/demo-tokens';

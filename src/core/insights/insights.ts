@@ -1,9 +1,9 @@
 import type Decimal from 'decimal.js';
 
 import {sumBigInts} from '@app/core/bigint-math';
-import {sumFiatValues} from '@app/core/fiat';
 import type {HistoryEntry} from '@app/core/history/history-entry';
-import type {ClassifiedToken} from '@app/core/token-classification';
+import {sumFiatValues} from '@app/core/prices/fiat';
+import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 
 import {type Flow, convertToFlow} from './flow';
 import {

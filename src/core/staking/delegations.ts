@@ -1,9 +1,12 @@
 import {millisecondsInDay} from 'date-fns/constants';
 
-import type {Resource} from '@app/core/account';
-import {BLOCK_INTERVAL_MS} from '@app/core/block';
-import type {Delegation} from '@app/core/delegation';
-import {getLockDurationMs, isDelegationLocked} from '@app/core/staking-limits';
+import type {Resource} from '@app/core/chain/account';
+import {BLOCK_INTERVAL_MS} from '@app/core/chain/block';
+import type {Delegation} from '@app/core/chain/delegation';
+import {
+  getLockDurationMs,
+  isDelegationLocked,
+} from '@app/core/staking/staking-limits';
 import {type TransactionFacts, getFact} from '@app/core/transaction/facts';
 import type {IntentOf} from '@app/core/transaction/intent';
 

@@ -1,8 +1,8 @@
 import {
   OWNER_PERMISSION_ID,
   findSigningPermissionId,
-} from '@app/core/permissions';
-import {MAX_VOTED_REPRESENTATIVE_COUNT} from '@app/core/staking-limits';
+} from '@app/core/chain/permissions';
+import {MAX_VOTED_REPRESENTATIVE_COUNT} from '@app/core/staking/staking-limits';
 import type {TransactionFacts} from '@app/core/transaction/facts';
 import {computeBandwidthUnits} from '@app/core/transaction/fee';
 import type {IntentOf} from '@app/core/transaction/intent';

@@ -1,7 +1,7 @@
-import type {Resource} from '@app/core/account';
 import {divideRoundingUp, maxBigInt} from '@app/core/bigint-math';
-import type {ChainParameters} from '@app/core/chain-parameters';
-import type {AccountResources} from '@app/core/resources';
+import type {Resource} from '@app/core/chain/account';
+import type {ChainParameters} from '@app/core/chain/chain-parameters';
+import type {AccountResources} from '@app/core/chain/resources';
 
 import {convertUnitsToStakeSun} from './resource-conversion';
 import {type ResourceCost, countFreeTransactions} from './resource-recovery';

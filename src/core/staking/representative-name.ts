@@ -1,5 +1,5 @@
 import {shortenAddress} from '@app/core/address';
-import type {Representative} from '@app/core/representative';
+import type {Representative} from '@app/core/chain/representative';
 
 const MAX_HOST_LENGTH = 64;
 

@@ -1,9 +1,9 @@
-import type {Vote} from '@app/core/account';
 import {shortenAddress} from '@app/core/address';
 import {sumBigInts} from '@app/core/bigint-math';
-import type {ChainParameters} from '@app/core/chain-parameters';
-import {searchAddresses} from '@app/core/labeled-address';
-import type {Representative} from '@app/core/representative';
+import type {Vote} from '@app/core/chain/account';
+import type {ChainParameters} from '@app/core/chain/chain-parameters';
+import type {Representative} from '@app/core/chain/representative';
+import {searchAddresses} from '@app/core/recipients/labeled-address';
 
 import {getRepresentativeName} from './representative-name';
 

@@ -1,7 +1,7 @@
-import type {Resource} from '@app/core/account';
 import {divideRoundingUp} from '@app/core/bigint-math';
-import type {AccountResources} from '@app/core/resources';
-import {SUN_PER_TRX} from '@app/core/token';
+import type {Resource} from '@app/core/chain/account';
+import type {AccountResources} from '@app/core/chain/resources';
+import {SUN_PER_TRX} from '@app/core/tokens/token';
 
 export type NetworkSupply = AccountResources['networkSupply'];
 

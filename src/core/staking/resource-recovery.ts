@@ -5,7 +5,7 @@ import {
   type AccountResources,
   type ResourcePool,
   getAvailableUnits,
-} from '@app/core/resources';
+} from '@app/core/chain/resources';
 
 const RECOVERY_WINDOW_MS = BigInt(millisecondsInDay);
 

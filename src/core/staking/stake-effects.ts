@@ -1,15 +1,15 @@
 import {millisecondsInDay} from 'date-fns/constants';
 
+import {maxBigInt} from '@app/core/bigint-math';
 import {
   type Account,
   type Resource,
   type Unstake,
   getTotalStakedSun,
   sumUnstakes,
-} from '@app/core/account';
-import {maxBigInt} from '@app/core/bigint-math';
-import {isUnstakeMatured} from '@app/core/staking-limits';
-import {SUN_PER_TRX} from '@app/core/token';
+} from '@app/core/chain/account';
+import {isUnstakeMatured} from '@app/core/staking/staking-limits';
+import {SUN_PER_TRX} from '@app/core/tokens/token';
 import {type TransactionFacts, getFact} from '@app/core/transaction/facts';
 
 import {convertStakeToUnits} from './resource-conversion';

@@ -1,4 +1,4 @@
-import {type Account, getTotalStakedSun} from '@app/core/account';
+import {type Account, getTotalStakedSun} from '@app/core/chain/account';
 
 /** The stake of both resources that the account lends, and that it borrows. */
 export function getDelegationTotals({stake: {bandwidth, energy}}: Account) {

@@ -1,5 +1,5 @@
-import {getOwnedSun, getTotalStakedSun} from '@app/core/account';
-import {getVotePower} from '@app/core/staking-limits';
+import {getOwnedSun, getTotalStakedSun} from '@app/core/chain/account';
+import {getVotePower} from '@app/core/staking/staking-limits';
 import {HOUR_MS} from '@dev/node/time-units';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';

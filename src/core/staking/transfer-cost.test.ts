@@ -1,5 +1,5 @@
 import {BURN_ADDRESS} from '@app/core/address';
-import {OWNER_PERMISSION_ID} from '@app/core/permissions';
+import {OWNER_PERMISSION_ID} from '@app/core/chain/permissions';
 import {computeBandwidthUnits} from '@app/core/transaction/fee';
 
 import {TRX_TRANSFER_COST, computeTokenTransferCost} from './transfer-cost';

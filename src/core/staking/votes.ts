@@ -1,7 +1,7 @@
-import type {Account, Vote} from '@app/core/account';
 import {maxBigInt, sumBigInts} from '@app/core/bigint-math';
-import {getVotePower} from '@app/core/staking-limits';
-import {SUN_PER_TRX} from '@app/core/token';
+import type {Account, Vote} from '@app/core/chain/account';
+import {getVotePower} from '@app/core/staking/staking-limits';
+import {SUN_PER_TRX} from '@app/core/tokens/token';
 
 export function sumVotes(votes: readonly Vote[]): bigint {
   return sumBigInts(votes.map(vote => vote.count));

@@ -1,5 +1,5 @@
 import {minBigInt} from '@app/core/bigint-math';
-import {TRX} from '@app/core/token';
+import {TRX} from '@app/core/tokens/token';
 
 import {type TransactionFacts, getBalanceSun} from './facts';
 import {type TransactionIntent, getSpentSun} from './intent';

@@ -6,9 +6,9 @@ import {
 } from '@bufbuild/protobuf';
 import {hexToBytes} from '@noble/hashes/utils.js';
 
-import type {Resource} from '@app/core/account';
 import {decodeAddress} from '@app/core/address';
-import {encodeTransferCall} from '@app/core/trc20';
+import type {Resource} from '@app/core/chain/account';
+import {encodeTransferCall} from '@app/core/chain/trc20';
 
 import type {TransactionIntent} from './intent';
 import * as protocol from './tron_pb';

@@ -1,12 +1,12 @@
 import {isValidAddress} from '@app/core/address';
 import {sumBigInts} from '@app/core/bigint-math';
-import {BLOCK_INTERVAL_MS} from '@app/core/block';
-import type {Delegation} from '@app/core/delegation';
+import {BLOCK_INTERVAL_MS} from '@app/core/chain/block';
+import type {Delegation} from '@app/core/chain/delegation';
 import {
   MIN_STAKE_SUN,
   getLockDurationMs,
   isDelegationLocked,
-} from '@app/core/staking-limits';
+} from '@app/core/staking/staking-limits';
 
 import {type TransactionFacts, getFact} from './facts';
 import type {IntentOf} from './intent';

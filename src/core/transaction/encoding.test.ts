@@ -2,8 +2,8 @@ import {bytesToHex} from '@noble/hashes/utils.js';
 import fc from 'fast-check';
 import {TronWeb, utils} from 'tronweb';
 
-import {MAX_UINT256} from '@app/core/abi';
 import {encodeAddress} from '@app/core/address';
+import {MAX_UINT256} from '@app/core/chain/abi';
 
 import {
   type TransactionHeader,

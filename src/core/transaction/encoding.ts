@@ -3,7 +3,7 @@ import {BinaryWriter, WireType} from '@bufbuild/protobuf/wire';
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, hexToBytes, utf8ToBytes} from '@noble/hashes/utils.js';
 
-import type {BlockHeader} from '@app/core/block';
+import type {BlockHeader} from '@app/core/chain/block';
 
 import {encodeContractParameter} from './contract-parameter';
 import {CONTRACT_TYPES} from './contract-types';

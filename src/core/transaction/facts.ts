@@ -1,9 +1,9 @@
-import type {Account} from '@app/core/account';
-import type {ChainParameters} from '@app/core/chain-parameters';
-import type {ContractCallResult} from '@app/core/contract-call';
-import type {Delegation} from '@app/core/delegation';
-import type {BlacklistStatus} from '@app/core/recipient-check';
-import type {AccountResources} from '@app/core/resources';
+import type {Account} from '@app/core/chain/account';
+import type {ChainParameters} from '@app/core/chain/chain-parameters';
+import type {ContractCallResult} from '@app/core/chain/contract-call';
+import type {Delegation} from '@app/core/chain/delegation';
+import type {AccountResources} from '@app/core/chain/resources';
+import type {BlacklistStatus} from '@app/core/recipients/recipient-check';
 
 import type {IntentOf, TransactionIntent} from './intent';
 

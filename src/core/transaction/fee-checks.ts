@@ -1,6 +1,6 @@
-import type {AccountResources} from '@app/core/resources';
+import type {AccountResources} from '@app/core/chain/resources';
 import {computeRecoveryDurationMs} from '@app/core/staking/resource-recovery';
-import {SUN_PER_TRX} from '@app/core/token';
+import {SUN_PER_TRX} from '@app/core/tokens/token';
 
 import type {FeeEstimate} from './fee';
 

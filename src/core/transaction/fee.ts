@@ -2,8 +2,8 @@ import {maxBigInt, minBigInt} from '@app/core/bigint-math';
 import {
   OWNER_PERMISSION_ID,
   findSigningPermissionId,
-} from '@app/core/permissions';
-import {getAvailableUnits} from '@app/core/resources';
+} from '@app/core/chain/permissions';
+import {getAvailableUnits} from '@app/core/chain/resources';
 
 import {
   type TransactionHeader,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {resourceSchema, voteSchema} from '@app/core/account';
+import {resourceSchema, voteSchema} from '@app/core/chain/account';
 import {parseJson, stringifyJson} from '@app/core/json';
 
 const ownerAddress = v.string();

@@ -1,7 +1,7 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 
-import {type Operation} from '@app/core/index-records';
-import {TRX} from '@app/core/token';
+import {type Operation} from '@app/core/chain/index-records';
+import {TRX} from '@app/core/tokens/token';
 
 import type {IntentOf, TransactionIntent} from './intent';
 import {type TrackedTransaction, isPending} from './tracked-transaction';

@@ -1,5 +1,4 @@
-import type {Account} from '@app/core/account';
-import {sumVotes} from '@app/core/staking/votes';
+import type {Account} from '@app/core/chain/account';
 import {
   MAX_PENDING_UNSTAKE_COUNT,
   MAX_VOTED_REPRESENTATIVE_COUNT,
@@ -7,7 +6,8 @@ import {
   getNextClaimTimeMs,
   getVotePower,
   isUnstakeMatured,
-} from '@app/core/staking-limits';
+} from '@app/core/staking/staking-limits';
+import {sumVotes} from '@app/core/staking/votes';
 
 import {type TransactionFacts, getBalanceSun, getFact} from './facts';
 import type {IntentOf} from './intent';

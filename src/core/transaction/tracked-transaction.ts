@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {networkIdSchema} from '@app/core/network';
+import {networkIdSchema} from '@app/core/chain/network';
 
 import {transactionIntentSchema} from './intent';
 import {receiptSchema} from './receipt';

@@ -1,7 +1,7 @@
-import {decodeRevertReason} from '@app/core/abi';
 import {isValidAddress} from '@app/core/address';
-import {MAX_MEMO_BYTE_COUNT, isMemoTooLong} from '@app/core/memo';
-import {isVerifiedOnAnyNetwork} from '@app/core/verified-tokens';
+import {decodeRevertReason} from '@app/core/chain/abi';
+import {isVerifiedOnAnyNetwork} from '@app/core/tokens/verified-tokens';
+import {MAX_MEMO_BYTE_COUNT, isMemoTooLong} from '@app/core/transaction/memo';
 
 import {type TransactionFacts, getBalanceSun, getFact} from './facts';
 import {type IntentOf, getMemo} from './intent';

@@ -1,7 +1,7 @@
 import {
   findForeignSigners,
   findSigningPermissionId,
-} from '@app/core/permissions';
+} from '@app/core/chain/permissions';
 
 import {findDelegateIssue, findUndelegateIssue} from './delegation-rules';
 import {type TransactionFacts, getBalanceSun} from './facts';

@@ -3,9 +3,9 @@ import {useState} from 'react';
 
 import {FigureTile} from '@app/components/asset/figure-tile';
 import {PriceSection} from '@app/components/asset/price-section';
-import {formatCompactFiat} from '@app/core/fiat';
-import type {ChartRange} from '@app/core/price';
-import {TRX, type Token} from '@app/core/token';
+import {formatCompactFiat} from '@app/core/prices/fiat';
+import type {ChartRange} from '@app/core/prices/price';
+import {TRX, type Token} from '@app/core/tokens/token';
 import type {Fiat} from '@app/hooks/use-fiat';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePriceChart, useTokenSupply} from '@app/hooks/use-market-data';

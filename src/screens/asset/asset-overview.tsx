@@ -8,12 +8,12 @@ import {DetailRow} from '@app/components/ui/detail-row';
 import {Notice} from '@app/components/ui/notice';
 import {Panel} from '@app/components/ui/panel';
 import {Text} from '@app/components/ui/text';
-import {getTotalStakedSun, sumUnstakes} from '@app/core/account';
 import {formatTokenAmount} from '@app/core/amount-format';
-import {MAINNET_ID} from '@app/core/network';
-import {findPricedToken} from '@app/core/price-feeds';
-import {TRX} from '@app/core/token';
-import type {ClassifiedToken} from '@app/core/token-classification';
+import {getTotalStakedSun, sumUnstakes} from '@app/core/chain/account';
+import {MAINNET_ID} from '@app/core/chain/network';
+import {findPricedToken} from '@app/core/prices/price-feeds';
+import {TRX} from '@app/core/tokens/token';
+import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 import {useAccount} from '@app/hooks/use-account';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {

@@ -12,7 +12,7 @@ import {Header} from '@app/components/ui/header';
 import {IconButton} from '@app/components/ui/icon-button';
 import {Screen} from '@app/components/ui/screen';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
-import {TRX} from '@app/core/token';
+import {TRX} from '@app/core/tokens/token';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {usePollingOptions} from '@app/hooks/use-polling-options';

@@ -13,12 +13,12 @@ import {IconButton} from '@app/components/ui/icon-button';
 import {Notice} from '@app/components/ui/notice';
 import {Screen} from '@app/components/ui/screen';
 import {useToast} from '@app/components/ui/use-toast';
+import {getExplorerTransactionUrl} from '@app/core/chain/network';
 import {
   type HistoryEntry,
   getSavableAddress,
   getValuedAmount,
 } from '@app/core/history/history-entry';
-import {getExplorerTransactionUrl} from '@app/core/network';
 import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
 import {useLabeledAddresses} from '@app/hooks/use-address-label';
 import {useFiat} from '@app/hooks/use-fiat';

@@ -4,7 +4,7 @@ import {observer} from 'mobx-react-lite';
 import {AddressCard} from '@app/components/home/address-card';
 import {CardBalance} from '@app/components/home/card-balance';
 import {useToast} from '@app/components/ui/use-toast';
-import type {WalletAddress} from '@app/core/wallet';
+import type {WalletAddress} from '@app/core/keys/wallet';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {usePortfolio} from '@app/hooks/use-portfolio';

@@ -10,7 +10,7 @@ import {CardPager} from '@app/components/home/card-pager';
 import {PageIndicator} from '@app/components/home/page-indicator';
 import {useHaptics} from '@app/components/ui/native-ui-context';
 import {useToast} from '@app/components/ui/use-toast';
-import type {Wallet, WalletAddress} from '@app/core/wallet';
+import type {Wallet, WalletAddress} from '@app/core/keys/wallet';
 import {useStores} from '@app/hooks/use-stores';
 import {getDefaultAddressName} from '@app/i18n/default-address-name';
 import {t} from '@app/i18n/i18n';

@@ -1,7 +1,11 @@
 import type {BalanceText} from '@app/components/home/card-balance';
 import {formatRoundedAmount} from '@app/core/amount-format';
-import {formatFiat, formatPercent, formatSignedFiat} from '@app/core/fiat';
-import {TRX} from '@app/core/token';
+import {
+  formatFiat,
+  formatPercent,
+  formatSignedFiat,
+} from '@app/core/prices/fiat';
+import {TRX} from '@app/core/tokens/token';
 import type {PortfolioQuery} from '@app/hooks/use-portfolio';
 import {t} from '@app/i18n/i18n';
 import {getRateDateText} from '@app/i18n/rate-date-text';

@@ -1,6 +1,6 @@
 import {Notice} from '@app/components/ui/notice';
 import {StaleBanner} from '@app/components/ui/stale-banner';
-import {findOldestPriceTimeMs} from '@app/core/portfolio';
+import {findOldestPriceTimeMs} from '@app/core/tokens/portfolio';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import type {PortfolioQuery} from '@app/hooks/use-portfolio';
 import {useServices} from '@app/hooks/use-services';

@@ -5,7 +5,7 @@ import {IconTile} from '@app/components/ui/icon-tile';
 import {ListRow} from '@app/components/ui/list-row';
 import {Panel} from '@app/components/ui/panel';
 import {formatTrx} from '@app/core/amount-format';
-import {TRX} from '@app/core/token';
+import {TRX} from '@app/core/tokens/token';
 import type {Fiat} from '@app/hooks/use-fiat';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';

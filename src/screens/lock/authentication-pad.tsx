@@ -2,7 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {type ReactNode, useEffect, useRef, useState} from 'react';
 
 import {PasscodePad} from '@app/components/lock/passcode-pad';
-import {LOCKOUT_ATTEMPT_COUNT} from '@app/core/lockout';
+import {LOCKOUT_ATTEMPT_COUNT} from '@app/core/lock/lockout';
 import {useBiometryType} from '@app/hooks/use-biometry-type';
 import {useLockoutCountdown} from '@app/hooks/use-lockout-countdown';
 import {useStores} from '@app/hooks/use-stores';

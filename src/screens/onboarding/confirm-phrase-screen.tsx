@@ -7,7 +7,7 @@ import {useHaptics} from '@app/components/ui/native-ui-context';
 import {Notice} from '@app/components/ui/notice';
 import {PageTitle} from '@app/components/ui/page-title';
 import {Screen} from '@app/components/ui/screen';
-import {createBackupQuiz} from '@app/core/backup-quiz';
+import {createBackupQuiz} from '@app/core/keys/backup-quiz';
 import {useCaptureProtection} from '@app/hooks/use-capture-protection';
 import {useServices} from '@app/hooks/use-services';
 import {t} from '@app/i18n/i18n';

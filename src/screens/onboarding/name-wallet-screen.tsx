@@ -7,7 +7,7 @@ import {Notice} from '@app/components/ui/notice';
 import {PageTitle} from '@app/components/ui/page-title';
 import {Screen} from '@app/components/ui/screen';
 import {TextField} from '@app/components/ui/text-field';
-import {type LabelError, parseLabel} from '@app/core/label';
+import {type LabelError, parseLabel} from '@app/core/text/label';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import {getLabelErrorMessage} from '@app/i18n/label-error-message';

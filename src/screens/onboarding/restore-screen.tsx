@@ -14,7 +14,7 @@ import {useToast} from '@app/components/ui/use-toast';
 import {
   createAddressDeriver,
   deriveAccountPublicKey,
-} from '@app/core/derivation';
+} from '@app/core/keys/derivation';
 import {
   MAX_MNEMONIC_TEXT_LENGTH,
   type MnemonicError,

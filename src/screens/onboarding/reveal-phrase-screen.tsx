@@ -7,7 +7,7 @@ import {Button} from '@app/components/ui/button';
 import {Header} from '@app/components/ui/header';
 import {Notice} from '@app/components/ui/notice';
 import {Screen} from '@app/components/ui/screen';
-import type {Wallet} from '@app/core/wallet';
+import type {Wallet} from '@app/core/keys/wallet';
 import {useAuthentication} from '@app/hooks/use-authentication';
 import {useCaptureProtection} from '@app/hooks/use-capture-protection';
 import {useStores} from '@app/hooks/use-stores';

@@ -9,7 +9,7 @@ import {ReviewNotice} from '@app/components/review/review-notice';
 import {Header} from '@app/components/ui/header';
 import {Screen} from '@app/components/ui/screen';
 import {formatTokenAmount} from '@app/core/amount-format';
-import {TRX} from '@app/core/token';
+import {TRX} from '@app/core/tokens/token';
 import {parseIntent, serializeIntent} from '@app/core/transaction/intent';
 import {isMissingTrxIssue} from '@app/core/transaction/issue';
 import {

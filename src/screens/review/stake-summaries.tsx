@@ -7,8 +7,8 @@ import {StakingHero} from '@app/components/review/staking-hero';
 import {DetailRow} from '@app/components/ui/detail-row';
 import {Notice} from '@app/components/ui/notice';
 import {Panel} from '@app/components/ui/panel';
-import {RESOURCES} from '@app/core/account';
 import {formatTrx} from '@app/core/amount-format';
+import {RESOURCES} from '@app/core/chain/account';
 import {
   computeCancelEffect,
   computeStakeEffect,

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import type {ClassifiedToken} from '@app/core/token-classification';
+import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 import {findHighFeeCause} from '@app/core/transaction/fee-checks';
 import type {TransactionIntent} from '@app/core/transaction/intent';
 import {isMissingTrxIssue} from '@app/core/transaction/issue';

@@ -11,7 +11,7 @@ import type {PaymentRequest} from '@app/core/payment-request';
 import {
   type RecipientInput,
   parseRecipientInput,
-} from '@app/core/recipient-input';
+} from '@app/core/recipients/recipient-input';
 import {useCameraPermission} from '@app/hooks/use-camera-permission';
 import {useClipboardReader} from '@app/hooks/use-clipboard-reader';
 import {useServices} from '@app/hooks/use-services';

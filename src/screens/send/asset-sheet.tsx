@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 
 import {Sheet} from '@app/components/ui/sheet';
-import {selectToken} from '@app/core/send-draft';
+import {selectToken} from '@app/core/transaction/send-draft';
 import {t} from '@app/i18n/i18n';
 
 import {AssetPicker} from './asset-picker';

@@ -16,10 +16,13 @@ import {useToast} from '@app/components/ui/use-toast';
 import {shortenAddress} from '@app/core/address';
 import {parseAmount} from '@app/core/amount';
 import {formatPlainAmount, formatTokenAmount} from '@app/core/amount-format';
-import {createPaymentIntent, getAmountText} from '@app/core/send-draft';
-import {TRX, type Token} from '@app/core/token';
+import {TRX, type Token} from '@app/core/tokens/token';
 import {isMissingTrxIssue} from '@app/core/transaction/issue';
 import type {PaymentIntent} from '@app/core/transaction/payment';
+import {
+  createPaymentIntent,
+  getAmountText,
+} from '@app/core/transaction/send-draft';
 import {useAddressLabel} from '@app/hooks/use-address-label';
 import {useChainParameters} from '@app/hooks/use-chain-parameters';
 import {useClipboardReader} from '@app/hooks/use-clipboard-reader';

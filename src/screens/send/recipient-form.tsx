@@ -10,12 +10,15 @@ import {RecipientList} from '@app/components/send/recipient-list';
 import {Button} from '@app/components/ui/button';
 import {EmptyState} from '@app/components/ui/empty-state';
 import {Screen} from '@app/components/ui/screen';
-import {type LabeledAddress, searchAddresses} from '@app/core/labeled-address';
 import type {PaymentRequest} from '@app/core/payment-request';
+import {
+  type LabeledAddress,
+  searchAddresses,
+} from '@app/core/recipients/labeled-address';
 import {
   type RecipientInput,
   parseRecipientInput,
-} from '@app/core/recipient-input';
+} from '@app/core/recipients/recipient-input';
 import {useAccount} from '@app/hooks/use-account';
 import {useClipboardReader} from '@app/hooks/use-clipboard-reader';
 import {useLookalikeCheck} from '@app/hooks/use-recipient-check';

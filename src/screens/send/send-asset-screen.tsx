@@ -1,6 +1,6 @@
 import {Header} from '@app/components/ui/header';
 import {Screen} from '@app/components/ui/screen';
-import {selectToken} from '@app/core/send-draft';
+import {selectToken} from '@app/core/transaction/send-draft';
 import {t} from '@app/i18n/i18n';
 import type {SendScreenProps} from '@app/navigation/send-routes';
 import {NetworkBadge} from '@app/screens/common/network-badge';

@@ -7,7 +7,7 @@ import {
   useState,
 } from 'react';
 
-import type {SendDraft} from '@app/core/send-draft';
+import type {SendDraft} from '@app/core/transaction/send-draft';
 
 type SendDraftSetter = Dispatch<SetStateAction<SendDraft>>;
 

@@ -1,7 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
-import {parseRecipientInput} from '@app/core/recipient-input';
-import type {SendDraft} from '@app/core/send-draft';
+import {parseRecipientInput} from '@app/core/recipients/recipient-input';
+import type {SendDraft} from '@app/core/transaction/send-draft';
 import type {RootScreenProps} from '@app/navigation/root-routes';
 import {STACK_OPTIONS} from '@app/navigation/screen-options';
 import type {SendRoutes} from '@app/navigation/send-routes';

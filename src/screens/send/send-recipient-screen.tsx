@@ -9,7 +9,7 @@ import {
   applyPaymentRequest,
   getRequestedTokenId,
   hasPaymentDetails,
-} from '@app/core/send-draft';
+} from '@app/core/transaction/send-draft';
 import {useTokenClassifier} from '@app/hooks/use-token';
 import {t} from '@app/i18n/i18n';
 import type {SendScreenProps} from '@app/navigation/send-routes';

@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 
-import {parseApiKey, parseServerUrl} from '@app/core/node-settings';
+import {parseApiKey, parseServerUrl} from '@app/core/chain/node-settings';
 import type {Result} from '@app/core/result';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';

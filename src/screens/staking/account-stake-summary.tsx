@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 
 import {StakeSummaryPanel} from '@app/components/staking/stake-summary-panel';
-import type {Account} from '@app/core/account';
+import type {Account} from '@app/core/chain/account';
 import {getWithdrawableSun} from '@app/core/staking/stake-effects';
 import {useBlockTime} from '@app/hooks/use-block-time';
 import {useStores} from '@app/hooks/use-stores';

@@ -18,7 +18,7 @@ import {
   convertStakeToUnits,
   convertUnitsToStakeSun,
 } from '@app/core/staking/resource-conversion';
-import {TRX} from '@app/core/token';
+import {TRX} from '@app/core/tokens/token';
 import {useAccountResources} from '@app/hooks/use-account';
 import {useAddressLabel} from '@app/hooks/use-address-label';
 import {useChainParameters} from '@app/hooks/use-chain-parameters';

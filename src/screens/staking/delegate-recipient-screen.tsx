@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {EMPTY_RECIPIENT_INPUT} from '@app/core/recipient-input';
+import {EMPTY_RECIPIENT_INPUT} from '@app/core/recipients/recipient-input';
 import {t} from '@app/i18n/i18n';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
 import {FlowHeader} from '@app/screens/common/flow-header';

@@ -2,7 +2,7 @@ import {observer} from 'mobx-react-lite';
 
 import {RewardsPanel} from '@app/components/staking/rewards-panel';
 import {UnstakesPanel} from '@app/components/staking/unstakes-panel';
-import type {Account} from '@app/core/account';
+import type {Account} from '@app/core/chain/account';
 import {useBlockTime} from '@app/hooks/use-block-time';
 import type {CachedQuery} from '@app/hooks/use-cached-query';
 import {useStores} from '@app/hooks/use-stores';

@@ -15,7 +15,7 @@ import {List} from '@app/components/ui/list';
 import {Notice} from '@app/components/ui/notice';
 import {SearchField} from '@app/components/ui/search-field';
 import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
-import type {Vote} from '@app/core/account';
+import type {Vote} from '@app/core/chain/account';
 import {
   type RankedRepresentative,
   computeRewardPerVoteSun,

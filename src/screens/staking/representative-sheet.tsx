@@ -6,7 +6,7 @@ import {DetailRow} from '@app/components/ui/detail-row';
 import {Panel} from '@app/components/ui/panel';
 import {Sheet} from '@app/components/ui/sheet';
 import {Text} from '@app/components/ui/text';
-import type {Vote} from '@app/core/account';
+import type {Vote} from '@app/core/chain/account';
 import {
   type RankedRepresentative,
   computeRewardPerVoteSun,

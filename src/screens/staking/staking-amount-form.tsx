@@ -9,7 +9,7 @@ import {Notice} from '@app/components/ui/notice';
 import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
 import {useToast} from '@app/components/ui/use-toast';
 import {formatTrx} from '@app/core/amount-format';
-import {TRX, type Token} from '@app/core/token';
+import {TRX, type Token} from '@app/core/tokens/token';
 import type {IntentOf} from '@app/core/transaction/intent';
 import {type IntentIssue, isMissingTrxIssue} from '@app/core/transaction/issue';
 import {useClipboardReader} from '@app/hooks/use-clipboard-reader';

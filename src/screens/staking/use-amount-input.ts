@@ -2,7 +2,7 @@ import {useState} from 'react';
 
 import {parseAmount} from '@app/core/amount';
 import {formatPlainAmount} from '@app/core/amount-format';
-import {TRX, type Token} from '@app/core/token';
+import {TRX, type Token} from '@app/core/tokens/token';
 
 /** The text of an amount keypad. `amount` is in the base units of `unit`, and 0 while the text is incomplete. */
 export function useAmountInput(

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import type {Resource} from '@app/core/account';
+import type {Resource} from '@app/core/chain/account';
 import {useAccount} from '@app/hooks/use-account';
 
 /** The resource that a form acts on. It starts at Energy, unless only Bandwidth has undelegated stake. */

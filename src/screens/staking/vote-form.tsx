@@ -5,22 +5,22 @@ import {VotePowerPanel} from '@app/components/staking/vote-power-panel';
 import {Button} from '@app/components/ui/button';
 import {Screen} from '@app/components/ui/screen';
 import {useToast} from '@app/components/ui/use-toast';
-import type {Account, Vote} from '@app/core/account';
 import {maxBigInt} from '@app/core/bigint-math';
+import type {Account, Vote} from '@app/core/chain/account';
 import {
   type RankedRepresentative,
   appendUnlistedRepresentatives,
 } from '@app/core/staking/representative-ranking';
+import {
+  MAX_VOTED_REPRESENTATIVE_COUNT,
+  getVotePower,
+} from '@app/core/staking/staking-limits';
 import {
   omitZeroVotes,
   splitVotesEvenly,
   sumVotes,
   upsertVote,
 } from '@app/core/staking/votes';
-import {
-  MAX_VOTED_REPRESENTATIVE_COUNT,
-  getVotePower,
-} from '@app/core/staking-limits';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import type {RepresentativeView} from '@app/navigation/staking-routes';

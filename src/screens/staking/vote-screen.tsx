@@ -6,7 +6,7 @@ import {ErrorState} from '@app/components/ui/error-state';
 import {Screen} from '@app/components/ui/screen';
 import {Skeleton} from '@app/components/ui/skeleton';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
-import {getVotePower} from '@app/core/staking-limits';
+import {getVotePower} from '@app/core/staking/staking-limits';
 import {useAccount} from '@app/hooks/use-account';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePermissionCheck} from '@app/hooks/use-permission-check';

@@ -11,9 +11,12 @@ import {Panel} from '@app/components/ui/panel';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {Text} from '@app/components/ui/text';
 import {useToast} from '@app/components/ui/use-toast';
-import {extractAddress, resemblesMnemonic} from '@app/core/address-input';
-import {stripInvisibleCharacters} from '@app/core/invisible-characters';
-import type {Token} from '@app/core/token';
+import {
+  extractAddress,
+  resemblesMnemonic,
+} from '@app/core/recipients/address-input';
+import {stripInvisibleCharacters} from '@app/core/text/invisible-characters';
+import type {Token} from '@app/core/tokens/token';
 import {useClipboardReader} from '@app/hooks/use-clipboard-reader';
 import {useStores} from '@app/hooks/use-stores';
 import {useTokenClassifier} from '@app/hooks/use-token';

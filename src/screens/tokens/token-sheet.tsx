@@ -7,7 +7,7 @@ import {Notice} from '@app/components/ui/notice';
 import {Sheet} from '@app/components/ui/sheet';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {useToast} from '@app/components/ui/use-toast';
-import type {ClassifiedToken} from '@app/core/token-classification';
+import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useStores} from '@app/hooks/use-stores';
 import {useToken, useTokenClassifier} from '@app/hooks/use-token';

@@ -10,7 +10,7 @@ import {ListRow} from '@app/components/ui/list-row';
 import {Screen} from '@app/components/ui/screen';
 import {WalletThumbnail} from '@app/components/ui/wallet-thumbnail';
 import {shortenAddress} from '@app/core/address';
-import type {WalletAddress} from '@app/core/wallet';
+import type {WalletAddress} from '@app/core/keys/wallet';
 import {useAddressScan} from '@app/hooks/use-address-scan';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';

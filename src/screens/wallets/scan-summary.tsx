@@ -9,7 +9,7 @@ import {Notice} from '@app/components/ui/notice';
 import {Text} from '@app/components/ui/text';
 import {useAnnouncement} from '@app/components/ui/use-announcement';
 import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
-import {ChainError} from '@app/core/chain-error';
+import {ChainError} from '@app/core/chain/chain-error';
 import type {ScanState} from '@app/hooks/use-address-scan';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';

@@ -1,4 +1,4 @@
-import type {Wallet, WalletAddress} from '@app/core/wallet';
+import type {Wallet, WalletAddress} from '@app/core/keys/wallet';
 
 export type WalletListItem = {key: string; wallet: Wallet} & (
   {kind: 'heading' | 'actions'} | {kind: 'address'; address: WalletAddress}

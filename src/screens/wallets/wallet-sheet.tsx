@@ -7,7 +7,7 @@ import {useToast} from '@app/components/ui/use-toast';
 import {DeleteWalletForm} from '@app/components/wallets/delete-wallet-form';
 import {RenameForm} from '@app/components/wallets/rename-form';
 import {WalletMenu} from '@app/components/wallets/wallet-menu';
-import type {Wallet, WalletAddress} from '@app/core/wallet';
+import type {Wallet, WalletAddress} from '@app/core/keys/wallet';
 import {useAuthentication} from '@app/hooks/use-authentication';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';

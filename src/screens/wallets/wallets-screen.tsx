@@ -16,7 +16,7 @@ import {useToast} from '@app/components/ui/use-toast';
 import {AddWalletSheet} from '@app/components/wallets/add-wallet-sheet';
 import {WalletActions} from '@app/components/wallets/wallet-actions';
 import {WalletHeading} from '@app/components/wallets/wallet-heading';
-import {searchWallets} from '@app/core/wallet-search';
+import {searchWallets} from '@app/core/keys/wallet-search';
 import {useStores} from '@app/hooks/use-stores';
 import {getDefaultAddressName} from '@app/i18n/default-address-name';
 import {t} from '@app/i18n/i18n';

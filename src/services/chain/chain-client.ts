@@ -1,17 +1,20 @@
-import type {Account, Resource} from '@app/core/account';
-import type {BlockHeader} from '@app/core/block';
-import type {ChainParameters} from '@app/core/chain-parameters';
-import type {ContractCall, ContractCallResult} from '@app/core/contract-call';
-import type {Delegation} from '@app/core/delegation';
+import type {Account, Resource} from '@app/core/chain/account';
+import type {BlockHeader} from '@app/core/chain/block';
+import type {ChainParameters} from '@app/core/chain/chain-parameters';
+import type {
+  ContractCall,
+  ContractCallResult,
+} from '@app/core/chain/contract-call';
+import type {Delegation} from '@app/core/chain/delegation';
 import type {
   IndexedTransaction,
   InternalTransfer,
   TokenEvent,
-} from '@app/core/index-records';
-import type {NetworkId} from '@app/core/network';
-import type {Representative} from '@app/core/representative';
-import type {AccountResources} from '@app/core/resources';
-import type {Token, TokenBalance} from '@app/core/token';
+} from '@app/core/chain/index-records';
+import type {NetworkId} from '@app/core/chain/network';
+import type {Representative} from '@app/core/chain/representative';
+import type {AccountResources} from '@app/core/chain/resources';
+import type {Token, TokenBalance} from '@app/core/tokens/token';
 import type {Receipt} from '@app/core/transaction/receipt';
 
 export interface RequestOptions {

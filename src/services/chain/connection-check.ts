@@ -1,6 +1,6 @@
 import {BURN_ADDRESS} from '@app/core/address';
-import {ChainError, type ChainErrorCode} from '@app/core/chain-error';
-import {getNetworkId} from '@app/core/network';
+import {ChainError, type ChainErrorCode} from '@app/core/chain/chain-error';
+import {getNetworkId} from '@app/core/chain/network';
 import type {Result} from '@app/core/result';
 
 import type {ChainClient} from './chain-client';

@@ -1,7 +1,7 @@
 import type * as v from 'valibot';
 
-import type {BlockHeader} from '@app/core/block';
-import type {ContractCall} from '@app/core/contract-call';
+import type {BlockHeader} from '@app/core/chain/block';
+import type {ContractCall} from '@app/core/chain/contract-call';
 
 import {broadcastReplySchema, broadcastWithRetry} from './broadcast';
 import type {ChainClient, NodeType, RequestOptions} from './chain-client';

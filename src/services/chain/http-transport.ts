@@ -1,7 +1,7 @@
 import {parse as parseLosslessJson} from 'lossless-json';
 import * as v from 'valibot';
 
-import {ChainError} from '@app/core/chain-error';
+import {ChainError} from '@app/core/chain/chain-error';
 import type {Clock} from '@app/services/device/clock';
 
 import type {RequestOptions} from './chain-client';

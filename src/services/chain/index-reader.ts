@@ -1,7 +1,7 @@
 import type * as v from 'valibot';
 
-import {ChainError} from '@app/core/chain-error';
-import type {TokenBalance} from '@app/core/token';
+import {ChainError} from '@app/core/chain/chain-error';
+import type {TokenBalance} from '@app/core/tokens/token';
 
 import type {
   ChainClient,

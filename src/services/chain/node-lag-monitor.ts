@@ -1,7 +1,7 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 
-import type {BlockHeader} from '@app/core/block';
-import {ChainError} from '@app/core/chain-error';
+import type {BlockHeader} from '@app/core/chain/block';
+import {ChainError} from '@app/core/chain/chain-error';
 import type {Clock} from '@app/services/device/clock';
 
 /** 100 blocks: far more than a maintenance pause, and than the solidity node's usual minute. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {ChainError} from '@app/core/chain-error';
+import {ChainError} from '@app/core/chain/chain-error';
 
 import {createNextCursor, getFingerprint} from './page-cursor';
 

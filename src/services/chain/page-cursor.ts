@@ -4,7 +4,7 @@
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
 
-import {ChainError} from '@app/core/chain-error';
+import {ChainError} from '@app/core/chain/chain-error';
 
 const SEPARATOR = ' ';
 const DIGEST_BYTE_COUNT = 6;

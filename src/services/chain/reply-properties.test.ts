@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 
-import {accountSchema} from '@app/core/account';
-import {ChainError} from '@app/core/chain-error';
+import {accountSchema} from '@app/core/chain/account';
+import {ChainError} from '@app/core/chain/chain-error';
 import {
   indexedTransactionSchema,
   internalTransferSchema,
   tokenEventSchema,
-} from '@app/core/index-records';
+} from '@app/core/chain/index-records';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {
   INTERNAL_TRANSFER_ROW,

@@ -1,16 +1,16 @@
-import {decodeString, decodeUint} from '@app/core/abi';
 import {BURN_ADDRESS} from '@app/core/address';
-import {ChainError} from '@app/core/chain-error';
-import type {BlacklistStatus} from '@app/core/recipient-check';
-import type {Result} from '@app/core/result';
-import {MAX_TOKEN_DECIMALS, type Token} from '@app/core/token';
-import {sanitizeToken} from '@app/core/token-text';
-import type {IntentOf} from '@app/core/transaction/intent';
+import {decodeString, decodeUint} from '@app/core/chain/abi';
+import {ChainError} from '@app/core/chain/chain-error';
 import {
   TRC20_SELECTORS,
   encodeBalanceOfCall,
   encodeIsBlackListedCall,
-} from '@app/core/trc20';
+} from '@app/core/chain/trc20';
+import type {BlacklistStatus} from '@app/core/recipients/recipient-check';
+import type {Result} from '@app/core/result';
+import {MAX_TOKEN_DECIMALS, type Token} from '@app/core/tokens/token';
+import {sanitizeToken} from '@app/core/tokens/token-text';
+import type {IntentOf} from '@app/core/transaction/intent';
 
 import type {ChainClient, RequestOptions} from './chain-client';
 

@@ -1,5 +1,5 @@
-import {SELECTOR_HEX_LENGTH, decodeUint} from '@app/core/abi';
-import type {ContractCallResult} from '@app/core/contract-call';
+import {SELECTOR_HEX_LENGTH, decodeUint} from '@app/core/chain/abi';
+import type {ContractCallResult} from '@app/core/chain/contract-call';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {createClientWithReply} from '@test/support/stub-chain-client';
 

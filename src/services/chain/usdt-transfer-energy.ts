@@ -1,6 +1,6 @@
-import {ChainError} from '@app/core/chain-error';
-import {encodeTransferCall} from '@app/core/trc20';
-import {findUsdt} from '@app/core/verified-tokens';
+import {ChainError} from '@app/core/chain/chain-error';
+import {encodeTransferCall} from '@app/core/chain/trc20';
+import {findUsdt} from '@app/core/tokens/verified-tokens';
 
 import type {ChainClient} from './chain-client';
 

@@ -1,4 +1,4 @@
-import type {BiometryType} from '@app/core/biometry-type';
+import type {BiometryType} from '@app/core/lock/biometry-type';
 
 export interface BiometricPrompt {
   title: string;

@@ -1,6 +1,6 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 
-import {ChainError} from '@app/core/chain-error';
+import {ChainError} from '@app/core/chain/chain-error';
 import {
   type ListSegment,
   type TimedRow,

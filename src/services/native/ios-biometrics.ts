@@ -10,7 +10,7 @@ import {
 } from 'react-native-keychain';
 import * as v from 'valibot';
 
-import type {BiometryType} from '@app/core/biometry-type';
+import type {BiometryType} from '@app/core/lock/biometry-type';
 import type {
   BiometricPrompt,
   BiometricRelease,

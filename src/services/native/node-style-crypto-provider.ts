@@ -1,4 +1,4 @@
-import type {CryptoProvider} from '@app/core/crypto-provider';
+import type {CryptoProvider} from '@app/core/keys/crypto-provider';
 
 type KeyCallback = (error: Error | null, key?: Uint8Array) => void;
 

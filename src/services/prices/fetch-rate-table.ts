@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {type RateTable, rateTableSchema} from '@app/core/fx-rates';
+import {type RateTable, rateTableSchema} from '@app/core/prices/fx-rates';
 
 const TIMEOUT_MS = 10_000;
 const MAX_REPLY_LENGTH = 100_000;

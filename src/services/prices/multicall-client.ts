@@ -1,11 +1,11 @@
 import {BURN_ADDRESS} from '@app/core/address';
-import {ChainError} from '@app/core/chain-error';
+import {ChainError} from '@app/core/chain/chain-error';
 import {
   type Subcall,
   type SubcallResult,
   decodeAggregate3Result,
   encodeAggregate3Call,
-} from '@app/core/multicall';
+} from '@app/core/chain/multicall';
 
 import type {ChainClient} from '../chain/chain-client';
 

@@ -1,7 +1,11 @@
 import * as v from 'valibot';
 
-import {WORD_HEX_LENGTH, decodeRevertReason, decodeUint} from '@app/core/abi';
-import type {Subcall} from '@app/core/multicall';
+import {
+  WORD_HEX_LENGTH,
+  decodeRevertReason,
+  decodeUint,
+} from '@app/core/chain/abi';
+import type {Subcall} from '@app/core/chain/multicall';
 import {
   FEED_SELECTORS,
   type Round,
@@ -10,7 +14,7 @@ import {
   encodeGetRoundDataCall,
   isValidRound,
   roundSchema,
-} from '@app/core/oracle-round';
+} from '@app/core/prices/oracle-round';
 
 import {type SubcallResults, getReturnData} from './multicall-client';
 import type {CacheStorage} from '../storage/cache-storage';

@@ -1,5 +1,5 @@
-import {ChainError} from '@app/core/chain-error';
-import {PRICED_SYMBOLS} from '@app/core/price-feeds';
+import {ChainError} from '@app/core/chain/chain-error';
+import {PRICED_SYMBOLS} from '@app/core/prices/price-feeds';
 import bundledRates from '@assets/fiat-rates.json';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@dev/node/time-units';
 import {FakeOracle} from '@test/support/fake-oracle';

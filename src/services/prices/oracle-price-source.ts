@@ -1,12 +1,16 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import Decimal from 'decimal.js';
 
-import {ChainError} from '@app/core/chain-error';
-import {computeChange} from '@app/core/fiat';
-import {BUNDLED_RATE_TABLE, listFxRates} from '@app/core/fx-rates';
-import {type Round, isUsableRound, isValidRound} from '@app/core/oracle-round';
-import {CHART_DURATION_MS, type ChartPoint} from '@app/core/price';
-import {type RoundRange, sampleRoundIds} from '@app/core/round-search';
+import {ChainError} from '@app/core/chain/chain-error';
+import {computeChange} from '@app/core/prices/fiat';
+import {BUNDLED_RATE_TABLE, listFxRates} from '@app/core/prices/fx-rates';
+import {
+  type Round,
+  isUsableRound,
+  isValidRound,
+} from '@app/core/prices/oracle-round';
+import {CHART_DURATION_MS, type ChartPoint} from '@app/core/prices/price';
+import {type RoundRange, sampleRoundIds} from '@app/core/prices/round-search';
 
 import {fetchRateTable} from './fetch-rate-table';
 import {MulticallClient} from './multicall-client';

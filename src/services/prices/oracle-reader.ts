@@ -1,12 +1,16 @@
-import {decodeUint} from '@app/core/abi';
-import {ChainError} from '@app/core/chain-error';
-import {type Round, type RoundId, isUsableRound} from '@app/core/oracle-round';
-import {getPriceFeeds} from '@app/core/price-feeds';
+import {decodeUint} from '@app/core/chain/abi';
+import {ChainError} from '@app/core/chain/chain-error';
+import {
+  type Round,
+  type RoundId,
+  isUsableRound,
+} from '@app/core/prices/oracle-round';
+import {getPriceFeeds} from '@app/core/prices/price-feeds';
 import {
   type SearchTarget,
   listSuccessorIds,
   planSearchStep,
-} from '@app/core/round-search';
+} from '@app/core/prices/round-search';
 
 import {
   BLOCK_TIME_CALL,

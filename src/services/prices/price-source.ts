@@ -1,4 +1,9 @@
-import type {ChartPoint, ChartRange, FxRate, Price} from '@app/core/price';
+import type {
+  ChartPoint,
+  ChartRange,
+  FxRate,
+  Price,
+} from '@app/core/prices/price';
 
 /** Takes only the symbols of verified tokens: any contract can declare any symbol. */
 export interface PriceSource {

@@ -1,5 +1,5 @@
-import type {AddressDeriver} from '@app/core/derivation';
-import {checkPermissions} from '@app/core/permissions';
+import {checkPermissions} from '@app/core/chain/permissions';
+import type {AddressDeriver} from '@app/core/keys/derivation';
 
 import type {ChainClient, RequestOptions} from '../chain/chain-client';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {LOCKOUT_ATTEMPT_COUNT, computeLockoutMs} from '@app/core/lockout';
+import {LOCKOUT_ATTEMPT_COUNT, computeLockoutMs} from '@app/core/lock/lockout';
 
 import {DamagedRecordError, readRecord, writeRecord} from './keystore-record';
 import type {SecurityServices} from './security-services';

@@ -1,7 +1,7 @@
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 
-import type {CryptoProvider} from '@app/core/crypto-provider';
+import type {CryptoProvider} from '@app/core/keys/crypto-provider';
 
 import {KEYSTORE_SCHEMA_VERSION} from './keystore-record';
 import type {SecurityServices} from './security-services';

@@ -1,6 +1,6 @@
 import {computeAddress} from '@app/core/address';
-import {derivePrivateKey} from '@app/core/derivation';
-import type {WalletAddress} from '@app/core/wallet';
+import {derivePrivateKey} from '@app/core/keys/derivation';
+import type {WalletAddress} from '@app/core/keys/wallet';
 
 import type {SecurityServices} from './security-services';
 import {readMnemonic} from './wallet-record';

@@ -1,4 +1,4 @@
-import type {CryptoProvider} from '@app/core/crypto-provider';
+import type {CryptoProvider} from '@app/core/keys/crypto-provider';
 import {createFakeAesCipher} from '@dev/fakes/fake-aes-cipher';
 import {createFakeCryptoProvider} from '@dev/fakes/fake-crypto-provider';
 

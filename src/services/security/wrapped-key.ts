@@ -1,7 +1,10 @@
 import {bytesToHex, hexToBytes, utf8ToBytes} from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 
-import type {CryptoProvider, ScryptParameters} from '@app/core/crypto-provider';
+import type {
+  CryptoProvider,
+  ScryptParameters,
+} from '@app/core/keys/crypto-provider';
 
 import {
   decryptValue,

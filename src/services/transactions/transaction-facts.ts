@@ -1,12 +1,12 @@
-import {WORD_HEX_LENGTH, decodeUint} from '@app/core/abi';
+import {WORD_HEX_LENGTH, decodeUint} from '@app/core/chain/abi';
+import {encodeBalanceOfCall, encodeTransferCall} from '@app/core/chain/trc20';
+import {findUsdt} from '@app/core/tokens/verified-tokens';
 import {
   type OperationFacts,
   type TransactionFacts,
   needsRecipientAccount,
 } from '@app/core/transaction/facts';
 import type {IntentOf, TransactionIntent} from '@app/core/transaction/intent';
-import {encodeBalanceOfCall, encodeTransferCall} from '@app/core/trc20';
-import {findUsdt} from '@app/core/verified-tokens';
 import type {
   ChainClient,
   RequestOptions,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import type {Account, Permission} from '@app/core/account';
-import type {AccountResources} from '@app/core/resources';
+import type {Account, Permission} from '@app/core/chain/account';
+import type {AccountResources} from '@app/core/chain/resources';
 
 import {
   addressSchema,

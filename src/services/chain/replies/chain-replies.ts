@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import type {BlockHeader} from '@app/core/block';
-import type {ChainParameters} from '@app/core/chain-parameters';
+import type {BlockHeader} from '@app/core/chain/block';
+import type {ChainParameters} from '@app/core/chain/chain-parameters';
 
 import {
   amountOrZeroSchema,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type {ContractCallResult} from '@app/core/contract-call';
+import type {ContractCallResult} from '@app/core/chain/contract-call';
 
 import {
   amountOrZeroSchema,

@@ -4,8 +4,8 @@ import {hexToBytes} from '@noble/hashes/utils.js';
 import {utf8} from '@scure/base';
 import * as v from 'valibot';
 
-import type {Resource} from '@app/core/account';
 import {encodeHexAddress, isValidAddress} from '@app/core/address';
+import type {Resource} from '@app/core/chain/account';
 import type {ExecutionFailure} from '@app/core/transaction/receipt';
 
 const HEX_ADDRESS_PATTERN = /^41[0-9a-f]{40}$/i;

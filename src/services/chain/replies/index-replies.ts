@@ -4,12 +4,12 @@ import type {
   IndexedTransaction,
   InternalTransfer,
   TokenEvent,
-} from '@app/core/index-records';
+} from '@app/core/chain/index-records';
 import {
   MAX_TOKEN_DECIMALS,
   type Token,
   type TokenBalance,
-} from '@app/core/token';
+} from '@app/core/tokens/token';
 
 import {
   addressSchema,

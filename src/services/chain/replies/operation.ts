@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import type {Operation} from '@app/core/index-records';
-import {DEFAULT_LOCK_PERIOD_BLOCKS} from '@app/core/staking-limits';
-import {decodeTokenCall} from '@app/core/trc20';
+import type {Operation} from '@app/core/chain/index-records';
+import {decodeTokenCall} from '@app/core/chain/trc20';
+import {DEFAULT_LOCK_PERIOD_BLOCKS} from '@app/core/staking/staking-limits';
 
 import {voteListSchema} from './account-reply';
 import {

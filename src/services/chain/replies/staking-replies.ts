@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type {Delegation} from '@app/core/delegation';
+import type {Delegation} from '@app/core/chain/delegation';
 
 import {
   addressSchema,

@@ -2,8 +2,9 @@ import {bytesToHex} from '@noble/hashes/utils.js';
 import fc from 'fast-check';
 import {utils} from 'tronweb';
 
+import {encodeHexAddress} from '@app/core/address';
+
 import {MAX_UINT256, encodeUintWord} from './abi';
-import {encodeHexAddress} from './address';
 import {decodeAggregate3Result, encodeAggregate3Call} from './multicall';
 
 const SEED = 3;

@@ -1,8 +1,7 @@
+import {MAINNET_ID, type NetworkId} from '@app/core/chain/network';
+import type {Token} from '@app/core/tokens/token';
+import {findVerifiedToken} from '@app/core/tokens/verified-tokens';
 import feedList from '@assets/tokens/price-feeds.json';
-
-import {MAINNET_ID, type NetworkId} from './network';
-import type {Token} from './token';
-import {findVerifiedToken} from './verified-tokens';
 
 /** The proxy contract of an oracle feed on mainnet. */
 export interface PriceFeed {

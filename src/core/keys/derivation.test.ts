@@ -2,6 +2,7 @@ import {bytesToHex} from '@noble/hashes/utils.js';
 import fc from 'fast-check';
 import {TronWeb} from 'tronweb';
 
+import {encodeMnemonic} from '@app/core/mnemonic';
 import {createFakeCryptoProvider} from '@dev/fakes/fake-crypto-provider';
 import {TEST_ADDRESS, TEST_MNEMONIC} from '@dev/test-credentials';
 
@@ -10,7 +11,6 @@ import {
   deriveAccountPublicKey,
   derivePrivateKey,
 } from './derivation';
-import {encodeMnemonic} from './mnemonic';
 
 const PROPERTY_OPTIONS = {seed: 195, numRuns: 15};
 const crypto = createFakeCryptoProvider();

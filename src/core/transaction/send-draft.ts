@@ -1,8 +1,9 @@
-import {formatPlainAmount} from './amount-format';
-import type {PaymentRequest} from './payment-request';
-import type {RecipientInput} from './recipient-input';
-import {TRX} from './token';
-import type {PaymentIntent} from './transaction/payment';
+import {formatPlainAmount} from '@app/core/amount-format';
+import type {PaymentRequest} from '@app/core/payment-request';
+import type {RecipientInput} from '@app/core/recipients/recipient-input';
+import {TRX} from '@app/core/tokens/token';
+
+import type {PaymentIntent} from './payment';
 
 /** What the user has entered so far in the Send flow. */
 export interface SendDraft {

@@ -1,7 +1,12 @@
 import {millisecondsInHour} from 'date-fns/constants';
 import * as v from 'valibot';
 
-import {WORD_HEX_LENGTH, decodeInt, decodeUint, encodeUintWord} from './abi';
+import {
+  WORD_HEX_LENGTH,
+  decodeInt,
+  decodeUint,
+  encodeUintWord,
+} from '@app/core/chain/abi';
 
 /** The interface that Chainlink's and WINkLink's proxies share. */
 export const FEED_SELECTORS = {

@@ -1,11 +1,12 @@
-import type {Account} from './account';
-import {BURN_ADDRESS} from './address';
+import {BURN_ADDRESS} from '@app/core/address';
+import type {Account} from '@app/core/chain/account';
+import type {IntentOf} from '@app/core/transaction/intent';
+
 import {
   type KnownAddress,
   type KnownAddresses,
   findImitatedAddress,
 } from './lookalike';
-import type {IntentOf} from './transaction/intent';
 
 export type RecipientIntent = IntentOf<
   'transfer' | 'tokenTransfer' | 'delegate'

@@ -1,10 +1,11 @@
 import {countGraphemes} from 'unicode-segmenter/grapheme';
 
+import type {Result} from '@app/core/result';
+
 import {
   sanitizeDisplayText,
   stripInvisibleCharacters,
 } from './invisible-characters';
-import type {Result} from './result';
 
 /** In grapheme clusters, so an emoji sequence or an accented letter counts as one. */
 export const MAX_LABEL_LENGTH = 40;

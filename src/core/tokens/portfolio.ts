@@ -6,7 +6,8 @@ import {
   computeFiatValue,
   computeStartValue,
   sumFiatValues,
-} from './fiat';
+} from '@app/core/prices/fiat';
+
 import type {ClassifiedToken} from './token-classification';
 
 /** A unit price in the user's currency. */

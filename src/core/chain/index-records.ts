@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import {tokenSchema} from './token';
-import {transactionIntentSchema} from './transaction/intent';
-import {executionFailureSchema} from './transaction/receipt';
+import {tokenSchema} from '@app/core/tokens/token';
+import {transactionIntentSchema} from '@app/core/transaction/intent';
+import {executionFailureSchema} from '@app/core/transaction/receipt';
 
 const ownerAddress = v.string();
 

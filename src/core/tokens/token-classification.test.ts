@@ -1,10 +1,14 @@
 import fc from 'fast-check';
 import {TronWeb} from 'tronweb';
 
+import {MAINNET_ID, NILE_ID} from '@app/core/chain/network';
+import {
+  PRICED_SYMBOLS,
+  findPricedToken,
+  getPriceFeeds,
+} from '@app/core/prices/price-feeds';
 import blocklist from '@assets/tokens/spam-blocklist.json';
 
-import {MAINNET_ID, NILE_ID} from './network';
-import {PRICED_SYMBOLS, findPricedToken, getPriceFeeds} from './price-feeds';
 import {TRX} from './token';
 import {type TokenOverride, classifyToken} from './token-classification';
 import {findUsdt, getVerifiedTokens} from './verified-tokens';

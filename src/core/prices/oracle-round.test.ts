@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {utils} from 'tronweb';
 
-import {MAX_UINT256, encodeUintWord} from './abi';
+import {MAX_UINT256, encodeUintWord} from '@app/core/chain/abi';
+
 import {decodeRound} from './oracle-round';
 
 const PROPERTY_OPTIONS = {seed: 4};

@@ -1,7 +1,8 @@
 import {
   sanitizeDisplayText,
   stripInvisibleCharacters,
-} from './invisible-characters';
+} from '@app/core/text/invisible-characters';
+
 import type {Token} from './token';
 
 /** Longer text is ignored, so that an oversized name costs no time or storage. */

@@ -1,4 +1,5 @@
-import {matchesQuery} from './text-search';
+import {matchesQuery} from '@app/core/text/text-search';
+
 import type {Wallet} from './wallet';
 
 /** Keeps each wallet whose name contains `query`, and only the matching addresses of the others. */

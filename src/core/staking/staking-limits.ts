@@ -1,9 +1,13 @@
 import {millisecondsInDay} from 'date-fns/constants';
 
-import {type Account, type Unstake, getTotalStakedSun} from './account';
-import {BLOCK_INTERVAL_MS} from './block';
-import type {Delegation} from './delegation';
-import {SUN_PER_TRX} from './token';
+import {
+  type Account,
+  type Unstake,
+  getTotalStakedSun,
+} from '@app/core/chain/account';
+import {BLOCK_INTERVAL_MS} from '@app/core/chain/block';
+import type {Delegation} from '@app/core/chain/delegation';
+import {SUN_PER_TRX} from '@app/core/tokens/token';
 
 /** The minimum of a stake and of a delegation. */
 export const MIN_STAKE_SUN = SUN_PER_TRX;

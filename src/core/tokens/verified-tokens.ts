@@ -1,6 +1,6 @@
+import {MAINNET_ID, NILE_ID, type NetworkId} from '@app/core/chain/network';
 import tokenLists from '@assets/tokens/verified-tokens.json';
 
-import {MAINNET_ID, NILE_ID, type NetworkId} from './network';
 import {TRX, type Token} from './token';
 
 function createTokenList(entries: readonly Token[]): readonly Token[] {

@@ -1,6 +1,6 @@
 import {utf8ToBytes} from '@noble/hashes/utils.js';
 
-import {stripInvisibleCharactersExceptJoiners} from './invisible-characters';
+import {stripInvisibleCharactersExceptJoiners} from '@app/core/text/invisible-characters';
 
 /** In UTF-8. The node refuses a transfer above 1,000 bytes that activates an account. */
 export const MAX_MEMO_BYTE_COUNT = 256;

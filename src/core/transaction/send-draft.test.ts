@@ -1,10 +1,10 @@
+import {EMPTY_RECIPIENT_INPUT} from '@app/core/recipients/recipient-input';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {
   COUNTERPARTY_ADDRESS as address,
   USDT_CONTRACT_ADDRESS as contractAddress,
 } from '@test/support/sample-addresses';
 
-import {EMPTY_RECIPIENT_INPUT} from './recipient-input';
 import {
   type SendDraft,
   applyPaymentRequest,

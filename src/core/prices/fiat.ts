@@ -1,6 +1,7 @@
 import Decimal from 'decimal.js';
 
-import {MINUS_SIGN, groupDigits} from './amount-format';
+import {MINUS_SIGN, groupDigits} from '@app/core/amount-format';
+
 import type {FiatCurrency} from './price';
 
 /** The default of 20 significant digits would round an 18-decimal balance. */

@@ -1,5 +1,5 @@
-import {isValidAddress} from './address';
-import type {Result} from './result';
+import {isValidAddress} from '@app/core/address';
+import type {Result} from '@app/core/result';
 
 const ADDRESS_LENGTH = 34;
 const MIN_MNEMONIC_WORD_COUNT = 12;

@@ -1,6 +1,6 @@
+import {MAINNET_ID} from '@app/core/chain/network';
 import blocklist from '@assets/tokens/spam-blocklist.json';
 
-import {MAINNET_ID} from './network';
 import type {Token} from './token';
 import {foldText} from './token-text';
 import {getVerifiedTokens} from './verified-tokens';

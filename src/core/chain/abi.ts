@@ -3,7 +3,7 @@
 import {bytesToHex, hexToBytes} from '@noble/hashes/utils.js';
 import {utf8} from '@scure/base';
 
-import {decodeAddress, encodeHexAddress} from './address';
+import {decodeAddress, encodeHexAddress} from '@app/core/address';
 
 export const WORD_BYTE_COUNT = 32;
 export const WORD_HEX_LENGTH = 2 * WORD_BYTE_COUNT;

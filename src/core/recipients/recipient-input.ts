@@ -1,9 +1,10 @@
-import {resemblesMnemonic} from './address-input';
 import {
   type PaymentRequest,
   type PaymentRequestError,
   parsePaymentRequest,
-} from './payment-request';
+} from '@app/core/payment-request';
+
+import {resemblesMnemonic} from './address-input';
 
 /** The state of an address field. `request` and `error` are both `null` while it is empty. */
 export interface RecipientInput {

@@ -1,9 +1,13 @@
 import {hexToBytes} from '@noble/hashes/utils.js';
 
+import {sumBigInts} from '@app/core/bigint-math';
+import {CONTRACT_TYPES} from '@app/core/transaction/contract-types';
+import {
+  STAKING_TYPES,
+  type TransactionIntent,
+} from '@app/core/transaction/intent';
+
 import type {Account, Permission} from './account';
-import {sumBigInts} from './bigint-math';
-import {CONTRACT_TYPES} from './transaction/contract-types';
-import {STAKING_TYPES, type TransactionIntent} from './transaction/intent';
 
 export const OWNER_PERMISSION_ID = 0;
 

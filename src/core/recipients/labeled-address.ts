@@ -1,4 +1,4 @@
-import {matchesQuery} from './text-search';
+import {matchesQuery} from '@app/core/text/text-search';
 
 /** An address that the user named: one of their own, or a contact. */
 export interface LabeledAddress {

@@ -1,4 +1,4 @@
-import type {Result} from './result';
+import type {Result} from '@app/core/result';
 
 export type ServerUrlError =
   'empty' | 'tooLong' | 'notHttps' | 'hasCredentials' | 'hasQuery' | 'invalid';

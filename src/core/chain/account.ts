@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {sumBigInts} from './bigint-math';
+import {sumBigInts} from '@app/core/bigint-math';
 
 export const resourceSchema = v.picklist(['bandwidth', 'energy']);
 export type Resource = v.InferOutput<typeof resourceSchema>;

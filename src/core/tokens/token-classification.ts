@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import type {NetworkId} from './network';
+import type {NetworkId} from '@app/core/chain/network';
+
 import {type SpamReason, findSpamReason} from './spam';
 import {TRX, type Token} from './token';
 import {sanitizeToken, truncateToken} from './token-text';

@@ -5,7 +5,8 @@ import {
   utf8ToBytes,
 } from '@noble/hashes/utils.js';
 
-import {computeAddress} from './address';
+import {computeAddress} from '@app/core/address';
+
 import {
   type ExtendedPrivateKey,
   HARDENED_OFFSET,

@@ -114,7 +114,7 @@ test('stake, vote, claim, delegate, undelegate, unstake and withdraw add up', as
 
   await test.step('undelegate it, burning 280 bytes', async () => {
     await pressButton(page, /^Delegations/);
-    await pressButton(page, /^Undelegate Energy/);
+    await pressButton(page, /^Undelegate energy/);
     await submitAmount(page, '100');
     await pressButton(page, 'Close');
     available = available.minus('0.28');

@@ -128,7 +128,7 @@ test('planner and stake', async ({page}) => {
   await captureState(page, /whole number/, 'planner-invalid');
   await page.getByLabel('USDT transfers a day').fill('8');
   await captureState(page, 'You would save', 'planner');
-  await pressButton(page, /for Energy$/);
+  await pressButton(page, /for energy$/);
   await captureState(page, 'Not enough TRX', 'stake-above-balance');
   await pressButton(page, 'Max');
   await captureState(page, /Max leaves/, 'stake');
@@ -154,7 +154,7 @@ test('delegations', async ({page}) => {
   await openStaking(page, 'demo');
   await pressButton(page, /^Delegations/);
   await captureState(page, /Locked until/, 'delegations');
-  await pressButton(page, 'Undelegate Energy from Shop');
+  await pressButton(page, 'Undelegate energy from Shop');
   await pressButton(page, 'Max');
   await captureState(page, /a day/, 'undelegate');
   await pressButton(page, 'Review');

@@ -23,9 +23,9 @@ export function formatVoteCount(count: bigint): string {
   return t('staking.voteCount', createCountOptions(count));
 }
 
-/** `9,473 Energy` */
+/** `9,473 energy` */
 export function formatResourceUnits(units: bigint, resource: Resource): string {
-  return `${formatInteger(units)} ${t(`staking.resources.${resource}`)}`;
+  return `${formatInteger(units)} ${t(`staking.resourcesInSentence.${resource}`)}`;
 }
 
 /** `3.1%`. One vote is one staked TRX. */

@@ -7,7 +7,7 @@ import {TEST_ADDRESS} from '@dev/test-credentials';
 
 import {renderUnlockedApp, selectTab} from './render-app';
 
-/** Opens the Staking tab of an address with 1,000 TRX available and 1,000 TRX staked for Energy. */
+/** Opens the Staking tab of an address with 1,000 TRX available and 1,000 TRX staked for energy. */
 export async function renderStaker(prepareNode?: (node: FakeNode) => void) {
   const environment = createFakeEnvironment();
   await applyScenarios(environment, 'funded-wallet');

@@ -33,7 +33,6 @@ export function DelegationRow({
   onUndelegate,
 }: DelegationRowProps) {
   const {amountSun, resource} = delegation;
-  const resourceName = t(`staking.resources.${resource}`);
   // Without the block time, any lock counts as active.
   const isLocked = isDelegationLocked(delegation, headTimeMs ?? 0);
   const lines = [
@@ -42,7 +41,7 @@ export function DelegationRow({
           convertStakeToUnits(amountSun, resource, networkSupply),
           resource,
         )
-      : resourceName,
+      : t(`staking.resources.${resource}`),
     ...(isLocked
       ? [
           t('staking.delegations.lockedUntil', {
@@ -61,7 +60,7 @@ export function DelegationRow({
           <Button
             label={t('staking.actions.undelegate')}
             aria-label={t('staking.delegations.undelegateLabel', {
-              resource: resourceName,
+              resource: t(`staking.resourcesInSentence.${resource}`),
               name: counterpartyName,
             })}
             variant="secondary"

@@ -49,7 +49,7 @@ export function PlanResult({
           <DetailRow
             key={resource}
             label={t('staking.planner.stakeFor', {
-              resource: t(`staking.resources.${resource}`),
+              resource: t(`staking.resourcesInSentence.${resource}`),
             })}
             value={formatShortTrx(stakeSun[resource])}
           />

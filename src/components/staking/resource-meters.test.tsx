@@ -11,7 +11,7 @@ import {ResourceMeters} from './resource-meters';
 
 test.each<[ResourcePool, string]>([
   [{limit: 70_000n, used: 0n}, '1 free USDT transfer'],
-  [{limit: 700_000n, used: 0n}, '1 free USDT transfer, limited by Bandwidth'],
+  [{limit: 700_000n, used: 0n}, '1 free USDT transfer, limited by bandwidth'],
   [{limit: 128_570n, used: 128_570n}, 'Next free USDT transfer within 12 h'],
   [{limit: 0n, used: 0n}, 'Stake to send USDT free'],
 ])('energy of %o reads %j', (energy, expected) => {

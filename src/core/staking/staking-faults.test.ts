@@ -84,7 +84,7 @@ describe('with 100 TRX staked, 60 of it delegated', () => {
   });
 });
 
-describe('after unstaking Bandwidth, whose entry the node sends without a type', () => {
+describe('after unstaking bandwidth, whose entry the node sends without a type', () => {
   beforeEach(async () => {
     models.node.setStake(TEST_ADDRESS, 'bandwidth', 50_000_000n);
     await models.sendIntent({
@@ -99,7 +99,7 @@ describe('after unstaking Bandwidth, whose entry the node sends without a type',
     expect(getOwnedSun(await fetchAccount())).toBe(150_000_000n);
   });
 
-  test('fault 26: the entry is Bandwidth', async () => {
+  test('fault 26: the entry is bandwidth', async () => {
     expect((await fetchAccount()).unstakes).toMatchObject([
       {resource: 'bandwidth', amountSun: 20_000_000n},
     ]);

@@ -35,7 +35,7 @@ export const DelegationSummary = observer(
           icon={isDelegating ? Share2 : Undo2}
           amountText={formatTrx(amountSun)}
           description={t(`staking.review.${type}Subtitle`, {
-            resource: t(`staking.resources.${resource}`),
+            resource: t(`staking.resourcesInSentence.${resource}`),
           })}
         />
         <Panel padding="rows">

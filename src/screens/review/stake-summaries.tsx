@@ -40,7 +40,7 @@ export function StakeSummary({intent, facts}: SummaryProps<'stake'>) {
         icon={Zap}
         amountText={formatTrx(intent.amountSun)}
         description={t('staking.review.stakeSubtitle', {
-          resource: t(`staking.resources.${resource}`),
+          resource: t(`staking.resourcesInSentence.${resource}`),
         })}
       />
       <Panel padding="rows">
@@ -72,7 +72,7 @@ export function UnstakeSummary({intent, facts}: SummaryProps<'unstake'>) {
         icon={LockOpen}
         amountText={formatTrx(intent.amountSun)}
         description={t('staking.review.unstakeSubtitle', {
-          resource: t(`staking.resources.${resource}`),
+          resource: t(`staking.resourcesInSentence.${resource}`),
         })}
       />
       {effect && effect.revokedVoteCount > 0n && (

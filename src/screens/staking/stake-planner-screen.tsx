@@ -105,7 +105,7 @@ export const StakePlannerScreen = observer(
             key={resource}
             label={t('staking.planner.stakeAction', {
               amount: formatShortTrx(plan.stakeSun[resource]),
-              resource: t(`staking.resources.${resource}`),
+              resource: t(`staking.resourcesInSentence.${resource}`),
             })}
             variant={index === 0 ? 'primary' : 'secondary'}
             size={index === 0 ? 'large' : 'medium'}

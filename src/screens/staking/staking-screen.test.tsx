@@ -126,7 +126,7 @@ test('the planner prefills Stake for a user who holds no USDT', async () => {
   await selectTab('Staking');
   await pressButton('Plan a stake');
 
-  await pressButton('Stake 6,854 TRX for Energy');
+  await pressButton('Stake 6,854 TRX for energy');
 
   expect(await screen.findByText('6,854')).toBeOnTheScreen();
 });
@@ -171,11 +171,11 @@ test('fault 29: Undelegate is disabled while the delegation is locked', async ()
   await pressButton(/^Delegations/);
   await screen.findByText(/Locked until/);
 
-  expect(getButton('Undelegate Energy from Family · Address 1')).toBeDisabled();
-  expect(getButton('Undelegate Energy from Shop')).toBeEnabled();
+  expect(getButton('Undelegate energy from Family · Address 1')).toBeDisabled();
+  expect(getButton('Undelegate energy from Shop')).toBeEnabled();
 });
 
-test('a delegation entered in Energy uses the stake that gives it', async () => {
+test('a delegation entered in energy uses the stake that gives it', async () => {
   await renderScenarios('demo');
   await selectTab('Staking');
   await pressButton('Delegate');
@@ -186,6 +186,6 @@ test('a delegation entered in Energy uses the stake that gives it', async () => 
 
   await pressButton('Review');
 
-  // 19 TRX give 180 Energy.
+  // 19 TRX give 180 energy.
   expect(await screen.findByText('190.00 TRX')).toBeOnTheScreen();
 });

@@ -58,7 +58,7 @@ export const UndelegateScreen = observer(
               })
         }
         hint={t('staking.undelegate.hint', {
-          resource: t(`staking.resources.${resource}`),
+          resource: t(`staking.resourcesInSentence.${resource}`),
         })}
         availableSun={
           facts &&

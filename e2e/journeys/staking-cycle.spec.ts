@@ -87,7 +87,7 @@ test('stake, vote, claim, delegate, undelegate, unstake and withdraw add up', as
     await pressButton(page, 'Claim');
     await page.getByText('TRX burned').waitFor();
     const rewardText = await page
-      .getByText(/^0\.\d+ TRX$/)
+      .getByText(/^0\.\d+\sTRX$/)
       .filter({visible: true})
       .first()
       .innerText();

@@ -38,6 +38,15 @@ test.each([
 });
 
 test.each([
+  [999_999_999_999n, '999,999,999,999'],
+  [1_299_000_000_000n, '1.2T'],
+  [-999_999_999_999_999n, '−999T'],
+  [2n ** 256n - 1n, '>999T'],
+])('abbreviates %s only from a trillion', (amount, expected) => {
+  expect(formatRoundedAmount(amount, 0)).toBe(expected);
+});
+
+test.each([
   [1_200_000_000n, '+1,200.00'],
   [-250_009_000n, '−250.00'],
   [0n, '0'],
@@ -63,7 +72,7 @@ test('formats an input field without grouping or padding', () => {
 });
 
 test('formats zero TRX without decimals', () => {
-  expect(formatTrx(0n)).toBe('0 TRX');
+  expect(formatTrx(0n)).toBe('0\u00A0TRX');
 });
 
 test('groups integers as Intl does for English', () => {

@@ -1,8 +1,12 @@
+import {appendSymbol} from './amount-layout';
 import {TRX, type Token} from './tokens/token';
 
 const MIN_FRACTION_DIGIT_COUNT = 2;
 const MAX_ROUNDED_FRACTION_DIGIT_COUNT = 6;
 export const MINUS_SIGN = '\u2212';
+
+const MAX_UNABBREVIATED_DIGIT_COUNT = 12;
+const MAX_ABBREVIATED_DIGIT_COUNT = 15;
 
 const MIN_COMPACT_VALUE = 10_000n;
 const COMPACT_UNITS = [
@@ -84,13 +88,20 @@ export function formatExactAmount(
 
 /**
  * For lists. Rounds toward zero to 2 decimals, or to 6 below 1, and never shows
- * a non-zero amount as 0: `21,840.52`, `0.004512`, `<0.000001`.
+ * a non-zero amount as 0: `21,840.52`, `0.004512`, `<0.000001`. A trillion or
+ * more is abbreviated: `1.2T`, `>999T`.
  */
 export function formatRoundedAmount(
   amountBaseUnits: bigint,
   decimals: number,
 ): string {
   const {sign, integer} = splitDigits(amountBaseUnits, decimals);
+  if (integer.length > MAX_ABBREVIATED_DIGIT_COUNT) {
+    return `${sign}>999T`;
+  }
+  if (integer.length > MAX_UNABBREVIATED_DIGIT_COUNT) {
+    return sign + formatCompactInteger(BigInt(integer));
+  }
   const keptDecimals = Math.min(
     decimals,
     integer === '0'
@@ -119,7 +130,10 @@ export function formatTokenAmount(
   amountBaseUnits: bigint,
   token: Pick<Token, 'decimals' | 'symbol'>,
 ): string {
-  return `${formatExactAmount(amountBaseUnits, token.decimals)} ${token.symbol}`;
+  return appendSymbol(
+    formatExactAmount(amountBaseUnits, token.decimals),
+    token.symbol,
+  );
 }
 
 /** The exact amount in TRX: `6.4285 TRX`. */

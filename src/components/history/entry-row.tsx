@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import {AmountText} from '@app/components/ui/amount-text';
 import {Text} from '@app/components/ui/text';
 import {Touchable} from '@app/components/ui/touchable';
 import {useIsLargeText} from '@app/components/ui/use-is-large-text';
@@ -18,6 +19,7 @@ import {
 } from '@app/i18n/history-entry-text';
 import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/mask-amount';
+import type {ColorToken} from '@app/theme/colors';
 import {SIZES, SPACING} from '@app/theme/metrics';
 
 import {EntryTile} from './entry-tile';
@@ -25,6 +27,7 @@ import {STATUS_COLORS} from './status-colors';
 
 /** A longer amount gets its own line, so that it does not break between digits. */
 const MAX_INLINE_AMOUNT_LENGTH = 20;
+const TILE_COLUMN_WIDTH = SIZES.rowTile + SPACING.md;
 
 interface EntryRowProps {
   entry: HistoryEntry;
@@ -77,12 +80,22 @@ function getSubvalue({
   const isFeeShown =
     entry.status === 'failed' || entry.operation.type === 'contractCall';
   if (isFeeShown && feeSun > 0n) {
-    return t('history.row.fee', {amount: formatTrx(feeSun)});
+    return t('history.row.fee', {
+      amount: maskAmount(formatTrx(feeSun), areBalancesHidden),
+    });
   }
   if (entry.token && entry.token.status !== 'verified') {
     return t('history.row.unverified');
   }
   return areBalancesHidden ? null : fiatText;
+}
+
+function getAmountColor(entry: HistoryEntry): ColorToken {
+  if (isUnsuccessful(entry) || entry.suspicion) {
+    return 'textSecondary';
+  }
+  const isIncome = entry.status === 'confirmed' && getAmountSign(entry) === '+';
+  return isIncome ? 'accent' : 'textPrimary';
 }
 
 export function EntryRow(props: EntryRowProps) {
@@ -91,9 +104,8 @@ export function EntryRow(props: EntryRowProps) {
   const isConfirmed = entry.status === 'confirmed';
   const description = describeEntry(entry, counterpartyLabel);
   const amountText = formatEntryAmount(entry, formatRoundedAmount);
-  const isStruckThrough = isUnsuccessful(entry);
-  const isIncome = isConfirmed && getAmountSign(entry) === '+';
-  const settledColor = isIncome ? 'accent' : 'textPrimary';
+  const amountStyle =
+    isUnsuccessful(entry) && !areBalancesHidden && styles.struckThrough;
   const isLargeText = useIsLargeText();
   const isAmountLong =
     !areBalancesHidden &&
@@ -102,7 +114,6 @@ export function EntryRow(props: EntryRowProps) {
   const isStacked = isLargeText || isAmountLong;
   const lineStyle = !isStacked && styles.line;
   const lineCount = isStacked ? 2 : 1;
-  const valueAlign = isStacked ? 'left' : 'right';
   // Unlike in a `ListRow`, each line shares its own width, so a long amount leaves room for the name below it.
   return (
     <Touchable
@@ -117,20 +128,23 @@ export function EntryRow(props: EntryRowProps) {
             style={!isStacked && styles.label}>
             {getEntryTitle(entry)}
           </Text>
-          {amountText !== null && (
+          {amountText !== null && isStacked && (
+            <AmountText
+              weight="semibold"
+              color={getAmountColor(entry)}
+              isTabular
+              reservedWidth={TILE_COLUMN_WIDTH}
+              style={amountStyle}>
+              {maskAmount(amountText, areBalancesHidden)}
+            </AmountText>
+          )}
+          {amountText !== null && !isStacked && (
             <Text
               weight="semibold"
-              color={
-                isStruckThrough || entry.suspicion
-                  ? 'textSecondary'
-                  : settledColor
-              }
-              align={valueAlign}
+              color={getAmountColor(entry)}
+              align="right"
               isTabular
-              style={[
-                !isStacked && styles.value,
-                isStruckThrough && !areBalancesHidden && styles.struckThrough,
-              ]}>
+              style={[styles.value, amountStyle]}>
               {maskAmount(amountText, areBalancesHidden)}
             </Text>
           )}
@@ -153,7 +167,7 @@ export function EntryRow(props: EntryRowProps) {
           <Text
             variant="secondary"
             color="textSecondary"
-            align={valueAlign}
+            align={isStacked ? 'left' : 'right'}
             isTabular
             style={!isStacked && styles.value}>
             {getSubvalue(props)}

@@ -202,3 +202,17 @@ test('hidden balances hide the amounts', async () => {
     await screen.findByRole('button', {name: /^Received/}),
   ).not.toHaveTextContent(/10\.00/);
 });
+
+test('hidden balances hide the fee of a failed transfer', async () => {
+  environment.node.addPastTransaction({
+    operation: createUsdtTransfer(),
+    failure: 'OUT_OF_ENERGY',
+    feeSun: 3_200_000n,
+  });
+  await renderUnlockedApp(environment);
+  await pressButton('Hide balances');
+
+  await selectTab('History');
+
+  expect(await screen.findByText('Fee ••••')).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ import {
 } from '@test/support/security-stores';
 
 const AUTO_LOCK_MS = 60_000;
+const INACTIVE_LOCK_MS = 300_000;
 
 async function loadUnlockedStores() {
   const stores = await loadSeededStores();
@@ -56,7 +57,8 @@ describe('auto-lock', () => {
   test.each([
     ['background', AUTO_LOCK_MS - 1, 'unlocked'],
     ['background', AUTO_LOCK_MS, 'locked'],
-    ['inactive', AUTO_LOCK_MS, 'unlocked'],
+    ['inactive', INACTIVE_LOCK_MS - 1, 'unlocked'],
+    ['inactive', INACTIVE_LOCK_MS, 'locked'],
   ] as const)(
     '%s for %d ms leaves the app %s',
     async (state, durationMs, expected) => {
@@ -79,17 +81,34 @@ describe('auto-lock', () => {
     expect(session.status).toBe('locked');
   });
 
-  test('two short absences do not add up', async () => {
-    const {device, session} = await loadUnlockedStores();
+  test('a delay above five minutes also applies while inactive', async () => {
+    const {device, session, settings} = await loadUnlockedStores();
+    await settings.updateSettings({autoLockSeconds: 900});
 
-    for (const durationMs of [40_000, 40_000]) {
-      device.lifecycle.setValue('background');
-      device.clock.advanceTime(durationMs);
-      device.lifecycle.setValue('active');
-    }
+    device.lifecycle.setValue('inactive');
+    device.clock.advanceTime(INACTIVE_LOCK_MS);
+    device.lifecycle.setValue('active');
 
     expect(session.status).toBe('unlocked');
   });
+
+  test.each([
+    ['background', 40_000],
+    ['inactive', 200_000],
+  ] as const)(
+    'two %s periods of %d ms do not add up',
+    async (state, durationMs) => {
+      const {device, session} = await loadUnlockedStores();
+
+      for (let periodCount = 0; periodCount < 2; periodCount += 1) {
+        device.lifecycle.setValue(state);
+        device.clock.advanceTime(durationMs);
+        device.lifecycle.setValue('active');
+      }
+
+      expect(session.status).toBe('unlocked');
+    },
+  );
 
   test('a check that ends in the background does not keep the app unlocked', async () => {
     const {authenticateUser, device, session} = await loadUnlockedStores();

@@ -6,7 +6,11 @@ import {
   runInAction,
 } from 'mobx';
 
-import {type ClockReading, shouldAutoLock} from '@app/core/lock/auto-lock';
+import {
+  type ClockReading,
+  getInactiveDelaySeconds,
+  shouldAutoLock,
+} from '@app/core/lock/auto-lock';
 import type {AppServices} from '@app/services/app-services';
 import type {LifecycleState} from '@app/services/device/app-lifecycle';
 import type {BiometricPrompt} from '@app/services/device/biometrics';
@@ -44,7 +48,8 @@ export class SessionStore {
   authenticationRequest: AuthenticationRequest | null = null;
   /** After "Lock now", a biometric prompt that opened by itself would undo the lock. */
   wasLockedByUser = false;
-  private backgroundTime: ClockReading | null = null;
+  private backgroundStartTime: ClockReading | null = null;
+  private inactiveStartTime: ClockReading | null = null;
 
   constructor(
     private readonly services: Pick<
@@ -201,7 +206,6 @@ export class SessionStore {
     });
   }
 
-  /** `inactive` starts no timer, because a biometric prompt causes it. */
   private handleLifecycleChange(state: LifecycleState): void {
     const {clock} = this.services;
     const currentTime = {
@@ -209,20 +213,33 @@ export class SessionStore {
       monotonicTimeMs: clock.getMonotonicTimeMs(),
     };
     this.isAppActive = state === 'active';
+    if (state !== 'active') {
+      this.inactiveStartTime ??= currentTime;
+    }
     if (state === 'background') {
-      this.backgroundTime ??= currentTime;
+      this.backgroundStartTime ??= currentTime;
       void this.saveLockoutProgress();
     }
-    const {autoLockSeconds} = this.settings.values;
-    if (
-      this.backgroundTime !== null &&
-      shouldAutoLock(this.backgroundTime, currentTime, autoLockSeconds)
-    ) {
+    if (this.isAutoLockDue(currentTime)) {
       this.lock('timeout');
     }
     if (state === 'active') {
-      this.backgroundTime = null;
+      this.backgroundStartTime = null;
+      this.inactiveStartTime = null;
     }
+  }
+
+  private isAutoLockDue(currentTime: ClockReading): boolean {
+    const {autoLockSeconds} = this.settings.values;
+    const hasElapsed = (startTime: ClockReading | null, seconds: number) =>
+      startTime !== null && shouldAutoLock(startTime, currentTime, seconds);
+    return (
+      hasElapsed(this.backgroundStartTime, autoLockSeconds) ||
+      hasElapsed(
+        this.inactiveStartTime,
+        getInactiveDelaySeconds(autoLockSeconds),
+      )
+    );
   }
 
   /** Copies the vault's biometric setting to the observable field when `operation` ends. */

@@ -1,6 +1,6 @@
 import {shouldAutoLock} from './auto-lock';
 
-const BACKGROUND_TIME = {wallTimeMs: 0, monotonicTimeMs: 0};
+const START_TIME = {wallTimeMs: 0, monotonicTimeMs: 0};
 
 test.each([
   ['stays unlocked before the delay', 59_999, 59_999, false],
@@ -14,7 +14,7 @@ test.each([
     true,
   ],
 ])('%s', (_title, wallTimeMs, monotonicTimeMs, expected) => {
-  expect(
-    shouldAutoLock(BACKGROUND_TIME, {wallTimeMs, monotonicTimeMs}, 60),
-  ).toBe(expected);
+  expect(shouldAutoLock(START_TIME, {wallTimeMs, monotonicTimeMs}, 60)).toBe(
+    expected,
+  );
 });

@@ -15,6 +15,8 @@ import {
 } from '@app/services/security/authenticated-encryption';
 import {readRecord, writeRecord} from '@app/services/security/keystore-record';
 
+import type {NativeLifecycle} from './native-lifecycle';
+
 const SECRET_ITEM = 'vault/biometric-secret';
 const CHALLENGE_BYTE_COUNT = 32;
 /** The message of KeyPermanentlyInvalidatedException. The library has no error codes. */
@@ -36,6 +38,7 @@ type WrappingKeyResult =
  */
 export function createAndroidBiometrics(
   services: Pick<AppServices, 'aesCipher' | 'crypto' | 'keystore'>,
+  lifecycle: NativeLifecycle,
 ): Biometrics {
   const {crypto, keystore} = services;
   const sensor = new ReactNativeBiometrics({allowDeviceCredentials: false});
@@ -50,11 +53,13 @@ export function createAndroidBiometrics(
     prompt: BiometricPrompt,
   ): Promise<WrappingKeyResult> {
     try {
-      const {signature} = await sensor.createSignature({
-        payload: challenge,
-        promptMessage: prompt.title,
-        cancelButtonText: prompt.cancelLabel,
-      });
+      const {signature} = await lifecycle.runSystemDialog(() =>
+        sensor.createSignature({
+          payload: challenge,
+          promptMessage: prompt.title,
+          cancelButtonText: prompt.cancelLabel,
+        }),
+      );
       if (signature === undefined) {
         return {status: 'cancelled'};
       }

@@ -8,6 +8,7 @@ import {mockKeychain} from '@test/support/native/mock-keychain';
 
 import {createAndroidBiometrics} from './android-biometrics';
 import {createIosBiometrics} from './ios-biometrics';
+import {createNativeLifecycle} from './native-lifecycle';
 
 const PROMPT = {title: 'Unlock', cancelLabel: 'Cancel'};
 const SECRET = 'c0ffee'.repeat(10);
@@ -40,11 +41,14 @@ function createIosSubject(): Subject {
 
 function createAndroidSubject(keystore = new FakeItemStore()): Subject {
   return {
-    biometrics: createAndroidBiometrics({
-      aesCipher: createFakeAesCipher(),
-      crypto: createFakeCryptoProvider(),
-      keystore,
-    }),
+    biometrics: createAndroidBiometrics(
+      {
+        aesCipher: createFakeAesCipher(),
+        crypto: createFakeCryptoProvider(),
+        keystore,
+      },
+      createNativeLifecycle(),
+    ),
     cancelPrompts: () => (mockBiometricSensor.promptOutcome = 'cancelled'),
     changeEnrolment: () => (mockBiometricSensor.isKeyInvalidated = true),
     removeEnrolment: () => (mockBiometricSensor.isEnrolled = false),

@@ -1,6 +1,7 @@
 import {Camera as VisionCamera} from 'react-native-vision-camera';
 
 import {createNativeCamera} from './native-camera';
+import {createNativeLifecycle} from './native-lifecycle';
 
 let mockDevices: {position: string}[];
 
@@ -12,6 +13,7 @@ jest.mock('react-native-vision-camera', () => ({
   },
 }));
 
+const camera = createNativeCamera(createNativeLifecycle());
 const visionCamera = jest.mocked(VisionCamera);
 
 beforeEach(() => {
@@ -27,7 +29,7 @@ test.each([
 ] as const)('reads the status %s as %s', async (status, expectedPermission) => {
   visionCamera.getCameraPermissionStatus.mockReturnValue(status);
 
-  expect(await createNativeCamera().getPermission()).toBe(expectedPermission);
+  expect(await camera.getPermission()).toBe(expectedPermission);
 });
 
 test.each(['not-determined', 'denied'] as const)(
@@ -36,12 +38,12 @@ test.each(['not-determined', 'denied'] as const)(
     visionCamera.getCameraPermissionStatus.mockReturnValue(status);
     visionCamera.requestCameraPermission.mockResolvedValue('granted');
 
-    expect(await createNativeCamera().requestPermission()).toBe('granted');
+    expect(await camera.requestPermission()).toBe('granted');
   },
 );
 
 test('is unavailable without a back camera', async () => {
   mockDevices = [{position: 'front'}];
 
-  expect(await createNativeCamera().requestPermission()).toBe('unavailable');
+  expect(await camera.requestPermission()).toBe('unavailable');
 });

@@ -3,6 +3,8 @@ import {Camera as VisionCamera} from 'react-native-vision-camera';
 
 import type {Camera, CameraPermission} from '@app/services/device/camera';
 
+import type {NativeLifecycle} from './native-lifecycle';
+
 function hasBackCamera(): boolean {
   return VisionCamera.getAvailableCameraDevices().some(
     device => device.position === 'back',
@@ -18,18 +20,20 @@ async function getPermission(): Promise<CameraPermission> {
     : 'denied';
 }
 
-async function requestPermission(): Promise<CameraPermission> {
+async function requestPermission(
+  lifecycle: NativeLifecycle,
+): Promise<CameraPermission> {
   const permission = await getPermission();
   // Android reports `denied` before the first request too. A permanent denial resolves without a prompt.
   return permission === 'denied'
-    ? VisionCamera.requestCameraPermission()
+    ? lifecycle.runSystemDialog(() => VisionCamera.requestCameraPermission())
     : permission;
 }
 
-export function createNativeCamera(): Camera {
+export function createNativeCamera(lifecycle: NativeLifecycle): Camera {
   // On Android this module lists the cameras asynchronously once it is created, but the
   // library reads the list only once, when Metro's inline require first evaluates it.
   // Creating the module at launch lets the listing finish before the scanner opens.
   TurboModuleRegistry.get('CameraDevices');
-  return {getPermission, requestPermission};
+  return {getPermission, requestPermission: () => requestPermission(lifecycle)};
 }

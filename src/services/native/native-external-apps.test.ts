@@ -3,8 +3,9 @@ import {Linking} from 'react-native';
 import {mockOpenShareSheet} from '@test/support/native/mock-share';
 
 import {createNativeExternalApps} from './native-external-apps';
+import {createNativeLifecycle} from './native-lifecycle';
 
-const externalApps = createNativeExternalApps();
+const externalApps = createNativeExternalApps(createNativeLifecycle());
 
 test('shares the text as the message', async () => {
   mockOpenShareSheet.mockResolvedValue({success: true});

@@ -1,41 +1,34 @@
+import {AppState, DeviceEventEmitter, Platform} from 'react-native';
+
 import {
-  AppState,
-  type AppStateStatus,
-  DeviceEventEmitter,
-  Platform,
-} from 'react-native';
+  changeAppState,
+  emitAppStateEvent,
+  resetAppState,
+} from '@test/support/native/mock-app-state';
 
 import {createNativeLifecycle} from './native-lifecycle';
-
-function emitEvent(eventName: string) {
-  for (const [name, listener] of jest.mocked(AppState.addEventListener).mock
-    .calls) {
-    if (name === eventName) {
-      listener(AppState.currentState);
-    }
-  }
-}
-
-function changeAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  emitEvent('change');
-}
 
 function emitActivityStop() {
   DeviceEventEmitter.emit('activityDidStop');
 }
 
-function recordStates(platform: 'ios' | 'android'): string[] {
+function recordStates(platform: 'ios' | 'android') {
   jest.replaceProperty(Platform, 'OS', platform);
   const states: string[] = [];
-  createNativeLifecycle().subscribe(state => states.push(state));
+  const lifecycle = createNativeLifecycle();
+  lifecycle.subscribe(state => states.push(state));
+  return {lifecycle, states};
+}
+
+/** The dialog has paused the activity, and its promise never settles. */
+function recordStatesUnderDialog(): string[] {
+  const {lifecycle, states} = recordStates('android');
+  void lifecycle.runSystemDialog(() => new Promise(() => {}));
+  changeAppState('background');
   return states;
 }
 
-beforeEach(() => {
-  jest.mocked(AppState.addEventListener).mockClear();
-  AppState.currentState = 'active';
-});
+beforeEach(resetAppState);
 
 test.each(['ios', 'android'] as const)(
   'starts in the current state on %s',
@@ -48,7 +41,7 @@ test.each(['ios', 'android'] as const)(
 );
 
 test('follows the iOS states', () => {
-  const states = recordStates('ios');
+  const {states} = recordStates('ios');
   changeAppState('inactive');
   changeAppState('background');
   changeAppState('active');
@@ -56,56 +49,78 @@ test('follows the iOS states', () => {
   expect(states).toEqual(['inactive', 'background', 'active']);
 });
 
-test('is inactive while an Android prompt has the focus', () => {
-  const states = recordStates('android');
-  emitEvent('blur');
-  emitEvent('focus');
+describe('Android', () => {
+  test('control: a pause is the background, with no stop event', () => {
+    const {states} = recordStates('android');
+    changeAppState('background');
+    changeAppState('active');
 
-  expect(states).toEqual(['inactive', 'active']);
-});
+    expect(states).toEqual(['background', 'active']);
+  });
 
-test('is inactive while an Android permission prompt pauses the activity', () => {
-  const states = recordStates('android');
-  changeAppState('background');
-  changeAppState('active');
+  test('is inactive while another window has the focus', () => {
+    const {states} = recordStates('android');
+    emitAppStateEvent('blur');
+    emitAppStateEvent('focus');
 
-  expect(states).toEqual(['inactive', 'active']);
-});
+    expect(states).toEqual(['inactive', 'active']);
+  });
 
-test('is in the background once the Android activity stops', () => {
-  const states = recordStates('android');
-  changeAppState('background');
-  emitActivityStop();
+  test('stays in the background when the blur follows the pause', () => {
+    const {states} = recordStates('android');
+    changeAppState('background');
+    emitAppStateEvent('blur');
 
-  expect(states).toEqual(['inactive', 'background']);
-});
+    expect(states).toEqual(['background']);
+  });
 
-test('stays in the background when Android reports the blur after the stop', () => {
-  const states = recordStates('android');
-  changeAppState('background');
-  emitActivityStop();
-  emitEvent('blur');
+  test('becomes active only once the window has the focus again', () => {
+    const {states} = recordStates('android');
+    emitAppStateEvent('blur');
+    changeAppState('background');
+    changeAppState('active');
+    emitAppStateEvent('focus');
 
-  expect(states.at(-1)).toBe('background');
-});
+    expect(states).toEqual(['inactive', 'background', 'inactive', 'active']);
+  });
 
-test('an earlier stop does not turn a later Android pause into the background', () => {
-  const states = recordStates('android');
-  changeAppState('background');
-  emitActivityStop();
-  changeAppState('active');
-  changeAppState('background');
+  test('is inactive while a system dialog pauses the activity', () => {
+    const states = recordStatesUnderDialog();
+    changeAppState('active');
 
-  expect(states.at(-1)).toBe('inactive');
-});
+    expect(states).toEqual(['inactive', 'active']);
+  });
 
-test('becomes active on Android only once the window has the focus again', () => {
-  const states = recordStates('android');
-  emitEvent('blur');
-  changeAppState('background');
-  emitActivityStop();
-  changeAppState('active');
-  emitEvent('focus');
+  test("stays inactive between a dialog's result and the resume", async () => {
+    const {lifecycle, states} = recordStates('android');
+    await lifecycle.runSystemDialog(async () => changeAppState('background'));
+    emitAppStateEvent('focus');
 
-  expect(states).toEqual(['inactive', 'background', 'inactive', 'active']);
+    expect(states).toEqual(['inactive']);
+  });
+
+  test('is in the background once the activity stops under a dialog', () => {
+    const states = recordStatesUnderDialog();
+    emitActivityStop();
+
+    expect(states).toEqual(['inactive', 'background']);
+  });
+
+  test('a dialog whose promise never settles covers only one pause', () => {
+    const states = recordStatesUnderDialog();
+    changeAppState('active');
+    changeAppState('background');
+
+    expect(states.at(-1)).toBe('background');
+  });
+
+  test('a dialog that failed to open covers no pause', async () => {
+    const {lifecycle, states} = recordStates('android');
+    await Promise.allSettled([
+      lifecycle.runSystemDialog(() => Promise.reject(new Error('no activity'))),
+    ]);
+    changeAppState('background');
+
+    expect(states).toEqual(['background']);
+  });
 });

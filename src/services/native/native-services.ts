@@ -38,14 +38,14 @@ export function createNativeServices(): AppServices {
     biometrics:
       Platform.OS === 'ios'
         ? createIosBiometrics()
-        : createAndroidBiometrics({aesCipher, crypto, keystore}),
-    camera: createNativeCamera(),
+        : createAndroidBiometrics({aesCipher, crypto, keystore}, lifecycle),
+    camera: createNativeCamera(lifecycle),
     captureProtection: createNativeCaptureProtection(lifecycle),
     clipboard: createNativeClipboard(),
     clock,
     connectivity: createNativeConnectivity(),
     crypto,
-    externalApps: createNativeExternalApps(),
+    externalApps: createNativeExternalApps(lifecycle),
     keystore,
     lifecycle,
     nativeUi: createNativeUi(),

@@ -44,8 +44,8 @@ const notices = {
     },
     {...readPackageNotice(ICON_PACKAGE_NAME), name: 'Lucide'},
     {
-      name: 'Web3 Icons',
-      license: 'MIT',
+      name: 'Token logos',
+      license: 'MIT and CC0-1.0',
       text: readLicenseText('assets/tokens/LOGOS-LICENSE.txt'),
     },
   ],

@@ -38,3 +38,8 @@ export function applyScenario(page: Page, scenarioName: ScenarioName) {
 export async function selectTab(page: Page, name: string) {
   await page.getByRole('tab', {name}).click();
 }
+
+/** Launches the app again. The phone and the node keep their state. */
+export function restartApp(page: Page) {
+  return page.evaluate(() => window.preview.restartApp());
+}

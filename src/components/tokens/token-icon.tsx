@@ -9,9 +9,14 @@ import logos from '@assets/tokens/logos.json';
 
 import {Avatar} from '../ui/avatar';
 
-/** A wrapped or bridged token has the logo of its original. */
+/** A wrapped, bridged or superseded token has the logo of its original. */
 const LOGOS_BY_SYMBOL = new Map(
-  Object.entries({...logos, WTRX: logos.TRX, ETHB: logos.ETH}),
+  Object.entries({
+    ...logos,
+    WTRX: logos.TRX,
+    ETHB: logos.ETH,
+    USDDOLD: logos.USDD,
+  }),
 );
 
 /** Looked up by contract, because any contract can declare a verified token's symbol. */
@@ -26,19 +31,11 @@ interface TokenIconProps {
   size?: number;
 }
 
-/** The logo or the coloured monogram of a verified contract, or a grey monogram. It is decorative. */
+/** The logo of a verified contract, or a grey monogram. It is decorative. */
 export function TokenIcon({token, size = SIZES.rowTile}: TokenIconProps) {
   const logo = LOGOS_BY_TOKEN_ID.get(token.id);
   if (logo === undefined) {
-    const colorSeed = LOGOS_BY_TOKEN_ID.has(token.id) ? token.id : undefined;
-    return (
-      <Avatar
-        name={token.symbol}
-        colorSeed={colorSeed}
-        size={size}
-        shape="circle"
-      />
-    );
+    return <Avatar name={token.symbol} size={size} shape="circle" />;
   }
   return (
     <View

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ColorToken} from '@app/theme/colors';
 import {SIZES, SPACING} from '@app/theme/metrics';
 
+import {ROW_STYLES} from './row-styles';
 import {Text} from './text';
 import {Touchable} from './touchable';
 import {useIsLargeText} from './use-is-large-text';
@@ -106,22 +107,15 @@ export function ListRow({
     <Touchable
       aria-label={ariaLabel}
       onPress={() => onPress()}
-      style={styles.row}>
+      style={ROW_STYLES.listRow}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={ROW_STYLES.listRow}>{content}</View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: SIZES.row,
-    paddingVertical: SPACING.sm,
-  },
   // It stays beside the title when the texts take more than two lines.
   tile: {
     alignSelf: 'flex-start',

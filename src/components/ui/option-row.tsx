@@ -1,10 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-
-import {SPACING} from '@app/theme/metrics';
+import {View} from 'react-native';
 
 import {Icon} from './icon';
+import {ROW_STYLES} from './row-styles';
 import {Text} from './text';
 import {Touchable} from './touchable';
 
@@ -29,9 +28,9 @@ export function OptionRow({
       role="radio"
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={styles.row}>
+      style={ROW_STYLES.menuRow}>
       {tile}
-      <View style={styles.labels}>
+      <View style={ROW_STYLES.menuLabels}>
         <Text weight={isSelected ? 'semibold' : 'regular'}>{title}</Text>
         {description ? (
           <Text variant="secondary" color="textSecondary">
@@ -45,13 +44,3 @@ export function OptionRow({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: 52,
-  },
-  labels: {flex: 1, paddingVertical: SPACING.sm},
-});

@@ -3,9 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {SPACING} from '@app/theme/metrics';
-
 import {Icon} from './icon';
+import {ROW_STYLES} from './row-styles';
 import {Text} from './text';
 import {Touchable} from './touchable';
 import {useIsLargeText} from './use-is-large-text';
@@ -46,7 +45,7 @@ export function SettingsRow({
   const content = (
     <>
       {icon && <Icon icon={icon} color={color} size={22} />}
-      <View style={styles.labels}>
+      <View style={ROW_STYLES.menuLabels}>
         <Text color={color}>{title}</Text>
         {description ? (
           <Text variant="secondary" color="textSecondary">
@@ -59,25 +58,16 @@ export function SettingsRow({
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={() => onPress()} style={ROW_STYLES.menuRow}>
       {content}
       {trailing ?? <Icon icon={ChevronRight} color="textDisabled" size={18} />}
     </Touchable>
   ) : (
-    <View style={styles.row}>
+    <View style={ROW_STYLES.menuRow}>
       {content}
       {trailing}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: 52,
-  },
-  labels: {flex: 1, paddingVertical: SPACING.sm},
-  value: {maxWidth: '45%'},
-});
+const styles = StyleSheet.create({value: {maxWidth: '45%'}});

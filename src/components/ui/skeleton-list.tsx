@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {t} from '@app/i18n/i18n';
 import {SIZES, SPACING, type TileShape} from '@app/theme/metrics';
 
+import {ROW_STYLES} from './row-styles';
 import {Skeleton} from './skeleton';
 
 interface SkeletonListProps {
@@ -18,7 +19,7 @@ export function SkeletonList({
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({length: rowCount}, (_, index) => (
-        <View key={index} style={styles.row}>
+        <View key={index} style={ROW_STYLES.listRow}>
           <Skeleton
             width={SIZES.rowTile}
             height={SIZES.rowTile}
@@ -39,12 +40,6 @@ export function SkeletonList({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    height: SIZES.row,
-  },
   labels: {flex: 1, gap: SPACING.sm},
   values: {alignItems: 'flex-end', gap: SPACING.sm},
 });

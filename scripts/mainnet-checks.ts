@@ -25,6 +25,7 @@ import {
   BLOCK_TIME_CALL,
   MulticallClient,
   getReturnData,
+  readBlockTimeMs,
 } from '@app/services/prices/multicall-client';
 
 export interface CheckResult {
@@ -76,8 +77,7 @@ async function checkFeed(multicall: MulticallClient, feed: PriceFeed) {
   }
   const description = decodeString(getReturnData(results, descriptionCall));
   const decimals = Number(decodeUint(getReturnData(results, decimalsCall)));
-  const blockTimeMs =
-    Number(decodeUint(getReturnData(results, BLOCK_TIME_CALL))) * 1000;
+  const blockTimeMs = readBlockTimeMs(results);
   const ageHours = (blockTimeMs - round.updatedTimeMs) / millisecondsInHour;
   return [
     ...compareField('description', description.replace(/\s/g, ''), feed.pair),

@@ -1,4 +1,5 @@
 import {BURN_ADDRESS} from '@app/core/address';
+import {decodeUint} from '@app/core/chain/abi';
 import {ChainError} from '@app/core/chain/chain-error';
 import {
   type Subcall,
@@ -41,7 +42,7 @@ export class MulticallClient {
     let startIndex = 0;
     while (startIndex < subcalls.length) {
       const batch = subcalls.slice(startIndex, startIndex + this.batchSize);
-      const reply = await this.call({
+      const reply = await this.callContract({
         contractAddress: MULTICALL_ADDRESS,
         dataHex: encodeAggregate3Call(batch),
       });
@@ -76,7 +77,7 @@ export class MulticallClient {
   async callDirectly(subcalls: readonly Subcall[]): Promise<SubcallResults> {
     const results: SubcallResults = new Map();
     for (const subcall of subcalls) {
-      const reply = await this.call(subcall);
+      const reply = await this.callContract(subcall);
       if (reply.status === 'aborted') {
         throw new ChainError(
           'nodeError',
@@ -92,7 +93,7 @@ export class MulticallClient {
     return results;
   }
 
-  private call(subcall: Subcall) {
+  private callContract(subcall: Subcall) {
     return this.chainClient.callContract({
       ownerAddress: BURN_ADDRESS,
       ...subcall,
@@ -107,4 +108,13 @@ export function getReturnData(
 ): string {
   const result = results.get(subcall);
   return result?.isSuccessful ? result.returnDataHex : '';
+}
+
+/** `results` must include `BLOCK_TIME_CALL`. */
+export function readBlockTimeMs(results: SubcallResults): number {
+  const blockTimeHex = getReturnData(results, BLOCK_TIME_CALL);
+  if (blockTimeHex === '') {
+    throw new ChainError('invalidReply', 'aggregate3 returned no block time');
+  }
+  return Number(decodeUint(blockTimeHex)) * 1000;
 }

@@ -53,7 +53,9 @@ describe('getChart', () => {
   test('leaves out a missing round', async () => {
     const rounds = oracle.createHourlyRounds(2);
     getChainlinkFeed().missingRoundReply = 'zeros';
-    getChainlinkFeed().phases = [rounds.map((r, i) => (i === 1 ? null : r))];
+    getChainlinkFeed().phases = [
+      rounds.map((round, index) => (index === 1 ? null : round)),
+    ];
 
     const points = await oracle.createPriceSource().getChart('TRX', '1D');
 

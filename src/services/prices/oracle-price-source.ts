@@ -1,21 +1,16 @@
 import {millisecondsInDay} from 'date-fns/constants';
-import Decimal from 'decimal.js';
 
 import {ChainError} from '@app/core/chain/chain-error';
 import {computeChange} from '@app/core/prices/fiat';
 import {BUNDLED_RATE_TABLE, listFxRates} from '@app/core/prices/fx-rates';
-import {
-  type Round,
-  isUsableRound,
-  isValidRound,
-} from '@app/core/prices/oracle-round';
-import {CHART_DURATION_MS, type ChartPoint} from '@app/core/prices/price';
-import {type RoundRange, sampleRoundIds} from '@app/core/prices/round-search';
+import {type Round, isUsableRound} from '@app/core/prices/oracle-round';
+import {CHART_DURATION_MS} from '@app/core/prices/price';
 
 import {fetchRateTable} from './fetch-rate-table';
 import {MulticallClient} from './multicall-client';
+import {readChart} from './oracle-chart';
 import type {OracleFeed} from './oracle-feed';
-import {OracleReader, type Quote} from './oracle-reader';
+import {OracleReader, type Quote, getUsd} from './oracle-reader';
 import type {PriceSource} from './price-source';
 import type {ChainClient} from '../chain/chain-client';
 import type {Clock} from '../device/clock';
@@ -23,9 +18,6 @@ import type {KeyValueStorage} from '../device/key-value-storage';
 import {CacheStorage} from '../storage/cache-storage';
 
 const MAX_CACHED_FEED_COUNT = 40;
-const MAX_SAMPLE_COUNT = 100;
-/** Each sample of a direct feed is a request. */
-const MAX_DIRECT_SAMPLE_COUNT = 16;
 const CHANGE_DECIMALS = 6;
 
 export interface OraclePriceSourceOptions {
@@ -38,16 +30,13 @@ export interface OraclePriceSourceOptions {
   fiatRatesUrl: string | null;
 }
 
-function getUsd(round: Round, {decimals}: Quote): Decimal {
-  return new Decimal(`${round.answer}e-${decimals}`);
-}
-
 /** A feed is left out when it has no usable round at `timeMs`. */
 async function findStartRounds(
   reader: OracleReader,
   quotes: Iterable<Quote>,
   timeMs: number,
 ): Promise<Map<OracleFeed, Round>> {
+  // Symbols can share a feed, which is searched once.
   const latestRounds = new Map(
     [...quotes].map(({feed, latestRound}) => [feed, latestRound]),
   );
@@ -72,68 +61,6 @@ async function findStartRounds(
     }
     throw error;
   }
-}
-
-/** The rounds from `startRound`, or from the feed's first, to the latest. */
-async function findRoundRanges(
-  reader: OracleReader,
-  {feed, latestRound}: Quote,
-  startRound: Round | null,
-): Promise<RoundRange[]> {
-  const ranges: RoundRange[] = [];
-  let lastRound: Round | null | undefined = latestRound;
-  while (lastRound) {
-    const {phaseId, index: lastIndex}: Round = lastRound;
-    if (startRound && phaseId <= startRound.phaseId) {
-      return [{phaseId, firstIndex: startRound.index, lastIndex}, ...ranges];
-    }
-    ranges.unshift({phaseId, firstIndex: 1, lastIndex});
-    [lastRound] = await reader.findRounds([
-      {
-        feed,
-        latestRound,
-        phaseId: phaseId - 1,
-        timeMs: latestRound.updatedTimeMs,
-      },
-    ]);
-  }
-  return ranges;
-}
-
-async function readChart(
-  reader: OracleReader,
-  quote: Quote,
-  startTimeMs: number,
-  endTimeMs: number,
-): Promise<ChartPoint[]> {
-  const {feed, latestRound} = quote;
-  const [startRound = null] = await reader.findRounds([
-    {feed, latestRound, phaseId: latestRound.phaseId, timeMs: startTimeMs},
-  ]);
-  const roundIds = sampleRoundIds(
-    await findRoundRanges(reader, quote, startRound),
-    feed.access === 'batch' ? MAX_SAMPLE_COUNT : MAX_DIRECT_SAMPLE_COUNT,
-  );
-  await reader.fetchRounds([{feed, roundIds}]);
-
-  const createPoint = (round: Round, timeMs = round.updatedTimeMs) => ({
-    timeMs,
-    usd: getUsd(round, quote).toFixed(),
-  });
-  const samplePoints = roundIds
-    .flatMap(roundId => feed.findRound(roundId) ?? [])
-    .filter(isValidRound)
-    .map(round => createPoint(round))
-    .filter(({timeMs}) => timeMs > startTimeMs && timeMs < endTimeMs)
-    .sort((first, second) => first.timeMs - second.timeMs);
-  // An answer applies until the next round, so the outer rounds extend to the range's bounds.
-  return [
-    ...(startRound && isUsableRound(startRound, startTimeMs)
-      ? [createPoint(startRound, startTimeMs)]
-      : []),
-    ...samplePoints,
-    createPoint(latestRound, endTimeMs),
-  ];
 }
 
 /** Reads the Chainlink and WINkLink feeds on TRON through the node. */

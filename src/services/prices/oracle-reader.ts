@@ -1,4 +1,5 @@
-import {decodeUint} from '@app/core/chain/abi';
+import Decimal from 'decimal.js';
+
 import {ChainError} from '@app/core/chain/chain-error';
 import {
   type Round,
@@ -17,7 +18,7 @@ import {
   MAX_BATCH_SIZE,
   type MulticallClient,
   type SubcallResults,
-  getReturnData,
+  readBlockTimeMs,
 } from './multicall-client';
 import {OracleFeed} from './oracle-feed';
 import type {CacheStorage} from '../storage/cache-storage';
@@ -35,6 +36,10 @@ export interface Quote {
 export interface RoundSearch extends SearchTarget {
   feed: OracleFeed;
   latestRound: Round;
+}
+
+export function getUsd(round: Round, {decimals}: Quote): Decimal {
+  return new Decimal(`${round.answer}e-${decimals}`);
 }
 
 /** Reads current and past rounds, sharing requests between feeds. */
@@ -74,12 +79,7 @@ export class OracleReader {
       }
     }
 
-    const blockTimeHex = getReturnData(results, BLOCK_TIME_CALL);
-    if (blockTimeHex === '') {
-      throw new ChainError('invalidReply', 'aggregate3 returned no block time');
-    }
-    const blockTimeMs = Number(decodeUint(blockTimeHex)) * 1000;
-
+    const blockTimeMs = readBlockTimeMs(results);
     const quotes = new Map<string, Quote>();
     for (const [index, symbol] of symbols.entries()) {
       for (const feed of feedLists[index] ?? []) {

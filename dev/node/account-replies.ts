@@ -31,7 +31,7 @@ export function formatAccount(
   state: ChainState,
   account: AccountState,
 ): object {
-  const {address, stakedSun, legacyStakedSun} = account;
+  const {address, stakedSun} = account;
   const isContract = state.contracts.has(address);
   return omitDefaults({
     type: isContract && 'Contract',
@@ -41,16 +41,10 @@ export function formatAccount(
       vote_address: vote.address,
       vote_count: vote.count,
     })),
-    frozen: legacyStakedSun.bandwidth && [
-      {frozen_balance: legacyStakedSun.bandwidth},
-    ],
     create_time: account.createTimeMs,
     allowance: account.allowanceSun,
     latest_withdraw_time: account.lastClaimTimeMs,
     account_resource: omitDefaults({
-      frozen_balance_for_energy: legacyStakedSun.energy && {
-        frozen_balance: legacyStakedSun.energy,
-      },
       energy_window_size: 28_800_000,
       delegated_frozenV2_balance_for_energy: state.getDelegatedOutSun(
         address,

@@ -21,8 +21,6 @@ export interface AccountState {
   balanceSun: bigint;
   /** Stake 2.0 that is not delegated. */
   stakedSun: Record<Resource, bigint>;
-  /** Stake 1.0. */
-  legacyStakedSun: Record<Resource, bigint>;
   usage: Record<ResourcePool, ResourceUsage>;
   unstakes: Unstake[];
   votes: Vote[];
@@ -58,7 +56,6 @@ export function createAccountState(
     createTimeMs,
     balanceSun: 0n,
     stakedSun: {bandwidth: 0n, energy: 0n},
-    legacyStakedSun: {bandwidth: 0n, energy: 0n},
     usage: {freeBandwidth: noUsage, bandwidth: noUsage, energy: noUsage},
     unstakes: [],
     votes: [],

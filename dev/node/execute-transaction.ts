@@ -4,7 +4,7 @@ import {applyDelegate, applyUndelegate} from './delegation-operations';
 import {type ExecutionContext, burnTrx} from './execution-context';
 import type {NodeOperation} from './node-operation';
 import {Refusal, assertValid} from './refusal';
-import {addUsage, getAvailable} from './resources';
+import {addUsage, getAvailableAmount} from './resources';
 import {
   applyCancelUnstakes,
   applyClaim,
@@ -34,7 +34,9 @@ function chargeBandwidth(
   feeSun: bigint,
 ): void {
   const {state, owner, execution} = context;
-  const pool = pools.find(name => getAvailable(state, owner, name) >= amount);
+  const pool = pools.find(
+    name => getAvailableAmount(state, owner, name) >= amount,
+  );
   if (pool === undefined) {
     chargeFee(context, feeSun);
     execution.bandwidthFeeSun = feeSun;

@@ -74,6 +74,17 @@ async function sendIntent(intent: TransactionIntent) {
   };
 }
 
+function sendUsdt(amountBaseUnits: bigint) {
+  node.fundToken(ownerAddress, USDT.id, amountBaseUnits);
+  return sendIntent({
+    type: 'tokenTransfer',
+    ownerAddress,
+    recipientAddress,
+    contractAddress: USDT.id,
+    amountBaseUnits,
+  });
+}
+
 describe('a broadcast', () => {
   test('has a receipt on the full node first and on the solidity node a minute later', async () => {
     const {txId} = await sendIntent(transfer);
@@ -115,20 +126,18 @@ describe('a broadcast', () => {
   });
 
   test('of USDT to an empty address burns 130,285 energy', async () => {
-    node.fundToken(ownerAddress, USDT.id, 5n);
-    const {txId} = await sendIntent({
-      type: 'tokenTransfer',
-      ownerAddress,
-      recipientAddress,
-      contractAddress: USDT.id,
-      amountBaseUnits: 5n,
-    });
+    const {txId} = await sendUsdt(5n);
     clock.advanceTime(3000);
 
     expect(await client.getReceipt(txId, 'full')).toMatchObject({
       failure: null,
       feeSun: 13_028_500n,
     });
+  });
+
+  test('of USDT credits the recipient', async () => {
+    await sendUsdt(5n);
+
     expect(await client.getTokenBalances(recipientAddress)).toEqual([
       {contractAddress: USDT.id, amountBaseUnits: 5n},
     ]);
@@ -186,7 +195,7 @@ describe('over time', () => {
 });
 
 describe('the index', () => {
-  test('keeps its pages in place when a row arrives between them', async () => {
+  test('does not shift its pages when a row arrives between them', async () => {
     const txIds = [3, 2, 1].map(hours =>
       node.fundTrx(ownerAddress, 1n, {timeMs: Date.now() - hours * HOUR_MS}),
     );

@@ -28,7 +28,7 @@ class IndexError extends Error {
 }
 
 /**
- * Pages `allRows` newest first. A fingerprint is the position of the next row
+ * Pages `allRows` newest first. A fingerprint is the index of the next row
  * in `allRows`, so rows that arrive between two pages do not shift them.
  */
 function selectPage<Row extends {record: TransactionRecord}>(
@@ -51,7 +51,9 @@ function selectPage<Row extends {record: TransactionRecord}>(
       const timeMs = blocks.getBlockTimeMs(row.record.blockNumber);
       return timeMs >= minTimeMs && timeMs <= maxTimeMs && matchesQuery(row);
     })
-    .sort((a, b) => a.record.blockNumber - b.record.blockNumber)
+    .sort(
+      (first, second) => first.record.blockNumber - second.record.blockNumber,
+    )
     .reverse();
 
   const fingerprint = readParameter(request, 'fingerprint');

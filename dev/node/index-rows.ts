@@ -124,7 +124,7 @@ function formatInternalRow(
     ),
     data: {
       note: INTERNAL_CALL_NOTE,
-      rejected: payment.isRejected ?? false,
+      rejected: false,
       call_value: {_: payment.amountSun},
     },
     block_timestamp: timeMs,

@@ -20,10 +20,10 @@ export interface RepresentativeState {
 function createUrl(index: number): string {
   const prefix = NAME_PREFIXES[index % NAME_PREFIXES.length];
   const suffix = NAME_SUFFIXES[index % NAME_SUFFIXES.length];
-  const round = Math.floor(
+  const repeatCount = Math.floor(
     index / (NAME_PREFIXES.length * NAME_SUFFIXES.length),
   );
-  return `https://${prefix}-${suffix}${round === 0 ? '' : round + 1}.example`;
+  return `https://${prefix}-${suffix}${repeatCount === 0 ? '' : repeatCount + 1}.example`;
 }
 
 /** As on mainnet, the producers hold nearly all of about 42 billion votes. */

@@ -1,3 +1,4 @@
+import {minBigInt} from '@app/core/bigint-math';
 import type {Resource} from '@app/core/chain/account';
 import {SUN_PER_TRX} from '@app/core/tokens/token';
 
@@ -7,10 +8,6 @@ import {DAY_MS} from './time-units';
 
 function clampToZero(value: bigint): bigint {
   return value < 0n ? 0n : value;
-}
-
-export function getMinimum(first: bigint, second: bigint): bigint {
-  return first < second ? first : second;
 }
 
 function getTotalLimit(state: ChainState, resource: Resource): bigint {
@@ -27,7 +24,6 @@ export function getEffectiveStakeSun(
 ): bigint {
   return (
     account.stakedSun[resource] +
-    account.legacyStakedSun[resource] +
     state.getDelegatedInSun(account.address, resource)
   );
 }
@@ -56,7 +52,7 @@ export function getUsage(
   return clampToZero((amount * BigInt(DAY_MS - elapsedMs)) / BigInt(DAY_MS));
 }
 
-export function getAvailable(
+export function getAvailableAmount(
   state: ChainState,
   account: AccountState,
   pool: ResourcePool,
@@ -78,7 +74,7 @@ export function addUsage(
   };
 }
 
-/** Usage counts against Stake 1.0 and received delegations before the account's own stake. */
+/** Usage counts against received delegations before the account's own stake. */
 export function getDelegatableSun(
   state: ChainState,
   account: AccountState,
@@ -90,7 +86,7 @@ export function getDelegatableSun(
     (usage * SUN_PER_TRX * state.totalWeights[resource]) /
     getTotalLimit(state, resource);
   const unusedSun = getEffectiveStakeSun(state, account, resource) - usageSun;
-  return clampToZero(getMinimum(account.stakedSun[resource], unusedSun));
+  return clampToZero(minBigInt(account.stakedSun[resource], unusedSun));
 }
 
 export function getVotePowerSun(
@@ -101,7 +97,6 @@ export function getVotePowerSun(
     (total, resource) =>
       total +
       account.stakedSun[resource] +
-      account.legacyStakedSun[resource] +
       state.getDelegatedOutSun(account.address, resource),
     0n,
   );

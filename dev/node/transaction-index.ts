@@ -38,7 +38,6 @@ export interface InternalPayment {
   senderAddress: string;
   recipientAddress: string;
   amountSun: bigint;
-  isRejected?: boolean;
 }
 
 export interface TransactionRecord {

@@ -1,10 +1,11 @@
+import {minBigInt} from '@app/core/bigint-math';
 import type {IntentOf} from '@app/core/transaction/intent';
 
 import {getEnergyUsed} from './contract';
 import {type ExecutionContext, burnTrx} from './execution-context';
 import type {ContractCallOperation} from './node-operation';
 import {assertValid} from './refusal';
-import {addUsage, getAvailable, getMinimum} from './resources';
+import {addUsage, getAvailableAmount} from './resources';
 
 export function applyTransfer(
   context: ExecutionContext,
@@ -34,9 +35,9 @@ export function applyTransfer(
 
 function chargeEnergy(context: ExecutionContext, energyUsed: bigint): void {
   const {state, owner, execution} = context;
-  const stakedEnergy = getAvailable(state, owner, 'energy');
+  const stakedEnergy = getAvailableAmount(state, owner, 'energy');
   execution.energyUsed = energyUsed;
-  execution.stakedEnergyUsed = getMinimum(energyUsed, stakedEnergy);
+  execution.stakedEnergyUsed = minBigInt(energyUsed, stakedEnergy);
   execution.energyFeeSun =
     (energyUsed - execution.stakedEnergyUsed) * state.parameters.getEnergyFee;
   addUsage(state, owner, 'energy', execution.stakedEnergyUsed);
@@ -58,8 +59,9 @@ export function applyContractCall(
     `feeLimit must be >= 0 and <= ${getMaxFeeLimit}`,
   );
 
-  const energyLimit = getMinimum(
-    getAvailable(state, owner, 'energy') + owner.balanceSun / getEnergyFee,
+  const energyLimit = minBigInt(
+    getAvailableAmount(state, owner, 'energy') +
+      owner.balanceSun / getEnergyFee,
     feeLimitSun / getEnergyFee,
   );
   const result = handleCall(dataHex, owner.address);

@@ -64,8 +64,13 @@ export const WALLET_ENDPOINTS: Record<string, Endpoint> = {
 
   getBrokerage(state, request) {
     const address = readAddress(request, 'address');
-    const row = state.representatives.find(r => r.address === address);
-    return {brokerage: row?.commissionPercent ?? DEFAULT_COMMISSION_PERCENT};
+    const representative = state.representatives.find(
+      row => row.address === address,
+    );
+    return {
+      brokerage:
+        representative?.commissionPercent ?? DEFAULT_COMMISSION_PERCENT,
+    };
   },
 
   getcandelegatedmaxsize(state, request) {

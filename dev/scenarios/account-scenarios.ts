@@ -42,7 +42,7 @@ export async function addTokensWithoutTrx(environment: ScenarioEnvironment) {
   });
 }
 
-/** The scam: tokens are on show, and only the attacker's key can sign. */
+/** The address holds tokens, and only the attacker's key can sign. */
 export async function changePermissions(environment: ScenarioEnvironment) {
   const {node} = environment;
   const address = await ensureWallet(environment);

@@ -13,9 +13,11 @@ import {
 } from '@app/core/lock/auto-lock';
 import type {AppServices} from '@app/services/app-services';
 import type {LifecycleState} from '@app/services/device/app-lifecycle';
-import type {BiometricPrompt} from '@app/services/device/biometrics';
+import type {
+  BiometricEnrolmentStatus,
+  BiometricPrompt,
+} from '@app/services/device/biometrics';
 import type {Authorization} from '@app/services/security/authorization';
-import type {BiometricEnrolmentStatus} from '@app/services/security/biometric-key';
 import {eraseDeviceData} from '@app/services/security/erase-device-data';
 import type {AuthenticationResult, Vault} from '@app/services/security/vault';
 

@@ -5,10 +5,13 @@ export interface BiometricPrompt {
   cancelLabel: string;
 }
 
+export type BiometricEnrolmentStatus = 'stored' | 'cancelled' | 'unavailable';
+
 /** `invalidated`: the enrolled biometrics changed, or no secret is stored. */
+export type BiometricFailure = 'cancelled' | 'unavailable' | 'invalidated';
+
 export type BiometricRelease =
-  | {status: 'released'; secret: string}
-  | {status: 'cancelled' | 'unavailable' | 'invalidated'};
+  {status: 'released'; secret: string} | {status: BiometricFailure};
 
 /** Holds one secret that only a currently enrolled biometric releases. */
 export interface Biometrics {
@@ -17,7 +20,7 @@ export interface Biometrics {
   storeSecret(
     secret: string,
     prompt: BiometricPrompt,
-  ): Promise<'stored' | 'cancelled' | 'unavailable'>;
+  ): Promise<BiometricEnrolmentStatus>;
   releaseSecret(prompt: BiometricPrompt): Promise<BiometricRelease>;
   removeSecret(): Promise<void>;
 }

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 
 import type {AppServices} from '@app/services/app-services';
 import type {
+  BiometricFailure,
   BiometricPrompt,
   BiometricRelease,
   Biometrics,
@@ -28,8 +29,7 @@ const secretRecordSchema = v.object({
 });
 
 type WrappingKeyResult =
-  | {status: 'derived'; key: Uint8Array}
-  | {status: 'cancelled' | 'unavailable' | 'invalidated'};
+  {status: 'derived'; key: Uint8Array} | {status: BiometricFailure};
 
 /**
  * react-native-keychain's Android keys also accept the device PIN and a newly enrolled

@@ -1,7 +1,11 @@
 import {bytesToHex, hexToBytes} from '@noble/hashes/utils.js';
 
 import type {Result} from '@app/core/result';
-import type {BiometricPrompt} from '@app/services/device/biometrics';
+import type {
+  BiometricEnrolmentStatus,
+  BiometricFailure,
+  BiometricPrompt,
+} from '@app/services/device/biometrics';
 
 import {writeRecord} from './keystore-record';
 import type {SecurityServices} from './security-services';
@@ -10,9 +14,6 @@ import {isCurrentEncryptionKey} from './wrapped-key';
 /** Exists while biometrics are on. Reading the biometric copy itself would show a prompt. */
 const BIOMETRICS_ITEM = 'vault/biometrics';
 const KEY_HEX_PATTERN = /^[0-9a-f]{64}$/;
-
-export type BiometricEnrolmentStatus = 'stored' | 'cancelled' | 'unavailable';
-export type BiometricFailure = 'cancelled' | 'unavailable' | 'invalidated';
 
 /** The copy of `encryptionKey` that a currently enrolled biometric releases. */
 export class BiometricKey {

@@ -1,6 +1,10 @@
 import type {Result} from '@app/core/result';
 import {SerialQueue} from '@app/core/serial-queue';
-import type {BiometricPrompt} from '@app/services/device/biometrics';
+import type {
+  BiometricEnrolmentStatus,
+  BiometricFailure,
+  BiometricPrompt,
+} from '@app/services/device/biometrics';
 
 import {AttemptCounter} from './attempt-counter';
 import {
@@ -8,11 +12,7 @@ import {
   type Authorization,
   createAuthorization,
 } from './authorization';
-import {
-  type BiometricEnrolmentStatus,
-  type BiometricFailure,
-  BiometricKey,
-} from './biometric-key';
+import {BiometricKey} from './biometric-key';
 import type {SecurityServices} from './security-services';
 import {
   type WalletDescriptor,

@@ -11,7 +11,7 @@ function formatFileSize(path: string): string {
   return `${(statSync(path).size / 1_000_000).toFixed(2)} MB`;
 }
 
-function bundlePlatform(platform: string): string {
+function bundlePlatform(platform: string, compilerPath: string): string {
   const platformDirectory = join(OUTPUT_DIRECTORY, platform);
   const bundlePath = join(platformDirectory, 'main.jsbundle');
   const sourceMapPath = `${bundlePath}.map`;
@@ -52,10 +52,12 @@ function bundlePlatform(platform: string): string {
   return `${platform}: ${formatFileSize(bundlePath)} minified, ${formatFileSize(bytecodePath)} of bytecode`;
 }
 
-const compilerPath = findHermesBinary(
+const hermescPath = findHermesBinary(
   'node_modules/hermes-compiler/hermesc',
   'hermesc',
 );
 rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
-const summaries = ['ios', 'android'].map(platform => bundlePlatform(platform));
+const summaries = ['ios', 'android'].map(platform =>
+  bundlePlatform(platform, hermescPath),
+);
 console.log(summaries.join('\n'));

@@ -30,12 +30,19 @@ describe('a damaged keystore record with empty storage', () => {
     return {device, mnemonicRef: wallet.mnemonicRef};
   }
 
-  test('is reported, and the other wallets open', async () => {
+  test('does not keep the other wallets from opening', async () => {
     const {device} = await createDamagedDevice(BOTH_MNEMONICS);
 
-    const {recovery, wallets} = await loadSecurityStores(device);
+    const {wallets} = await loadSecurityStores(device);
 
     expect(wallets.wallets.map(({name}) => name)).toEqual(['Wallet 2']);
+  });
+
+  test('is reported', async () => {
+    const {device} = await createDamagedDevice(BOTH_MNEMONICS);
+
+    const {recovery} = await loadSecurityStores(device);
+
     expect(recovery.damagedWalletCount).toBe(1);
   });
 
@@ -58,7 +65,7 @@ describe('a damaged keystore record with empty storage', () => {
   });
 });
 
-test('the report outlives a restart', async () => {
+test('the report persists across a restart', async () => {
   const {device} = await loadSeededStores();
   device.storage.items.set('user/wallets', '{"schemaVe');
   await loadSecurityStores(device);
@@ -95,12 +102,22 @@ test('dismissing keeps the text of a damaged record', async () => {
   );
 });
 
-test('a wallet without its keystore record is reported, and not listed', async () => {
-  const {device} = await loadSeededStores();
-  device.keystore.items.clear();
+describe('a wallet without its keystore record', () => {
+  async function loadWithEmptyKeystore() {
+    const {device} = await loadSeededStores();
+    device.keystore.items.clear();
+    return loadSecurityStores(device);
+  }
 
-  const {recovery, wallets} = await loadSecurityStores(device);
+  test('is reported', async () => {
+    const {recovery} = await loadWithEmptyKeystore();
 
-  expect(recovery.lostWalletNames).toEqual(['Wallet 1']);
-  expect(wallets.wallets).toEqual([]);
+    expect(recovery.lostWalletNames).toEqual(['Wallet 1']);
+  });
+
+  test('is not listed', async () => {
+    const {wallets} = await loadWithEmptyKeystore();
+
+    expect(wallets.wallets).toEqual([]);
+  });
 });

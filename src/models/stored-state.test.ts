@@ -26,7 +26,10 @@ test('loads the stored value after a restart', async () => {
 test('applies concurrent updates in order', async () => {
   const {counter} = createCounter();
 
-  await Promise.all([counter.update(n => n + 2), counter.update(n => n * 5)]);
+  await Promise.all([
+    counter.update(count => count + 2),
+    counter.update(count => count * 5),
+  ]);
 
   expect(counter.value).toBe(10);
 });

@@ -8,7 +8,7 @@ test.each([
   ['counts time asleep, when the monotonic clock stops', 60_000, 1000, true],
   ['locks when the date is earlier than before', -1, 0, true],
   [
-    'locks when the date was set back by less than the absence',
+    'locks when the date was set back by less than the elapsed time',
     5000,
     30_000,
     true,

@@ -24,7 +24,9 @@ function runSearch(feedRounds: Round[], timeMs: number, probeCount: number) {
     }
     for (const {phaseId, index} of step.probeIds) {
       rounds.push(
-        feedRounds.find(r => r.phaseId === phaseId && r.index === index) ?? {
+        feedRounds.find(
+          round => round.phaseId === phaseId && round.index === index,
+        ) ?? {
           phaseId,
           index,
           answer: 0n,
@@ -43,7 +45,9 @@ test('a search finds the same round as a linear scan', () => {
       fc.integer({min: 1, max: 50}),
       (phaseSizes, timeMs, probeCount) => {
         const rounds = createFeedRounds(phaseSizes);
-        const expected = rounds.filter(r => r.updatedTimeMs <= timeMs).pop();
+        const expected = rounds
+          .filter(round => round.updatedTimeMs <= timeMs)
+          .pop();
 
         expect(runSearch(rounds, timeMs, probeCount)).toEqual(expected ?? null);
       },

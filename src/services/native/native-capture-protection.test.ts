@@ -60,6 +60,7 @@ test('keeps one block when another is released twice', () => {
 
 test('applies a block that was requested without an activity', () => {
   const {lifecycle, protection} = createProtection();
+  lifecycle.setValue('background');
   mockWindow.exists = false;
   protection.blockCapture();
   mockWindow.exists = true;

@@ -151,15 +151,28 @@ test('a keystore that cannot be read costs no attempt', async () => {
   expect(vault.failedAttemptCount).toBe(0);
 });
 
-test('a damaged counter starts a lockout, after which the passcode works', async () => {
-  const {device} = await loadSeededStores();
-  device.keystore.items.set('vault/attempts', '{"schemaVe');
-  const {session} = await loadSecurityStores(device);
-  expect(session.getRemainingLockoutMs()).toBe(30_000);
+describe('a damaged counter', () => {
+  async function loadWithDamagedCounter() {
+    const {device} = await loadSeededStores();
+    device.keystore.items.set('vault/attempts', '{"schemaVe');
+    return loadSecurityStores(device);
+  }
 
-  device.clock.advanceTime(30_000);
+  test('starts a lockout', async () => {
+    const {session} = await loadWithDamagedCounter();
 
-  expect((await session.authenticateWithPasscode(TEST_PASSCODE)).ok).toBe(true);
+    expect(session.getRemainingLockoutMs()).toBe(30_000);
+  });
+
+  test('accepts the passcode after that lockout', async () => {
+    const {device, session} = await loadWithDamagedCounter();
+
+    device.clock.advanceTime(30_000);
+
+    expect((await session.authenticateWithPasscode(TEST_PASSCODE)).ok).toBe(
+      true,
+    );
+  });
 });
 
 test('a counter from a later release stops the launch', async () => {

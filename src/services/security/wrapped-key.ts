@@ -18,6 +18,7 @@ import type {SecurityServices} from './security-services';
 export const WRAPPED_KEY_ITEM = 'vault/key';
 export const KEY_BYTE_COUNT = 32;
 
+const ASSOCIATED_DATA = [WRAPPED_KEY_ITEM];
 const SALT_BYTE_COUNT = 16;
 const SCRYPT_PARAMETERS: ScryptParameters = {
   cost: 2 ** 16,
@@ -73,18 +74,20 @@ export async function writeWrappedKey(
   const passcodeKey = await derivePasscodeKey(crypto, passcode, derivation);
   try {
     const keyHex = bytesToHex(encryptionKey);
-    const context = [WRAPPED_KEY_ITEM];
     const encryptedKey = await encryptValue(
       services,
       passcodeKey,
-      context,
+      ASSOCIATED_DATA,
       keyHex,
     );
     // The write destroys the previous item, so the round trip is checked first.
-    if (
-      (await decryptValue(services, passcodeKey, context, encryptedKey)) !==
-      keyHex
-    ) {
+    const decryptedKeyHex = await decryptValue(
+      services,
+      passcodeKey,
+      ASSOCIATED_DATA,
+      encryptedKey,
+    );
+    if (decryptedKeyHex !== keyHex) {
       throw new Error('encryptedKey does not decrypt to encryptionKey');
     }
     const keyCheck = computeKeyCheck(crypto, encryptionKey);
@@ -113,7 +116,7 @@ export async function createKeyUnwrapper(
       const keyHex = await decryptValue(
         services,
         passcodeKey,
-        [WRAPPED_KEY_ITEM],
+        ASSOCIATED_DATA,
         record.encryptedKey,
       );
       return keyHex === null ? null : hexToBytes(keyHex);

@@ -4,16 +4,16 @@ import {HomeScreen} from '@app/screens/home/home-screen';
 import {createFakeEnvironment} from '@dev/fakes/fake-services';
 import {TEST_PASSCODE} from '@dev/test-credentials';
 import {
-  createSeededEnvironment,
-  getRootNavigation,
-} from '@test/support/onboarding-steps';
-import {
   pressButton,
   pressKeys,
   renderApp,
   renderUnlockedApp,
   selectTab,
 } from '@test/support/render-app';
+import {
+  createSeededEnvironment,
+  getRootNavigation,
+} from '@test/support/session-steps';
 
 const FAILURE_TITLE = 'Couldn’t open your wallets';
 

@@ -10,7 +10,6 @@ import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
 import {UNVERIFIED_TOKEN} from '@dev/scenarios/demo-tokens';
 import {applyScenarios} from '@dev/scenarios/scenarios';
 import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
-import {triggerAutoLock} from '@test/support/onboarding-steps';
 import {
   advanceTime,
   fillField,
@@ -31,6 +30,7 @@ import {
   openReview,
   startPayment,
 } from '@test/support/send-steps';
+import {triggerAutoLock} from '@test/support/session-steps';
 
 const {stranger} = DEMO_ADDRESSES;
 const LATENCY_MS = 4000;

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {SECOND_TEST_PASSCODE} from '@dev/test-credentials';
-import {createSeededEnvironment} from '@test/support/onboarding-steps';
 import {advanceTime, pressKeys, renderApp} from '@test/support/render-app';
+import {createSeededEnvironment} from '@test/support/session-steps';
 
 test('acceptance check 11: five wrong passcodes start a 30 s lockout', async () => {
   await renderApp(await createSeededEnvironment());

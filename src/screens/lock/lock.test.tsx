@@ -2,12 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler, Keyboard, Platform} from 'react-native';
 
 import {SECOND_TEST_PASSCODE, TEST_PASSCODE} from '@dev/test-credentials';
-import {
-  createSeededEnvironment,
-  enterNewPasscode,
-  getRootNavigation,
-  triggerAutoLock,
-} from '@test/support/onboarding-steps';
+import {enterNewPasscode} from '@test/support/onboarding-steps';
 import {
   advanceTime,
   pressButton,
@@ -22,6 +17,11 @@ import {
   failAttempts,
   loadSecurityStores,
 } from '@test/support/security-stores';
+import {
+  createSeededEnvironment,
+  getRootNavigation,
+  triggerAutoLock,
+} from '@test/support/session-steps';
 
 async function createEnvironmentWithBiometrics() {
   const environment = await createSeededEnvironment();

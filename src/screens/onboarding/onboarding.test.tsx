@@ -10,13 +10,10 @@ import {
 } from '@dev/test-credentials';
 import {
   answerQuiz,
-  createSeededEnvironment,
   declineScanOffer,
   enterNewPasscode,
-  getRootNavigation,
   readDisplayedWords,
   submitPhrase,
-  triggerAutoLock,
   typePhrase,
   writeDownPhrase,
 } from '@test/support/onboarding-steps';
@@ -28,6 +25,11 @@ import {
   renderUnlockedApp,
 } from '@test/support/render-app';
 import {failWrite} from '@test/support/security-stores';
+import {
+  createSeededEnvironment,
+  getRootNavigation,
+  triggerAutoLock,
+} from '@test/support/session-steps';
 
 async function openRestore(environment = createFakeEnvironment()) {
   await renderApp(environment);

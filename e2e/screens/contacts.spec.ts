@@ -45,3 +45,8 @@ test('saved contacts', async ({page}) => {
   await page.getByRole('searchbox').fill('Zoe');
   await captureScreen(page, 'contacts-no-match');
 });
+
+test('hard content', async ({page}) => {
+  await openAddressBook(page, 'hard-content');
+  await captureScreen(page, 'contacts-hard-content');
+});

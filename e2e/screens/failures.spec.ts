@@ -3,7 +3,13 @@ import {TEST_PASSCODE} from '@dev/test-credentials';
 import {captureScreenWithText} from '../support/capture-screen';
 import {test} from '../support/fixtures';
 import {restoreWallet} from '../support/onboarding-steps';
-import {openPreview, pressButton, pressKeys} from '../support/open-preview';
+import {
+  openLockedPreview,
+  openPreview,
+  pressButton,
+  pressKeys,
+  restartApp,
+} from '../support/open-preview';
 
 test('a failed cryptographic self-test', async ({page}) => {
   await openPreview(page);
@@ -29,12 +35,11 @@ test('a failed save of the first wallet', async ({page}) => {
 });
 
 test('an emptied keystore', async ({page}) => {
-  await openPreview(page, 'empty-wallet');
-  await page.getByText('Enter your passcode').waitFor();
+  await openLockedPreview(page, 'empty-wallet');
   await page.evaluate(() => {
     window.preview.environment.device.keystore.items.clear();
-    window.preview.restartApp();
   });
+  await restartApp(page);
   await captureScreenWithText(page, 'Main wallet', 'failure-lost-keys');
 });
 
@@ -42,8 +47,7 @@ test.describe('with an exception that React logs', () => {
   test.use({expectedLogText: 'simulated render failure'});
 
   test('a crashed screen', async ({page}) => {
-    await openPreview(page, 'empty-wallet');
-    await page.getByText('Enter your passcode').waitFor();
+    await openLockedPreview(page, 'empty-wallet');
     await page.evaluate(() => {
       window.preview.environment.services.nativeUi.GradientView = () => {
         throw new Error('simulated render failure');

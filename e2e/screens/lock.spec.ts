@@ -1,17 +1,18 @@
 import {SECOND_TEST_PASSCODE, TEST_PASSCODE} from '@dev/test-credentials';
 
-import {captureScreen} from '../support/capture-screen';
+import {captureScreen, captureScreenWithText} from '../support/capture-screen';
 import {test} from '../support/fixtures';
 import {
-  openPreview,
+  openLockedPreview,
   openUnlockedPreview,
   pressButton,
   pressKeys,
+  restartApp,
   selectTab,
 } from '../support/open-preview';
 
 test('wrong passcodes', async ({page}) => {
-  await openPreview(page, 'empty-wallet');
+  await openLockedPreview(page, 'empty-wallet');
   await pressKeys(page, SECOND_TEST_PASSCODE.slice(0, 3));
   await captureScreen(page, 'lock-entry');
   await pressKeys(
@@ -27,12 +28,11 @@ test('wrong passcodes', async ({page}) => {
 });
 
 test('recovered wallets and the privacy cover', async ({page}) => {
-  await openPreview(page, 'empty-wallet');
-  await page.getByText('Enter your passcode').waitFor();
+  await openLockedPreview(page, 'empty-wallet');
   await page.evaluate(() => {
     window.preview.environment.device.storage.items.set('user/wallets', '{');
-    window.preview.restartApp();
   });
+  await restartApp(page);
   await pressKeys(page, TEST_PASSCODE);
   await captureScreen(page, 'lock-recovery');
   await page.evaluate(() =>
@@ -56,12 +56,18 @@ test('reveal a phrase', async ({page}) => {
   await captureScreen(page, 'reveal-captured');
 });
 
-test('change the passcode and lock with biometrics on', async ({page}) => {
+test('change the passcode', async ({page}) => {
   await openUnlockedPreview(page, 'empty-wallet');
   await selectTab(page, 'Settings');
   await pressButton(page, 'Change passcode');
   await captureScreen(page, 'lock-change');
-  await pressButton(page, 'Back');
+  await pressKeys(page, TEST_PASSCODE);
+  await captureScreenWithText(page, 'Choose a new passcode', 'lock-change-new');
+});
+
+test('the lock with biometrics on', async ({page}) => {
+  await openUnlockedPreview(page, 'empty-wallet');
+  await selectTab(page, 'Settings');
   await page.getByRole('switch', {name: /Face ID/}).click();
   await pressKeys(page, TEST_PASSCODE);
   await page.getByRole('switch', {name: /Face ID/, checked: true}).waitFor();
@@ -71,24 +77,22 @@ test('change the passcode and lock with biometrics on', async ({page}) => {
 });
 
 test('a damaged wallet record', async ({page}) => {
-  await openPreview(page, 'empty-wallet');
-  await page.getByText('Enter your passcode').waitFor();
+  await openLockedPreview(page, 'empty-wallet');
   await page.evaluate(() => {
     window.preview.environment.device.keystore.items.set('wallet/1', '{');
-    window.preview.restartApp();
   });
+  await restartApp(page);
   await pressKeys(page, TEST_PASSCODE);
   await page.getByText('One wallet couldn’t be recovered').waitFor();
   await captureScreen(page, 'lock-damaged-wallet');
 });
 
 test('a launch that keeps failing', async ({page}) => {
-  await openPreview(page, 'empty-wallet');
-  await page.getByText('Enter your passcode').waitFor();
+  await openLockedPreview(page, 'empty-wallet');
   await page.evaluate(() => {
     window.preview.environment.device.keystore.isReadFailing = true;
-    window.preview.restartApp();
   });
+  await restartApp(page);
   for (let retryCount = 0; retryCount < 3; retryCount += 1) {
     await pressButton(page, 'Retry');
   }

@@ -1,6 +1,15 @@
-import {captureScreen} from '../support/capture-screen';
+import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
+import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
+
+import {captureScreen, captureScreenWithText} from '../support/capture-screen';
 import {test} from '../support/fixtures';
-import {openUnlockedPreview, pressButton} from '../support/open-preview';
+import {
+  openLockedPreview,
+  openUnlockedPreview,
+  pressButton,
+  pressKeys,
+  restartApp,
+} from '../support/open-preview';
 
 test('address and copy', async ({page}) => {
   await openUnlockedPreview(page, 'demo');
@@ -24,4 +33,28 @@ test('unreadable keystore', async ({page}) => {
   });
   await pressButton(page, 'Receive');
   await captureScreen(page, 'receive-error');
+});
+
+test('hard content', async ({page}) => {
+  await openUnlockedPreview(page, 'hard-content');
+  await pressButton(page, 'Receive');
+  await captureScreen(page, 'receive-hard-content');
+});
+
+test('a stored address that the key does not derive', async ({page}) => {
+  await openLockedPreview(page, 'empty-wallet');
+  await page.evaluate(
+    ({ownAddress, otherAddress}) => {
+      const {items} = window.preview.environment.device.storage;
+      items.set(
+        'user/wallets',
+        items.get('user/wallets')!.replace(ownAddress, otherAddress),
+      );
+    },
+    {ownAddress: TEST_ADDRESS, otherAddress: DEMO_ADDRESSES.stranger},
+  );
+  await restartApp(page);
+  await pressKeys(page, TEST_PASSCODE);
+  await pressButton(page, 'Receive');
+  await captureScreenWithText(page, 'isn’t safe to use', 'receive-mismatch');
 });

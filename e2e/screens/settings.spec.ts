@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 import {TEST_PASSCODE} from '@dev/test-credentials';
 
-import {captureScreen} from '../support/capture-screen';
+import {captureScreen, captureScreenWithText} from '../support/capture-screen';
 import {test} from '../support/fixtures';
 import {
   openUnlockedPreview,
@@ -45,9 +45,14 @@ test('the Nile testnet', async ({page}) => {
   await captureScreen(page, 'network-nile');
   await pressButton(page, 'Back');
   await selectTab(page, 'Home');
-  await captureScreen(page, 'network-nile-home');
+  await page.getByText('No prices available').first().waitFor();
+  await captureScreenWithText(
+    page,
+    'Your wallet is ready',
+    'network-nile-home',
+  );
   await page.getByRole('button', {name: 'Receive'}).first().click();
-  await captureScreen(page, 'network-nile-receive');
+  await captureScreenWithText(page, 'needs activation', 'network-nile-receive');
 });
 
 test('an own node', async ({page}) => {

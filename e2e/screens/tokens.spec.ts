@@ -8,7 +8,8 @@ import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
 import {
-  openPreview,
+  applyScenario,
+  openLockedPreview,
   openUnlockedPreview,
   pressButton,
   pressKeys,
@@ -27,7 +28,7 @@ test('hidden and shown tokens', async ({page}) => {
   await pressButton(page, 'Show anyway');
   await page.getByRole('radio', {name: /Shown/}).click();
   await captureScreen(page, 'tokens-shown');
-  await page.evaluate(() => window.preview.applyScenarios('offline'));
+  await applyScenario(page, 'offline');
   await page.getByRole('radio', {name: /Hidden/}).click();
   await captureScreen(page, 'tokens-offline');
 });
@@ -41,7 +42,7 @@ test('2,000 tokens', async ({page}) => {
   await openUnlockedPreview(page, 'funded-wallet', 'many-tokens');
   await page.getByRole('button', {name: /hidden/}).waitFor();
   await captureScreen(page, 'home-unchecked-tokens');
-  await page.evaluate(() => window.preview.applyScenarios('slow'));
+  await applyScenario(page, 'slow');
   await page.getByRole('button', {name: /hidden/}).click();
   await captureScreen(page, 'tokens-checking');
   await page.getByLabel('Search tokens').fill('no such token');
@@ -51,7 +52,7 @@ test('2,000 tokens', async ({page}) => {
 test('loading and failure', async ({page}) => {
   await openTokens(page, 'funded-wallet', 'stalled');
   await captureScreen(page, 'tokens-loading');
-  await page.evaluate(() => window.preview.applyScenarios('offline'));
+  await applyScenario(page, 'offline');
   await captureScreen(page, 'tokens-error');
 });
 
@@ -71,15 +72,14 @@ test('adding a token', async ({page}) => {
     await field.fill(input);
     await captureScreen(page, `tokens-add-${state}`);
   }
-  await page.evaluate(() => window.preview.applyScenarios('node-error'));
+  await applyScenario(page, 'node-error');
   await field.fill(USDT.id);
   await page.getByRole('button', {name: 'Retry'}).waitFor();
   await captureScreen(page, 'tokens-add-failed');
 });
 
 test('every verified token', async ({page}) => {
-  await openPreview(page, 'funded-wallet');
-  await page.getByRole('button', {name: '1', exact: true}).waitFor();
+  await openLockedPreview(page, 'funded-wallet');
   await page.evaluate(
     ({tokens, address}) => {
       for (const token of tokens) {

@@ -6,6 +6,7 @@ import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
 import {restoreWallet} from '../support/onboarding-steps';
 import {
+  applyScenario,
   openPreview,
   openUnlockedPreview,
   pressButton,
@@ -60,13 +61,12 @@ test('the scan', async ({page}) => {
   await captureScreen(page, 'wallets-scan-running');
   await pressButton(page, 'Cancel');
   await captureScreen(page, 'wallets-scan-cancelled');
-  await page.evaluate(() =>
-    window.preview.applyScenarios('healthy', 'unreachable'),
-  );
+  await applyScenario(page, 'healthy');
+  await applyScenario(page, 'unreachable');
   await pressButton(page, 'Keep searching');
   await page.getByText('The search didn’t finish').waitFor();
   await captureScreen(page, 'wallets-scan-failed');
-  await page.evaluate(() => window.preview.applyScenarios('healthy'));
+  await applyScenario(page, 'healthy');
   await pressButton(page, 'Retry');
   await captureScreen(page, 'wallets-scan-finished');
 });

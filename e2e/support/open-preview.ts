@@ -20,6 +20,12 @@ export async function pressKeys(page: Page, keys: string) {
   }
 }
 
+/** Opens scenarios that include a wallet, and waits for the lock. */
+export async function openLockedPreview(page: Page, ...scenarios: string[]) {
+  await openPreview(page, ...scenarios);
+  await page.getByText('Enter your passcode').waitFor();
+}
+
 /** Opens scenarios that include a wallet, and enters the passcode. */
 export async function openUnlockedPreview(page: Page, ...scenarios: string[]) {
   await openPreview(page, ...scenarios);

@@ -2,7 +2,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {ActionTile} from '@app/components/ui/action-tile';
 import {AddressText} from '@app/components/ui/address-text';
@@ -11,6 +11,7 @@ import {Button} from '@app/components/ui/button';
 import {ButtonRow} from '@app/components/ui/button-row';
 import {Panel} from '@app/components/ui/panel';
 import {Sheet} from '@app/components/ui/sheet';
+import {useIsLargeText} from '@app/components/ui/use-is-large-text';
 import type {Contact} from '@app/core/recipients/contact';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
@@ -37,6 +38,7 @@ export function ContactSheet({
   onDelete,
   onClose,
 }: ContactSheetProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Sheet
       isVisible={isVisible}
@@ -52,7 +54,9 @@ export function ContactSheet({
       }>
       <Panel style={styles.panel}>
         <Avatar name={label} colorSeed={address} size={56} />
-        <AddressText address={address} size="large" align="center" />
+        <View style={!isLargeText && styles.address}>
+          <AddressText address={address} size="large" align="center" />
+        </View>
       </Panel>
       <ButtonRow>
         <ActionTile icon={Copy} label={t('common.copy')} onPress={onCopy} />
@@ -69,4 +73,6 @@ export function ContactSheet({
 
 const styles = StyleSheet.create({
   panel: {alignItems: 'center', gap: SPACING.md},
+  // Five groups fit, so the two lines are about equally long.
+  address: {maxWidth: 240},
 });

@@ -1,15 +1,10 @@
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import {type ReactNode, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 
-import {Button} from '@app/components/ui/button';
-import {IconTile} from '@app/components/ui/icon-tile';
-import {Screen} from '@app/components/ui/screen';
 import {isGuessablePasscode} from '@app/core/lock/passcode';
 import {t} from '@app/i18n/i18n';
-import {SIZES} from '@app/theme/metrics';
 
 import {type PasscodeMessage, PasscodePad} from './passcode-pad';
+import {PasscodeScreen} from './passcode-screen';
 
 interface NewPasscodeFormProps {
   header: ReactNode;
@@ -30,7 +25,7 @@ export function NewPasscodeForm({
   const [message, setMessage] = useState<PasscodeMessage | null>(null);
   const isRepeating = firstEntry !== null;
 
-  function startOver(errorText: string | null) {
+  function resetEntries(errorText: string | null) {
     setFirstEntry(null);
     setMessage(errorText === null ? null : {tone: 'error', text: errorText});
   }
@@ -49,27 +44,22 @@ export function NewPasscodeForm({
       passcode === firstEntry
         ? await onSubmit(passcode)
         : t('lock.newPasscode.mismatch');
-    startOver(errorText);
+    resetEntries(errorText);
     return errorText === null;
   }
 
   return (
-    <Screen
+    <PasscodeScreen
       header={header}
-      footer={
-        <View style={styles.footer}>
-          {isRepeating && (
-            <Button
-              label={t('lock.newPasscode.startOver')}
-              variant="text"
-              size="small"
-              onPress={() => startOver(null)}
-            />
-          )}
-        </View>
+      action={
+        isRepeating
+          ? {
+              label: t('lock.newPasscode.startOver'),
+              onPress: () => resetEntries(null),
+            }
+          : undefined
       }>
       <PasscodePad
-        emblem={<IconTile icon={LockKeyhole} tone="success" size={64} />}
         title={isRepeating ? t('lock.newPasscode.repeatTitle') : title}
         description={
           isRepeating ? t('lock.newPasscode.repeatDescription') : description
@@ -77,9 +67,6 @@ export function NewPasscodeForm({
         message={message}
         onComplete={acceptEntry}
       />
-    </Screen>
+    </PasscodeScreen>
   );
 }
-
-// The height is reserved, so that the keypad does not move between the two entries.
-const styles = StyleSheet.create({footer: {minHeight: SIZES.touchTarget}});

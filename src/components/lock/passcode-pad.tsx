@@ -1,6 +1,8 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {IconTile} from '@app/components/ui/icon-tile';
 import {Keypad} from '@app/components/ui/keypad';
 import {useHaptics} from '@app/components/ui/native-ui-context';
 import {Spinner} from '@app/components/ui/spinner';
@@ -22,8 +24,8 @@ export interface PasscodeMessage {
 }
 
 interface PasscodePadProps {
-  /** A logo or an icon above the title. Short phones omit it. */
-  emblem: ReactNode;
+  /** Replaces the lock icon above the title. Short phones omit both. */
+  emblem?: ReactNode;
   title: string;
   description?: string;
   message: PasscodeMessage | null;
@@ -34,9 +36,9 @@ interface PasscodePadProps {
   onComplete: (passcode: string) => Promise<boolean>;
 }
 
-/** Fills the body of a scrolling `Screen`. The digits stay in this component. */
+/** Fills the body of a `PasscodeScreen`. The digits stay in this component. */
 export function PasscodePad({
-  emblem,
+  emblem = <IconTile icon={LockKeyhole} tone="success" size={64} />,
   title,
   description,
   message,

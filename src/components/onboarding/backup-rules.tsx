@@ -35,6 +35,6 @@ export function BackupRules() {
 
 const styles = StyleSheet.create({
   panel: {gap: SPACING.lg},
-  rule: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  rule: {flexDirection: 'row', gap: SPACING.md},
   text: {flex: 1},
 });

@@ -34,6 +34,7 @@ export function PhraseField({
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
         multiline
+        maxFontSizeMultiplier={1.3}
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
         style={styles.input}

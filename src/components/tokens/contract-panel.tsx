@@ -1,13 +1,12 @@
 import Copy from 'lucide-react-native/icons/copy';
 import {StyleSheet, View} from 'react-native';
 
+import {AddressText} from '@app/components/ui/address-text';
+import {IconButton} from '@app/components/ui/icon-button';
+import {Panel} from '@app/components/ui/panel';
+import {Text} from '@app/components/ui/text';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
-
-import {AddressText} from '../ui/address-text';
-import {IconButton} from '../ui/icon-button';
-import {Panel} from '../ui/panel';
-import {Text} from '../ui/text';
 
 interface ContractPanelProps {
   contractAddress: string;

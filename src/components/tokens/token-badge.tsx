@@ -1,7 +1,6 @@
+import {Badge} from '@app/components/ui/badge';
 import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 import {t} from '@app/i18n/i18n';
-
-import {Badge} from '../ui/badge';
 
 const STATUS_TONES = {
   verified: 'success',

@@ -1,13 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {SvgXml} from 'react-native-svg';
 
+import {Avatar} from '@app/components/ui/avatar';
 import {MAINNET_ID, NILE_ID} from '@app/core/chain/network';
 import type {Token} from '@app/core/tokens/token';
 import {getVerifiedTokens} from '@app/core/tokens/verified-tokens';
 import {SIZES} from '@app/theme/metrics';
 import logos from '@assets/tokens/logos.json';
-
-import {Avatar} from '../ui/avatar';
 
 /** A wrapped, bridged or superseded token has the logo of its original. */
 const LOGOS_BY_SYMBOL = new Map(

@@ -1,5 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
+import {Icon} from '@app/components/ui/icon';
+import {ListRow} from '@app/components/ui/list-row';
 import {shortenAddress} from '@app/core/address';
 import {TRX} from '@app/core/tokens/token';
 import type {ClassifiedToken} from '@app/core/tokens/token-classification';
@@ -8,8 +10,6 @@ import {getSpamReasonLabel} from '@app/i18n/spam-reason-label';
 
 import {TokenBadge} from './token-badge';
 import {TokenIcon} from './token-icon';
-import {Icon} from '../ui/icon';
-import {ListRow} from '../ui/list-row';
 
 export interface TokenListItem {
   id: string;

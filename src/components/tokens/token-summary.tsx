@@ -1,8 +1,8 @@
+import {ListRow} from '@app/components/ui/list-row';
 import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 
 import {TokenBadge} from './token-badge';
 import {TokenIcon} from './token-icon';
-import {ListRow} from '../ui/list-row';
 
 /** A token's logo, symbol, status and name. */
 export function TokenSummary({token}: {token: ClassifiedToken}) {

@@ -1,8 +1,7 @@
+import {Notice} from '@app/components/ui/notice';
 import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 import {t} from '@app/i18n/i18n';
 import {getSpamReasonLabel} from '@app/i18n/spam-reason-label';
-
-import {Notice} from '../ui/notice';
 
 /** Says why a token deserves caution. A verified token has no warning. */
 export function TokenWarning({token}: {token: ClassifiedToken}) {

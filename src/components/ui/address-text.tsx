@@ -17,13 +17,15 @@ export function AddressText({
   color,
   align,
 }: AddressTextProps) {
+  // A no-break space keeps the last two characters from wrapping alone.
+  const text = groupAddress(address).replace(/ (?=\S+$)/, '\u00a0');
   return (
     <Text
       variant={size === 'small' ? 'address' : 'body'}
       weight="medium"
       color={color}
       align={align}>
-      {groupAddress(address)}
+      {text}
     </Text>
   );
 }

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {StyleSheet, View} from 'react-native';
 
-import {Icon} from './icon';
+import {LeadingIcon} from './leading-icon';
 import {Text} from './text';
 import {useAnnouncement} from './use-announcement';
 
@@ -10,7 +10,12 @@ export function FieldError({message}: {message: string}) {
   useAnnouncement(message);
   return (
     <View style={styles.row}>
-      <Icon icon={CircleAlert} color="error" size={18} />
+      <LeadingIcon
+        icon={CircleAlert}
+        color="error"
+        size={18}
+        textVariant="secondary"
+      />
       <Text role="alert" variant="secondary" color="error" style={styles.text}>
         {message}
       </Text>

@@ -10,7 +10,7 @@ import {TONE_COLORS, type Tone} from '@app/theme/colors';
 import {RADII, SPACING} from '@app/theme/metrics';
 import {useTheme} from '@app/theme/theme';
 
-import {Icon} from './icon';
+import {LeadingIcon} from './leading-icon';
 import {Text} from './text';
 import {Touchable} from './touchable';
 import {useAnnouncement} from './use-announcement';
@@ -61,7 +61,12 @@ export function Notice({
         {backgroundColor: colors[background]},
       ]}>
       <View style={[styles.message, !isLargeText && styles.inlineMessage]}>
-        <Icon icon={icon ?? TONE_ICONS[tone]} color={foreground} size={20} />
+        <LeadingIcon
+          icon={icon ?? TONE_ICONS[tone]}
+          color={foreground}
+          size={20}
+          textVariant="secondary"
+        />
         <View style={styles.body}>
           {title ? (
             <Text
@@ -106,9 +111,9 @@ const styles = StyleSheet.create({
   message: {
     flexDirection: 'row',
     gap: 10,
-    paddingVertical: SPACING.md,
+    paddingVertical: 13,
   },
-  body: {flex: 1, gap: 2, paddingTop: 1},
+  body: {flex: 1, gap: 2},
   inlineAction: {maxWidth: '35%'},
   stackedAction: {alignSelf: 'flex-end', paddingBottom: SPACING.sm},
 });

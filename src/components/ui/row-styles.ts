@@ -12,5 +12,5 @@ export const ROW_STYLES = StyleSheet.create({
   listRow: {...ROW_LAYOUT, minHeight: SIZES.row, paddingVertical: SPACING.sm},
   // The labels have the padding, so that a 44-point switch does not enlarge the row.
   menuRow: {...ROW_LAYOUT, minHeight: 52},
-  menuLabels: {flex: 1, paddingVertical: SPACING.sm},
+  menuLabels: {flex: 1, paddingVertical: 10},
 });

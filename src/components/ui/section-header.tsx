@@ -35,8 +35,13 @@ export function SectionHeader({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
   large: {minHeight: 36},
   small: {paddingTop: SPACING.md, paddingBottom: SPACING.xs},
-  title: {flex: 1},
+  title: {flexGrow: 1, flexShrink: 1},
 });

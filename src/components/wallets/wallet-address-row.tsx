@@ -1,9 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {Icon} from '@app/components/ui/icon';
 import {IconButton} from '@app/components/ui/icon-button';
+import {ROW_STYLES} from '@app/components/ui/row-styles';
 import {Text} from '@app/components/ui/text';
 import {Touchable} from '@app/components/ui/touchable';
 import {useIsLargeText} from '@app/components/ui/use-is-large-text';
@@ -11,16 +13,19 @@ import {WalletThumbnail} from '@app/components/ui/wallet-thumbnail';
 import {shortenAddress} from '@app/core/address';
 import type {WalletAddress} from '@app/core/keys/wallet';
 import {t} from '@app/i18n/i18n';
-import {RADII, SIZES, SPACING} from '@app/theme/metrics';
+import {RADII, SPACING} from '@app/theme/metrics';
 import {createThemedStyles} from '@app/theme/themed-styles';
 
 /** A longer total is set smaller, so that 13 digits stay on one line at 320 points. */
 const MAX_FULL_SIZE_TOTAL_LENGTH = 16;
+/** A narrower screen has no room for a six-digit total beside the labels, so all its rows stack. */
+const MIN_INLINE_SCREEN_WIDTH = 375;
 
 export interface WalletAddressRowProps {
   address: WalletAddress;
   colorIndex: number;
-  totalText: string;
+  /** `null` until the address has been opened once. */
+  totalText: string | null;
   /** The first row draws the top of the wallet's panel. */
   isFirst: boolean;
   isSelected: boolean;
@@ -39,14 +44,15 @@ export function WalletAddressRow({
 }: WalletAddressRowProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const isTotalLong = totalText.length > MAX_FULL_SIZE_TOTAL_LENGTH;
+  const isStacked =
+    useSafeAreaFrame().width < MIN_INLINE_SCREEN_WIDTH || isLargeText;
   return (
     <View style={[styles.row, isFirst && styles.firstRow]}>
       <Touchable
         role="radio"
         aria-checked={isSelected}
         onPress={() => onSelect()}
-        style={styles.option}>
+        style={[ROW_STYLES.listRow, styles.option]}>
         <View>
           <WalletThumbnail colorIndex={colorIndex} />
           {isSelected && (
@@ -56,25 +62,33 @@ export function WalletAddressRow({
           )}
         </View>
         <View style={styles.texts}>
-          <View style={[styles.labels, isLargeText && styles.fullLine]}>
+          <View style={[styles.labels, isStacked && styles.fullLine]}>
             <Text
               weight="semibold"
               align="left"
               color={isSelected ? 'accent' : 'textPrimary'}
-              numberOfLines={1}>
+              numberOfLines={isLargeText ? 2 : 1}>
               {name}
             </Text>
             <Text variant="secondary" color="textSecondary" numberOfLines={1}>
               {shortenAddress(base58)}
             </Text>
           </View>
-          <Text
-            variant={isTotalLong ? 'caption' : 'body'}
-            weight="medium"
-            isTabular
-            style={styles.total}>
-            {totalText}
-          </Text>
+          {totalText !== null && (
+            <Text
+              variant={
+                totalText.length > MAX_FULL_SIZE_TOTAL_LENGTH
+                  ? 'caption'
+                  : 'body'
+              }
+              weight="medium"
+              isTabular
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.total}>
+              {totalText}
+            </Text>
+          )}
         </View>
       </Touchable>
       <IconButton
@@ -100,14 +114,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: RADII.panel,
     borderTopRightRadius: RADII.panel,
   },
-  option: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: SIZES.row,
-    paddingVertical: SPACING.sm,
-  },
+  option: {flex: 1},
   checkMark: {
     position: 'absolute',
     right: -6,

@@ -15,6 +15,7 @@ import {EmptyState} from '@app/components/ui/empty-state';
 import {Header} from '@app/components/ui/header';
 import {Icon} from '@app/components/ui/icon';
 import {List} from '@app/components/ui/list';
+import {ListPlaceholder} from '@app/components/ui/list-placeholder';
 import {Panel} from '@app/components/ui/panel';
 import {Screen} from '@app/components/ui/screen';
 import {SearchField} from '@app/components/ui/search-field';
@@ -53,6 +54,13 @@ export const ContactListScreen = observer(({navigation}: Props) => {
     setOpenSheet('details');
   };
 
+  const openForm = (contactId?: string) => {
+    closeSheet();
+    // The query could hide the contact once it is saved.
+    setQuery('');
+    navigation.navigate('ContactForm', {contactId});
+  };
+
   const deleteContact = async ({id}: Contact) => {
     try {
       await store.deleteContact(id);
@@ -85,7 +93,7 @@ export const ContactListScreen = observer(({navigation}: Props) => {
         <Button
           label={t('contacts.add')}
           icon={Plus}
-          onPress={() => navigation.navigate('ContactForm', {})}
+          onPress={() => openForm()}
         />
       }>
       {hasContacts && (
@@ -98,7 +106,7 @@ export const ContactListScreen = observer(({navigation}: Props) => {
         </View>
       )}
       {matches.length === 0 ? (
-        <View style={styles.placeholder}>{placeholder}</View>
+        <ListPlaceholder>{placeholder}</ListPlaceholder>
       ) : (
         <List
           data={matches}
@@ -129,10 +137,7 @@ export const ContactListScreen = observer(({navigation}: Props) => {
               navigation.navigate('Send', {recipientAddress: contact.address});
             }}
             onCopy={() => copyAddress(contact.address)}
-            onEdit={() => {
-              closeSheet();
-              navigation.navigate('ContactForm', {contactId: contact.id});
-            }}
+            onEdit={() => openForm(contact.id)}
             onDelete={() => setOpenSheet('delete')}
             onClose={closeSheet}
           />
@@ -156,6 +161,5 @@ export const ContactListScreen = observer(({navigation}: Props) => {
 
 const styles = StyleSheet.create({
   search: {paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm},
-  placeholder: {flex: 1, paddingHorizontal: SPACING.gutter, overflow: 'hidden'},
   rows: {paddingHorizontal: SPACING.gutter},
 });

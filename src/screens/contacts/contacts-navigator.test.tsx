@@ -35,6 +35,16 @@ test('lists a saved contact', async () => {
   expect(getButton(/^Anna/)).toBeVisible();
 });
 
+test('lists a contact that was saved during a search', async () => {
+  await openAddressBook('demo');
+  await fillField('Search contacts', 'Zoe');
+  await fillNewContact('Anna', stranger);
+
+  await pressButton('Save');
+
+  expect(getButton(/^Anna/)).toBeVisible();
+});
+
 test('names the contact that already has the address', async () => {
   await openAddressBook('demo');
 

@@ -26,7 +26,7 @@ function getWrongPasscodeText(failedAttemptCount: number): string {
 }
 
 interface AuthenticationPadProps {
-  emblem: ReactNode;
+  emblem?: ReactNode;
   title: string;
   description?: string;
   /** Omit it to accept only the passcode. `isAutomatic` opens the system prompt once, without a tap. */

@@ -1,9 +1,7 @@
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import {StyleSheet, View} from 'react-native';
 
+import {PasscodeScreen} from '@app/components/lock/passcode-screen';
 import {Header} from '@app/components/ui/header';
-import {IconTile} from '@app/components/ui/icon-tile';
-import {Screen} from '@app/components/ui/screen';
 import {useAndroidBack} from '@app/components/ui/use-android-back';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
@@ -28,9 +26,8 @@ export function AuthenticationPrompt({
       aria-modal
       aria-label={reason}
       style={StyleSheet.absoluteFill}>
-      <Screen header={<Header onClose={cancelRequest} />}>
+      <PasscodeScreen header={<Header onClose={cancelRequest} />}>
         <AuthenticationPad
-          emblem={<IconTile icon={LockKeyhole} tone="success" size={64} />}
           title={t('lock.title')}
           description={reason}
           biometricPrompt={
@@ -40,7 +37,7 @@ export function AuthenticationPrompt({
             session.finishAuthentication(authorization, request)
           }
         />
-      </Screen>
+      </PasscodeScreen>
     </View>
   );
 }

@@ -1,10 +1,8 @@
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import {useEffect, useState} from 'react';
 
 import {NewPasscodeForm} from '@app/components/lock/new-passcode-form';
+import {PasscodeScreen} from '@app/components/lock/passcode-screen';
 import {Header} from '@app/components/ui/header';
-import {IconTile} from '@app/components/ui/icon-tile';
-import {Screen} from '@app/components/ui/screen';
 import {useToast} from '@app/components/ui/use-toast';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
@@ -25,13 +23,13 @@ function ChangePasscodeSteps({onExit}: {onExit: () => void}) {
 
   if (authorization === null) {
     return (
-      <Screen header={header}>
+      <PasscodeScreen header={header}>
         <AuthenticationPad
-          emblem={<IconTile icon={LockKeyhole} tone="success" size={64} />}
-          title={t('lock.change.currentTitle')}
+          title={t('lock.title')}
+          description={t('lock.change.currentDescription')}
           onAuthenticated={setAuthorization}
         />
-      </Screen>
+      </PasscodeScreen>
     );
   }
 

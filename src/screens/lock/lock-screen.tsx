@@ -1,17 +1,15 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {BackHandler, StyleSheet} from 'react-native';
+import {BackHandler} from 'react-native';
 
 import {EraseSheet} from '@app/components/lock/erase-sheet';
-import {Button} from '@app/components/ui/button';
+import {PasscodeScreen} from '@app/components/lock/passcode-screen';
 import {Lattice} from '@app/components/ui/lattice';
 import {Logo} from '@app/components/ui/logo';
-import {Screen} from '@app/components/ui/screen';
 import {useAndroidBack} from '@app/components/ui/use-android-back';
 import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
-import {SPACING} from '@app/theme/metrics';
 
 import {AuthenticationPad} from './authentication-pad';
 
@@ -23,17 +21,12 @@ export const LockScreen = observer(() => {
   useAndroidBack(true, () => BackHandler.exitApp());
 
   return (
-    <Screen
+    <PasscodeScreen
       background={<Lattice size={isCompact ? 120 : 240} opacity={0.4} />}
-      contentStyle={styles.content}
-      footer={
-        <Button
-          label={t('lock.forgot.link')}
-          variant="text"
-          size="small"
-          onPress={() => setIsEraseSheetVisible(true)}
-        />
-      }>
+      action={{
+        label: t('lock.forgot.link'),
+        onPress: () => setIsEraseSheetVisible(true),
+      }}>
       <AuthenticationPad
         emblem={<Logo size={64} />}
         title={t('lock.title')}
@@ -50,8 +43,6 @@ export const LockScreen = observer(() => {
         onClose={() => setIsEraseSheetVisible(false)}
         onErase={() => session.eraseAllData()}
       />
-    </Screen>
+    </PasscodeScreen>
   );
 });
-
-const styles = StyleSheet.create({content: {paddingTop: SPACING.xl}});

@@ -35,12 +35,19 @@ function queryHomeTab() {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('a wrong passcode gives a message and an error haptic', async () => {
-  const {device} = await renderApp(await createSeededEnvironment());
+test('a wrong passcode gives a message', async () => {
+  await renderApp(await createSeededEnvironment());
 
   await pressKeys(SECOND_TEST_PASSCODE);
 
   expect(screen.getByText('Wrong passcode. Try again.')).toBeOnTheScreen();
+});
+
+test('a wrong passcode plays the error haptic', async () => {
+  const {device} = await renderApp(await createSeededEnvironment());
+
+  await pressKeys(SECOND_TEST_PASSCODE);
+
   expect(device.playedHaptics.at(-1)).toBe('error');
 });
 

@@ -2,12 +2,12 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useCallback, useMemo, useState} from 'react';
 
 import {useStores} from '@app/hooks/use-stores';
-import {t} from '@app/i18n/i18n';
 import type {OnboardingRoutes} from '@app/navigation/onboarding-routes';
 import {STACK_OPTIONS} from '@app/navigation/screen-options';
 
 import {BackupWarningScreen} from './backup-warning-screen';
 import {ConfirmPhraseScreen} from './confirm-phrase-screen';
+import {getDefaultWalletName} from './default-wallet-name';
 import {EnableBiometricsScreen} from './enable-biometrics-screen';
 import {NameWalletScreen} from './name-wallet-screen';
 import {PhraseScreen} from './phrase-screen';
@@ -33,26 +33,23 @@ export function OnboardingNavigator({
   onWalletAdded,
 }: OnboardingNavigatorProps) {
   const {wallets} = useStores();
-  const [initialWalletCount] = useState(() => wallets.wallets.length);
+  const [existingNames] = useState(() => wallets.wallets.map(({name}) => name));
   const [values, setValues] = useState(EMPTY_SETUP_VALUES);
   const updateValues = useCallback(
     (changes: Partial<SetupValues>) =>
       setValues(previousValues => ({...previousValues, ...changes})),
     [],
   );
-  const setup = useMemo(() => {
-    const isFirstWallet = initialWalletCount === 0;
-    const defaultWalletName = isFirstWallet
-      ? t('onboarding.firstWalletName')
-      : t('onboarding.walletName', {number: initialWalletCount + 1});
-    return {
-      isFirstWallet,
-      defaultWalletName,
+  const setup = useMemo(
+    () => ({
+      isFirstWallet: existingNames.length === 0,
+      defaultWalletName: getDefaultWalletName(existingNames),
       values,
       updateValues,
       onWalletAdded,
-    };
-  }, [initialWalletCount, onWalletAdded, updateValues, values]);
+    }),
+    [existingNames, onWalletAdded, updateValues, values],
+  );
 
   return (
     <SetupContext value={setup}>

@@ -5,7 +5,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import {StyleSheet, View} from 'react-native';
 
 import {Header} from '@app/components/ui/header';
-import {Icon} from '@app/components/ui/icon';
+import {LeadingIcon} from '@app/components/ui/leading-icon';
 import {Logo} from '@app/components/ui/logo';
 import {PageTitle} from '@app/components/ui/page-title';
 import {Panel} from '@app/components/ui/panel';
@@ -41,7 +41,12 @@ export function AboutScreen({navigation}: RootScreenProps<'About'>) {
       <Panel style={styles.statements}>
         {STATEMENTS.map(({name, icon}) => (
           <View key={name} style={styles.statement}>
-            <Icon icon={icon} color="accent" size={22} />
+            <LeadingIcon
+              icon={icon}
+              color="accent"
+              size={22}
+              textVariant="body"
+            />
             <View style={styles.statementTexts}>
               <Text role="heading" weight="semibold">
                 {t(`settings.about.${name}.title`)}

@@ -47,7 +47,7 @@ export function ConnectionResultSheet({
             onPress={() => onSave(result.value)}
           />
         ) : (
-          <Button label={t('settings.node.keepEditing')} onPress={onClose} />
+          <Button label={t('common.keepEditing')} onPress={onClose} />
         )
       }>
       <Panel padding="rows">

@@ -1,10 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 
 import {Button} from '@app/components/ui/button';
 import {ConfirmationSheet} from '@app/components/ui/confirmation-sheet';
+import {DiscardSheet} from '@app/components/ui/discard-sheet';
 import {Header} from '@app/components/ui/header';
 import {IconButton} from '@app/components/ui/icon-button';
 import {Notice} from '@app/components/ui/notice';
@@ -16,6 +17,7 @@ import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
 import type {NetworkConfig} from '@app/services/chain/network-config';
+import {SPACING} from '@app/theme/metrics';
 
 import {ConnectionResultSheet} from './connection-result-sheet';
 import {useCustomNodeForm} from './use-custom-node-form';
@@ -30,7 +32,7 @@ export const CustomNodeScreen = observer(
     const changeNetwork = useNetworkChange();
     const {showToast} = useToast();
     const form = useCustomNodeForm();
-    const {test} = form;
+    const {connectionTest} = form;
     const [isRemoving, setIsRemoving] = useState(false);
 
     const {leaveAfterSave, sheetProps} = useDiscardGuard(form.hasChanges);
@@ -64,6 +66,7 @@ export const CustomNodeScreen = observer(
         error: form.errors[name],
         onChangeText: (text: string) => form.setFieldText(name, text),
         maxLength: MAX_FIELD_LENGTH,
+        maxFontSizeMultiplier: 1.3,
         autoCapitalize: 'none',
         autoComplete: 'off',
         autoCorrect: false,
@@ -71,6 +74,7 @@ export const CustomNodeScreen = observer(
 
     return (
       <Screen
+        contentStyle={styles.content}
         header={
           <Header
             title={t('settings.node.title')}
@@ -88,7 +92,7 @@ export const CustomNodeScreen = observer(
         }
         footer={
           <>
-            {test.status === 'failed' && (
+            {connectionTest.status === 'failed' && (
               <Notice
                 tone="error"
                 text={t('settings.node.result.unexpected')}
@@ -96,7 +100,7 @@ export const CustomNodeScreen = observer(
             )}
             <Button
               label={t('settings.node.test')}
-              isLoading={test.status === 'running'}
+              isLoading={connectionTest.status === 'running'}
               onPress={testConnection}
             />
           </>
@@ -124,7 +128,9 @@ export const CustomNodeScreen = observer(
           onSubmitEditing={testConnection}
         />
         <ConnectionResultSheet
-          result={test.status === 'finished' ? test.result : null}
+          result={
+            connectionTest.status === 'finished' ? connectionTest.result : null
+          }
           onSave={saveNode}
           onClose={form.clearTest}
         />
@@ -137,14 +143,11 @@ export const CustomNodeScreen = observer(
           onConfirm={removeNode}
           onCancel={() => setIsRemoving(false)}
         />
-        <ConfirmationSheet
-          {...sheetProps}
-          title={t('settings.node.discardTitle')}
-          text={t('settings.node.discardText')}
-          confirmLabel={t('settings.node.discard')}
-          cancelLabel={t('settings.node.keepEditing')}
-        />
+        <DiscardSheet {...sheetProps} />
       </Screen>
     );
   },
 );
+
+// A hint is nearer to its own field than to the next label.
+const styles = StyleSheet.create({content: {gap: SPACING.gutter}});

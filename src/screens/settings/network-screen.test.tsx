@@ -181,7 +181,7 @@ describe('an own node', () => {
     await pressButton('Use your own node');
     await fillField('Node URL', OWN_NODE.nodeUrl);
     await pressButton('Back');
-    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('is replaced by Mainnet when it is removed', async () => {

@@ -92,10 +92,15 @@ test('a failed save is shown and leaves the setting unchanged', async () => {
   expect(screen.getByRole('switch', {name: 'Hide balances'})).not.toBeChecked();
 });
 
-test('About gives the version and the non-affiliation statement', async () => {
+test('About gives the version', async () => {
   await renderSettings();
   await pressButton('About');
   expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
+});
+
+test('About gives the non-affiliation statement', async () => {
+  await renderSettings();
+  await pressButton('About');
   expect(screen.getByText(/isn’t affiliated/)).toBeOnTheScreen();
 });
 

@@ -32,7 +32,9 @@ export function useCustomNodeForm() {
     savedTexts.apiKey !== '',
   );
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const [test, setTest] = useState<ConnectionTest>({status: 'idle'});
+  const [connectionTest, setConnectionTest] = useState<ConnectionTest>({
+    status: 'idle',
+  });
   const testController = useRef<AbortController | null>(null);
   useEffect(() => () => testController.current?.abort(), []);
 
@@ -44,7 +46,7 @@ export function useCustomNodeForm() {
 
   function setFieldText(name: FieldName, text: string) {
     testController.current?.abort();
-    setTest({status: 'idle'});
+    setConnectionTest({status: 'idle'});
     // The test needs no authentication, so it must not send the saved key to another URL.
     setTexts({...texts, ...(hasSavedApiKey && {apiKey: ''}), [name]: text});
     setHasSavedApiKey(false);
@@ -58,7 +60,7 @@ export function useCustomNodeForm() {
     testController.current?.abort();
     testController.current = new AbortController();
     const {signal} = testController.current;
-    setTest({status: 'running'});
+    setConnectionTest({status: 'running'});
     const settings = {
       nodeUrl: nodeUrl.value,
       indexUrl: indexUrl.value,
@@ -69,7 +71,7 @@ export function useCustomNodeForm() {
       (): ConnectionTest => ({status: 'failed'}),
     );
     if (!signal.aborted) {
-      setTest(outcome);
+      setConnectionTest(outcome);
     }
   }
 
@@ -85,9 +87,9 @@ export function useCustomNodeForm() {
       texts.indexUrl !== savedTexts.indexUrl ||
       texts.apiKey !== savedTexts.apiKey,
     hasSavedApiKey,
-    test,
+    connectionTest,
     setFieldText,
     testConnection,
-    clearTest: () => setTest({status: 'idle'}),
+    clearTest: () => setConnectionTest({status: 'idle'}),
   };
 }

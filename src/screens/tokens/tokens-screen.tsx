@@ -11,11 +11,12 @@ import {EmptyState} from '@app/components/ui/empty-state';
 import {ErrorState} from '@app/components/ui/error-state';
 import {Header} from '@app/components/ui/header';
 import {List} from '@app/components/ui/list';
-import {Notice} from '@app/components/ui/notice';
+import {ListPlaceholder} from '@app/components/ui/list-placeholder';
 import {Screen} from '@app/components/ui/screen';
 import {SearchField} from '@app/components/ui/search-field';
 import {SegmentedControl} from '@app/components/ui/segmented-control';
 import {Sheet} from '@app/components/ui/sheet';
+import {Skeleton} from '@app/components/ui/skeleton';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {formatInteger} from '@app/core/amount-format';
 import {matchesQuery} from '@app/core/text/text-search';
@@ -24,17 +25,14 @@ import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePollingOptions} from '@app/hooks/use-polling-options';
 import {type Portfolio, usePortfolio} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
-import {useTokenDiscovery} from '@app/hooks/use-token-discovery';
-import {
-  getChainErrorMessage,
-  getLoadErrorMessage,
-} from '@app/i18n/chain-error-message';
+import {getLoadErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
 import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
-import {SPACING} from '@app/theme/metrics';
+import {SIZES, SPACING} from '@app/theme/metrics';
 
 import {AddTokenForm} from './add-token-form';
+import {DiscoveryNotice} from './discovery-notice';
 import {TokenSheet} from './token-sheet';
 
 const MIN_SEARCHABLE_COUNT = 12;
@@ -57,30 +55,6 @@ function searchItems(items: TokenListItem[], query: string): TokenListItem[] {
   );
 }
 
-/** Identifies the remaining tokens while it is mounted, and shows the progress. */
-const DiscoveryNotice = observer(
-  ({tokenIds}: {tokenIds: readonly string[]}) => {
-    const {pendingCount, error, refetch} = useTokenDiscovery(tokenIds, {
-      isEnabled: true,
-    });
-    if (error) {
-      return (
-        <Notice
-          tone="warning"
-          title={t('tokens.discoveryFailed')}
-          text={getChainErrorMessage(error)}
-          action={{label: t('common.retry'), onPress: refetch}}
-        />
-      );
-    }
-    return pendingCount > 0 ? (
-      <Notice
-        text={t('tokens.discovering', {remaining: formatInteger(pendingCount)})}
-      />
-    ) : null;
-  },
-);
-
 export const TokensScreen = observer(
   ({navigation}: RootScreenProps<'Tokens'>) => {
     const isOnline = useIsOnline();
@@ -97,6 +71,7 @@ export const TokensScreen = observer(
     function renderList(portfolio: Portfolio) {
       const {assets, hiddenCount, unidentifiedTokenIds} = portfolio;
       const items = listItems(portfolio, filter);
+      const matches = searchItems(items, query);
       return (
         <>
           <View style={styles.controls}>
@@ -135,15 +110,9 @@ export const TokensScreen = observer(
               <DiscoveryNotice tokenIds={unidentifiedTokenIds} />
             )}
           </View>
-          <List
-            key={filter}
-            data={searchItems(items, query)}
-            keyExtractor={({id}) => id}
-            renderItem={({item}) => (
-              <TokenRow {...item} onPress={setSelectedTokenId} />
-            )}
-            ListEmptyComponent={
-              items.length === 0 ? (
+          {matches.length === 0 ? (
+            <ListPlaceholder>
+              {items.length === 0 ? (
                 <EmptyState
                   icon={EyeOff}
                   title={t('tokens.empty.title')}
@@ -155,10 +124,19 @@ export const TokensScreen = observer(
                   title={t('tokens.noMatch.title')}
                   text={t('tokens.noMatch.text')}
                 />
-              )
-            }
-            contentContainerStyle={styles.list}
-          />
+              )}
+            </ListPlaceholder>
+          ) : (
+            <List
+              key={filter}
+              data={matches}
+              keyExtractor={({id}) => id}
+              renderItem={({item}) => (
+                <TokenRow {...item} onPress={setSelectedTokenId} />
+              )}
+              contentContainerStyle={styles.list}
+            />
+          )}
         </>
       );
     }
@@ -172,7 +150,10 @@ export const TokensScreen = observer(
           isRetrying={isOnline && isFetching}
         />
       ) : (
-        <SkeletonList tileShape="circle" />
+        <>
+          <Skeleton height={SIZES.touchTarget} />
+          <SkeletonList tileShape="circle" />
+        </>
       );
     }
 
@@ -206,6 +187,7 @@ export const TokensScreen = observer(
             onAdded={() => {
               setIsAdding(false);
               setFilter('shown');
+              setQuery('');
             }}
           />
         </Sheet>

@@ -25,7 +25,7 @@ export const CachedAddressRow = observer((props: Props) => {
   return (
     <WalletAddressRow
       {...props}
-      totalText={balanceText?.amount ?? ''}
+      totalText={portfolio.data && balanceText ? balanceText.amount : null}
       isSelected={props.address.id === wallets.selectedAddress?.id}
     />
   );

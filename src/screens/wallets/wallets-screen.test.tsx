@@ -62,6 +62,15 @@ describe('the list', () => {
     expect(await screen.findByRole('radio', {name: /\$100\.00/})).toBeChecked();
   });
 
+  test('shows no total for an address that was never opened', async () => {
+    await renderTwoWallets();
+    await openWallets();
+    await advanceTime(100);
+    expect(screen.getByRole('radio', {name: /Shared/})).not.toHaveTextContent(
+      /[$—]/,
+    );
+  });
+
   test('shows no total while balances are hidden', async () => {
     await renderTwoWallets();
     await pressButton('Hide balances');
@@ -161,7 +170,7 @@ describe('editing', () => {
 });
 
 describe('deleting', () => {
-  test('names what is lost and waits for the backup confirmation', async () => {
+  test('names what is lost', async () => {
     await renderTwoWallets();
     await openWallets();
     await pressButton('Options for Main wallet');
@@ -169,6 +178,13 @@ describe('deleting', () => {
     expect(
       screen.getByText(/recovery phrase and its 2 addresses/),
     ).toBeOnTheScreen();
+  });
+
+  test('waits for the backup confirmation', async () => {
+    await renderTwoWallets();
+    await openWallets();
+    await pressButton('Options for Main wallet');
+    await pressButton('Delete wallet');
     expect(getButton('Delete wallet')).toBeDisabled();
   });
 

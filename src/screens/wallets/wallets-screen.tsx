@@ -9,6 +9,7 @@ import {EmptyState} from '@app/components/ui/empty-state';
 import {Header} from '@app/components/ui/header';
 import {IconButton} from '@app/components/ui/icon-button';
 import {List} from '@app/components/ui/list';
+import {ListPlaceholder} from '@app/components/ui/list-placeholder';
 import {useHaptics} from '@app/components/ui/native-ui-context';
 import {Screen} from '@app/components/ui/screen';
 import {SearchField} from '@app/components/ui/search-field';
@@ -25,7 +26,7 @@ import {NetworkBadge} from '@app/screens/common/network-badge';
 import {SPACING} from '@app/theme/metrics';
 
 import {CachedAddressRow} from './cached-address-row';
-import {RateDateCaption} from './rate-date-caption';
+import {TotalsCaption} from './totals-caption';
 import {type WalletListItem, listWalletItems} from './wallet-list-items';
 import {WalletSheet, type WalletSheetPage} from './wallet-sheet';
 
@@ -136,22 +137,25 @@ export const WalletsScreen = observer(
             />
           </View>
         )}
-        <List
-          data={items}
-          keyExtractor={({key}) => key}
-          getItemType={({kind}) => kind}
-          renderItem={renderItem}
-          ListFooterComponent={items.length > 0 ? <RateDateCaption /> : null}
-          ListEmptyComponent={
+        {items.length === 0 ? (
+          <ListPlaceholder>
             <EmptyState
               icon={Search}
               title={t('wallets.noMatch.title')}
               text={t('wallets.noMatch.text')}
             />
-          }
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={styles.list}
-        />
+          </ListPlaceholder>
+        ) : (
+          <List
+            data={items}
+            keyExtractor={({key}) => key}
+            getItemType={({kind}) => kind}
+            renderItem={renderItem}
+            ListFooterComponent={<TotalsCaption />}
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.list}
+          />
+        )}
         <WalletSheet page={sheetPage} onChange={setSheetPage} />
         <AddWalletSheet
           isVisible={isAddingWallet}

@@ -3,6 +3,11 @@ import type {
   Operation,
   TokenEvent,
 } from '@app/core/chain/index-records';
+import {
+  type SlicedComputation,
+  forEachInSlices,
+  runToCompletion,
+} from '@app/core/sliced-computation';
 import type {Token} from '@app/core/tokens/token';
 import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 import {
@@ -197,16 +202,27 @@ function buildGroupEntries(
 }
 
 /** Newest first, down to the time that both index lists cover. A pending transaction is always listed. */
-export function buildHistoryEntries(sources: HistorySources): HistoryEntry[] {
+export function* buildEntriesInSlices(
+  sources: HistorySources,
+): SlicedComputation<HistoryEntry[]> {
   const {history, trackedTransactions} = sources;
   const coveredTimeMs = history ? getCoveredTimeMs(history) : Infinity;
-  return [...groupByTransaction(history, trackedTransactions).values()]
+  const groupsById = yield* groupByTransaction(history, trackedTransactions);
+  const groups = [...groupsById.values()]
     .filter(
       ({timeMs, tracked}) =>
         timeMs >= coveredTimeMs || (tracked && isPending(tracked)),
     )
-    .sort((first, second) => second.timeMs - first.timeMs)
-    .flatMap(group => buildGroupEntries(group, sources));
+    .sort((first, second) => second.timeMs - first.timeMs);
+  const entries: HistoryEntry[] = [];
+  yield* forEachInSlices(groups, group =>
+    entries.push(...buildGroupEntries(group, sources)),
+  );
+  return entries;
+}
+
+export function buildHistoryEntries(sources: HistorySources): HistoryEntry[] {
+  return runToCompletion(buildEntriesInSlices(sources));
 }
 
 /** The entries of one transaction, with the signed operation first. */
@@ -214,9 +230,8 @@ export function buildTransactionEntries(
   sources: HistorySources,
   txId: string,
 ): HistoryEntry[] {
-  const group = groupByTransaction(
-    sources.history,
-    sources.trackedTransactions,
+  const group = runToCompletion(
+    groupByTransaction(sources.history, sources.trackedTransactions),
   ).get(txId);
   return group ? buildGroupEntries(group, sources) : [];
 }

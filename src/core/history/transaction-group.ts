@@ -3,6 +3,10 @@ import type {
   InternalTransfer,
   TokenEvent,
 } from '@app/core/chain/index-records';
+import {
+  type SlicedComputation,
+  forEachInSlices,
+} from '@app/core/sliced-computation';
 import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
 
 import type {IndexHistory} from './index-history';
@@ -26,10 +30,10 @@ function getTrackedTimeMs({
 }
 
 /** Returns the groups by txID, in no particular order. */
-export function groupByTransaction(
+export function* groupByTransaction(
   history: IndexHistory | null,
   trackedTransactions: readonly TrackedTransaction[],
-): Map<string, TransactionGroup> {
+): SlicedComputation<Map<string, TransactionGroup>> {
   const groups = new Map<string, TransactionGroup>();
   function ensureGroup(txId: string, timeMs: number): TransactionGroup {
     let group = groups.get(txId);
@@ -40,17 +44,17 @@ export function groupByTransaction(
     return group;
   }
 
-  for (const row of history?.transactions.rows ?? []) {
+  yield* forEachInSlices(history?.transactions.rows ?? [], row => {
     const group = ensureGroup(row.txId, row.blockTimeMs);
     if (row.kind === 'transaction') {
       group.indexed = row;
     } else {
       group.internalTransfers.push(row);
     }
-  }
-  for (const event of history?.tokenEvents.rows ?? []) {
+  });
+  yield* forEachInSlices(history?.tokenEvents.rows ?? [], event => {
     ensureGroup(event.txId, event.blockTimeMs).tokenEvents.push(event);
-  }
+  });
   for (const tracked of trackedTransactions) {
     ensureGroup(tracked.txId, getTrackedTimeMs(tracked)).tracked = tracked;
   }

@@ -4,6 +4,7 @@ import type Decimal from 'decimal.js';
 import fc from 'fast-check';
 
 import {computeFiatValue} from '@app/core/prices/fiat';
+import {runToCompletion} from '@app/core/sliced-computation';
 import {TRX} from '@app/core/tokens/token';
 import {USDT} from '@dev/node/default-tokens';
 import {generateAddress} from '@dev/node/generated-values';
@@ -19,6 +20,7 @@ import {
 } from '@test/support/transaction-harness';
 
 import {type Insights, computeInsights} from './insights';
+import {sumPeriod} from './period-totals';
 
 const CENTS_BY_ASSET = {trx: 33n, usdt: 100n};
 const WEEK_TRANSACTION_COUNT = 1000;
@@ -143,12 +145,12 @@ beforeAll(async () => {
       feeSun: plan.feeSun,
     });
   }
-  insights = computeInsights(await loadEntries(), {
-    period: '7d',
-    endTimeMs,
-    getValue: (tokenId, amount) =>
-      computeFiatValue(amount, 6, tokenId === TRX.id ? '0.33' : '1'),
-  });
+  const totals = runToCompletion(
+    sumPeriod(await loadEntries(), '7d', endTimeMs),
+  );
+  insights = computeInsights(totals, (tokenId, amount) =>
+    computeFiatValue(amount, 6, tokenId === TRX.id ? '0.33' : '1'),
+  );
 });
 
 afterAll(() => jest.useRealTimers());

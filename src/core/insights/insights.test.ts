@@ -1,5 +1,6 @@
 import {getEntryAmount} from '@app/core/history/history-entry';
 import {computeFiatValue} from '@app/core/prices/fiat';
+import {runToCompletion} from '@app/core/sliced-computation';
 import {TRX} from '@app/core/tokens/token';
 import {USDT} from '@dev/node/default-tokens';
 import type {PastTransaction} from '@dev/node/past-transaction';
@@ -18,6 +19,7 @@ import {
 } from '@test/support/transaction-harness';
 
 import {computeInsights} from './insights';
+import {sumPeriod} from './period-totals';
 
 const PRICES = new Map([
   [TRX.id, '0.25'],
@@ -29,13 +31,12 @@ async function loadInsights(...transactions: PastTransaction[]) {
   node.addToken(FAKE_USDT);
   node.addToken(UNVERIFIED_TOKEN);
   transactions.forEach(past => node.addPastTransaction(past));
-  return computeInsights(await loadEntries(), {
-    period: '24h',
-    endTimeMs: Date.now(),
-    getValue: (tokenId, amountBaseUnits) => {
-      const price = PRICES.get(tokenId);
-      return price ? computeFiatValue(amountBaseUnits, 6, price) : null;
-    },
+  const totals = runToCompletion(
+    sumPeriod(await loadEntries(), '24h', Date.now()),
+  );
+  return computeInsights(totals, (tokenId, amountBaseUnits) => {
+    const price = PRICES.get(tokenId);
+    return price ? computeFiatValue(amountBaseUnits, 6, price) : null;
   });
 }
 

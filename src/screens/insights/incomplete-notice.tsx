@@ -2,24 +2,28 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 
 import {Notice} from '@app/components/ui/notice';
-import type {HistoryQuery} from '@app/hooks/use-history';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useServices} from '@app/hooks/use-services';
 import {t} from '@app/i18n/i18n';
 import {formatPastTime} from '@app/i18n/time-format';
 
+interface IncompleteNoticeProps {
+  startTimeMs: number;
+  /** The last request for older transactions failed. */
+  hasFailed: boolean;
+  onRetry: () => void;
+}
+
 /** Says how far back the figures go while the period is only partly loaded. */
 export function IncompleteNotice({
-  query,
+  startTimeMs,
+  hasFailed,
   onRetry,
-}: {
-  query: HistoryQuery;
-  onRetry: () => void;
-}) {
+}: IncompleteNoticeProps) {
   const {clock} = useServices();
   const isOnline = useIsOnline();
   const text = t('insights.incomplete.text', {
-    time: formatPastTime(query.coveredTimeMs, clock.getWallTimeMs()),
+    time: formatPastTime(startTimeMs, clock.getWallTimeMs()),
   });
   if (!isOnline) {
     return (
@@ -31,7 +35,7 @@ export function IncompleteNotice({
       />
     );
   }
-  if (query.olderError) {
+  if (hasFailed) {
     return (
       <Notice
         tone="error"

@@ -4,47 +4,40 @@ import {useMemo} from 'react';
 
 import {InsightsSkeleton} from '@app/components/insights/insights-skeleton';
 import {EmptyState} from '@app/components/ui/empty-state';
-import type {HistoryEntry} from '@app/core/history/history-entry';
 import {computeInsights} from '@app/core/insights/insights';
-import type {InsightsPeriod} from '@app/core/insights/period';
 import type {Fiat} from '@app/hooks/use-fiat';
+import type {PeriodSummary} from '@app/hooks/use-period-totals';
 import {t} from '@app/i18n/i18n';
 
 import {FeesRow} from './fees-row';
 import {InsightsReport} from './insights-report';
 
 interface InsightsBodyProps {
-  entries: readonly HistoryEntry[];
-  period: InsightsPeriod;
-  endTimeMs: number;
+  summary: PeriodSummary;
   fiat: Fiat;
-  /** True while `entries` do not reach the start of `period`. */
-  isIncomplete: boolean;
   isLoadingOlder: boolean;
   onShowWeek: () => void;
 }
 
-/** A component of its own, so that React can yield between building `entries` and summarising them. */
+/** The report of a period, or its empty state. */
 export function InsightsBody({
-  entries,
-  period,
-  endTimeMs,
+  summary: {totals, partialStartTimeMs},
   fiat,
-  isIncomplete,
   isLoadingOlder,
   onShowWeek,
 }: InsightsBodyProps) {
   const navigation = useNavigation();
   const {getValue} = fiat;
   const insights = useMemo(
-    () => computeInsights(entries, {period, endTimeMs, getValue}),
-    [endTimeMs, entries, getValue, period],
+    () => computeInsights(totals, getValue),
+    [getValue, totals],
   );
+  const {period} = insights;
 
   if (insights.assets.length > 0) {
-    return <InsightsReport insights={insights} period={period} fiat={fiat} />;
+    return <InsightsReport insights={insights} fiat={fiat} />;
   }
-  if (isIncomplete) {
+  if (partialStartTimeMs !== null) {
     return isLoadingOlder && <InsightsSkeleton />;
   }
   return (

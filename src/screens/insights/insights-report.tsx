@@ -7,7 +7,6 @@ import {FlowPanel} from '@app/components/insights/flow-panel';
 import {SectionHeader} from '@app/components/ui/section-header';
 import {Text} from '@app/components/ui/text';
 import type {Insights} from '@app/core/insights/insights';
-import type {InsightsPeriod} from '@app/core/insights/period';
 import {formatFiat} from '@app/core/prices/fiat';
 import {useLabeledAddresses} from '@app/hooks/use-address-label';
 import type {Fiat} from '@app/hooks/use-fiat';
@@ -23,12 +22,11 @@ import {FeesRow} from './fees-row';
 
 interface InsightsReportProps {
   insights: Insights;
-  period: InsightsPeriod;
   fiat: Fiat;
 }
 
 export const InsightsReport = observer(
-  ({insights, period, fiat}: InsightsReportProps) => {
+  ({insights, fiat}: InsightsReportProps) => {
     const nowMs = useServices().clock.getWallTimeMs();
     const {areBalancesHidden} = useStores().settings.values;
     const labeledAddresses = useLabeledAddresses();
@@ -40,7 +38,7 @@ export const InsightsReport = observer(
       <>
         <FlowPanel
           insights={insights}
-          period={period}
+          period={insights.period}
           currency={currency}
           areBalancesHidden={areBalancesHidden}
         />

@@ -10,7 +10,7 @@ import {INSIGHTS_PERIODS, type InsightsPeriod} from '@app/core/insights/period';
 import {useFiat} from '@app/hooks/use-fiat';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
-import {usePeriodEntries} from '@app/hooks/use-period-entries';
+import {usePeriodTotals} from '@app/hooks/use-period-totals';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
 import {NetworkBadge} from '@app/screens/common/network-badge';
@@ -23,12 +23,14 @@ import {InsightsBody} from './insights-body';
 export const InsightsScreen = observer(() => {
   const isOnline = useIsOnline();
   const [period, setPeriod] = useState<InsightsPeriod>('7d');
-  const {entries, endTimeMs, isIncomplete, resumeLoading, query} =
-    usePeriodEntries(useSelectedAddress().base58, period);
+  const {summary, hasHistory, resumeLoading, query} = usePeriodTotals(
+    useSelectedAddress().base58,
+    period,
+  );
   const fiat = useFiat({isCacheOnly: !useIsScreenActive()});
 
   function renderBody() {
-    if (endTimeMs === undefined) {
+    if (!hasHistory) {
       return (
         <HistoryPlaceholder
           query={query}
@@ -37,16 +39,13 @@ export const InsightsScreen = observer(() => {
         />
       );
     }
-    if (isOnline && fiat.isLoading) {
+    if (summary === undefined || (isOnline && fiat.isLoading)) {
       return <InsightsSkeleton />;
     }
     return (
       <InsightsBody
-        entries={entries}
-        period={period}
-        endTimeMs={endTimeMs}
+        summary={summary}
         fiat={fiat}
-        isIncomplete={isIncomplete}
         isLoadingOlder={isOnline && !query.olderError}
         onShowWeek={() => setPeriod('7d')}
       />
@@ -73,10 +72,14 @@ export const InsightsScreen = observer(() => {
       {query.hasSkippedRows && (
         <Notice tone="warning" text={t('insights.skippedRows')} />
       )}
-      {isIncomplete && (
-        <IncompleteNotice query={query} onRetry={resumeLoading} />
+      {summary && summary.partialStartTimeMs !== null && (
+        <IncompleteNotice
+          startTimeMs={summary.partialStartTimeMs}
+          hasFailed={query.olderError !== null}
+          onRetry={resumeLoading}
+        />
       )}
-      {endTimeMs !== undefined && isOnline && fiat.error && !query.error && (
+      {hasHistory && isOnline && fiat.error && !query.error && (
         <Notice
           text={t('insights.pricesFailed')}
           action={{label: t('common.retry'), onPress: fiat.refetch}}

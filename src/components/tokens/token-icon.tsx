@@ -1,12 +1,11 @@
-import {StyleSheet, View} from 'react-native';
-import {SvgXml} from 'react-native-svg';
-
 import {Avatar} from '@app/components/ui/avatar';
 import {MAINNET_ID, NILE_ID} from '@app/core/chain/network';
 import type {Token} from '@app/core/tokens/token';
 import {getVerifiedTokens} from '@app/core/tokens/verified-tokens';
 import {SIZES} from '@app/theme/metrics';
 import logos from '@assets/tokens/logos.json';
+
+import {TokenLogo} from './token-logo';
 
 /** A wrapped, bridged or superseded token has the logo of its original. */
 const LOGOS_BY_SYMBOL = new Map(
@@ -36,16 +35,5 @@ export function TokenIcon({token, size = SIZES.rowTile}: TokenIconProps) {
   if (logo === undefined) {
     return <Avatar name={token.symbol} size={size} shape="circle" />;
   }
-  return (
-    <View
-      aria-hidden
-      style={[
-        styles.frame,
-        {width: size, height: size, borderRadius: size / 2},
-      ]}>
-      <SvgXml xml={logo} width={size} height={size} />
-    </View>
-  );
+  return <TokenLogo xml={logo} size={size} />;
 }
-
-const styles = StyleSheet.create({frame: {overflow: 'hidden'}});

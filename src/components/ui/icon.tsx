@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {memo} from 'react';
 import {View} from 'react-native';
 
 import type {ColorToken} from '@app/theme/colors';
@@ -14,7 +15,7 @@ interface IconProps {
 }
 
 /** A decorative glyph. The control or text beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function IconView({
   icon: Glyph,
   color = 'textPrimary',
   size = SIZES.icon,
@@ -26,4 +27,4 @@ export function Icon({
       <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

@@ -32,7 +32,7 @@ export function SkeletonList({
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({length: rowCount}, (_, index) => (
-        <View key={index} style={ROW_STYLES.row}>
+        <View key={index} style={ROW_STYLES.listRow}>
           <View style={[styles.block, styles.tile, {borderRadius}]} />
           <View style={styles.labels}>
             <View style={[styles.block, styles.title]} />

@@ -6,7 +6,7 @@ import {selectToken} from '@app/core/transaction/send-draft';
 import {t} from '@app/i18n/i18n';
 
 import {AssetPicker} from './asset-picker';
-import {useSendDraftSetter} from './send-draft-context';
+import {useSendDraft} from './send-draft-context';
 
 interface AssetSheetProps {
   isVisible: boolean;
@@ -23,7 +23,7 @@ export function AssetSheet({
   onClose,
 }: AssetSheetProps) {
   const navigation = useNavigation();
-  const setDraft = useSendDraftSetter();
+  const [, setDraft] = useSendDraft();
   return (
     <Sheet
       isVisible={isVisible}

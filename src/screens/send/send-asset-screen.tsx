@@ -6,10 +6,10 @@ import type {SendScreenProps} from '@app/navigation/send-routes';
 import {NetworkBadge} from '@app/screens/common/network-badge';
 
 import {AssetPicker} from './asset-picker';
-import {useSendDraftSetter} from './send-draft-context';
+import {useSendDraft} from './send-draft-context';
 
 export function SendAssetScreen({navigation}: SendScreenProps<'SendAsset'>) {
-  const setDraft = useSendDraftSetter();
+  const [, setDraft] = useSendDraft();
   return (
     <Screen
       layout="list"

@@ -1,3 +1,4 @@
+import {action, observable} from 'mobx';
 import {
   type Dispatch,
   type ReactNode,
@@ -9,11 +10,18 @@ import {
 
 import type {SendDraft} from '@app/core/transaction/send-draft';
 
-type SendDraftSetter = Dispatch<SetStateAction<SendDraft>>;
+type SendDraftState = [SendDraft, Dispatch<SetStateAction<SendDraft>>];
 
-// Separate contexts, so that a keypad press does not render the screens that only write the draft.
-const DraftContext = createContext<SendDraft | null>(null);
-const SetterContext = createContext<SendDraftSetter | null>(null);
+const SendDraftContext = createContext<SendDraftState | null>(null);
+
+/** The draft is observable, so a keypad press renders only the screen that reads the amount. */
+function createDraftState(initialDraft: SendDraft): SendDraftState {
+  const draft = observable(initialDraft, {}, {deep: false});
+  const setDraft = action((update: SetStateAction<SendDraft>) => {
+    Object.assign(draft, typeof update === 'function' ? update(draft) : update);
+  });
+  return [draft, setDraft];
+}
 
 interface SendDraftProviderProps {
   createInitialDraft: () => SendDraft;
@@ -25,25 +33,15 @@ export function SendDraftProvider({
   createInitialDraft,
   children,
 }: SendDraftProviderProps) {
-  const [draft, setDraft] = useState(createInitialDraft);
-  return (
-    <SetterContext value={setDraft}>
-      <DraftContext value={draft}>{children}</DraftContext>
-    </SetterContext>
-  );
+  const [state] = useState(() => createDraftState(createInitialDraft()));
+  return <SendDraftContext value={state}>{children}</SendDraftContext>;
 }
 
-function requireProvider<Value>(value: Value | null): Value {
-  if (value === null) {
-    throw new Error('the send draft was used outside SendDraftProvider');
+/** A component that renders a field of the draft must be an `observer`. */
+export function useSendDraft(): SendDraftState {
+  const state = use(SendDraftContext);
+  if (state === null) {
+    throw new Error('useSendDraft was called outside SendDraftProvider');
   }
-  return value;
-}
-
-export function useSendDraftSetter(): SendDraftSetter {
-  return requireProvider(use(SetterContext));
-}
-
-export function useSendDraft(): [SendDraft, SendDraftSetter] {
-  return [requireProvider(use(DraftContext)), useSendDraftSetter()];
+  return state;
 }

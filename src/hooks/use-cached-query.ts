@@ -104,7 +104,10 @@ export function useCachedQuery<Data>(
     updatedTimeMs: entry?.updatedTimeMs,
     error: isStoredDataStale ? failure.error : nodeQuery.error,
     hasFailedOnce: nodeQuery.errorUpdateCount > 0,
-    isFetching: nodeQuery.isFetching,
+    // A getter, because React Query renders a caller again only for the fields that were read.
+    get isFetching() {
+      return nodeQuery.isFetching;
+    },
     refetch: nodeQuery.refetch,
   };
 }

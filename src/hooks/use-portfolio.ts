@@ -177,7 +177,9 @@ export function usePortfolio(
       ),
     error: nodeError ?? balancesQuery.error,
     nodeError,
-    isFetching: accountQuery.isFetching || balancesQuery.isFetching,
+    get isFetching() {
+      return accountQuery.isFetching || balancesQuery.isFetching;
+    },
     refetch: () =>
       Promise.all([
         accountQuery.refetch(),

@@ -18,12 +18,13 @@ import {getBalanceText} from './balance-text';
 interface AddressPageProps {
   address: WalletAddress;
   colorIndex: number;
-  isInteractive: boolean;
+  /** True for the selected address's card at rest. */
+  isEnabled: boolean;
 }
 
 /** Reads only the cache. `HomeScreen` requests the selected address's data. */
 export const AddressPage = observer(
-  ({address, colorIndex, isInteractive}: AddressPageProps) => {
+  ({address, colorIndex, isEnabled}: AddressPageProps) => {
     const navigation = useNavigation();
     const {clock} = useServices();
     const copyAddress = useAddressCopier();
@@ -54,7 +55,7 @@ export const AddressPage = observer(
       <AddressCard
         address={address}
         colorIndex={colorIndex}
-        isEnabled={isInteractive && address.id === wallets.selectedAddress?.id}
+        isEnabled={isEnabled}
         canSend={canSend && isNodeUsable}
         canStake={canStake && isNodeUsable}
         onCopy={copyVerifiedAddress}

@@ -69,7 +69,7 @@ export const AddressPager = observer(({wallet}: {wallet: Wallet}) => {
     const address = addresses[index];
     return address ? (
       <AddressPage
-        isInteractive={isInteractive}
+        isEnabled={isInteractive && index === selectedIndex}
         address={address}
         colorIndex={wallet.colorIndex}
       />

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {StyleSheet} from 'react-native';
+import {useDeferredValue} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
 
 import {AssetRow} from '@app/components/home/asset-row';
 import {AssetsHeader} from '@app/components/home/assets-header';
 import {HomeHeader} from '@app/components/home/home-header';
-import {List} from '@app/components/ui/list';
 import {Screen} from '@app/components/ui/screen';
 import {useRefreshControl} from '@app/components/ui/use-refresh-control';
 import {useAddressRefresh} from '@app/hooks/use-address-refresh';
@@ -21,12 +21,11 @@ import {SPACING} from '@app/theme/metrics';
 import {AssetsPlaceholder} from './assets-placeholder';
 import {HomeSummary} from './home-summary';
 
-export const HomeScreen = observer(() => {
+const AddressHome = observer(({address}: {address: string}) => {
   const navigation = useNavigation();
   const {network, settings, wallets} = useStores();
   const updateSettings = useSettingsUpdater();
   const isOnline = useIsOnline();
-  const address = useSelectedAddress().base58;
   const portfolio = usePortfolio(address, usePollingOptions());
 
   const {canSend} = usePermissionCheck(address);
@@ -61,7 +60,8 @@ export const HomeScreen = observer(() => {
           onScan={() => navigation.navigate('Send', {shouldScan: true})}
         />
       }>
-      <List
+      {/* Not a `List`: FlashList measures its header at every render, and changes its state during a deferred one. */}
+      <FlatList
         data={rows}
         keyExtractor={({token}) => token.id}
         renderItem={({item: asset}) => (
@@ -76,7 +76,11 @@ export const HomeScreen = observer(() => {
         )}
         ListHeaderComponent={
           <>
-            <HomeSummary portfolio={portfolio} onRetry={refreshData} />
+            <HomeSummary
+              address={address}
+              portfolio={portfolio}
+              onRetry={refreshData}
+            />
             {(isLoading || rows.length > 0 || hiddenCount > 0) && (
               <AssetsHeader
                 hiddenCount={hiddenCount}
@@ -98,6 +102,12 @@ export const HomeScreen = observer(() => {
       />
     </Screen>
   );
+});
+
+export const HomeScreen = observer(() => {
+  // The card moves at once, and React renders the new address's assets in slices.
+  const address = useDeferredValue(useSelectedAddress().base58);
+  return <AddressHome address={address} />;
 });
 
 const styles = StyleSheet.create({

@@ -7,7 +7,6 @@ import {useAccount} from '@app/hooks/use-account';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import type {PortfolioQuery} from '@app/hooks/use-portfolio';
-import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import {AccountMeters} from '@app/screens/staking/account-meters';
@@ -18,15 +17,15 @@ import {FreshnessNotice} from './freshness-notice';
 import {PendingTransactions} from './pending-transactions';
 
 interface HomeSummaryProps {
+  address: string;
   portfolio: PortfolioQuery;
   onRetry: () => void;
 }
 
 /** Everything above Home's asset list. A section with nothing to show renders `null`. */
 export const HomeSummary = observer(
-  ({portfolio, onRetry}: HomeSummaryProps) => {
+  ({address, portfolio, onRetry}: HomeSummaryProps) => {
     const {selectedWallet} = useStores().wallets;
-    const address = useSelectedAddress().base58;
     const account = useAccount(address, {isCacheOnly: true}).data;
     const permissions = usePermissionCheck(address);
     const hasTokensOnly =

@@ -1,20 +1,11 @@
 import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
-  type TransactionModels,
   createTrxTransfer,
   createUsdtTransfer,
-  installFakeTimers,
-  launchTransactionModels,
+  setUpTransactionModels,
 } from '@test/support/transaction-harness';
 
-let models: TransactionModels;
-
-beforeEach(async () => {
-  installFakeTimers();
-  models = await launchTransactionModels();
-});
-
-afterEach(() => models.stopTracking());
+const models = setUpTransactionModels();
 
 describe('double payment', () => {
   test('fault 10: a duplicate error after a lost reply is pending, with one signature', async () => {

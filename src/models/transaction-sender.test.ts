@@ -10,21 +10,12 @@ import {
   USDT_CONTRACT_ADDRESS,
 } from '@test/support/sample-addresses';
 import {
-  type TransactionModels,
   createTrxTransfer,
   createUsdtTransfer,
-  installFakeTimers,
-  launchTransactionModels,
+  setUpTransactionModels,
 } from '@test/support/transaction-harness';
 
-let models: TransactionModels;
-
-beforeEach(async () => {
-  installFakeTimers();
-  models = await launchTransactionModels();
-});
-
-afterEach(() => models.stopTracking());
+const models = setUpTransactionModels();
 
 function decodeLatestTransaction() {
   const {signedHex} = models.store.state.value[0]!;

@@ -2,21 +2,13 @@ import {MAINNET_CONFIG, NILE_CONFIG} from '@app/services/chain/network-config';
 import {USDT} from '@dev/node/default-tokens';
 import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
-  type TransactionModels,
   createTrxTransfer,
   createUsdtTransfer,
-  installFakeTimers,
   launchTransactionModels,
+  setUpTransactionModels,
 } from '@test/support/transaction-harness';
 
-let models: TransactionModels;
-
-beforeEach(async () => {
-  installFakeTimers();
-  models = await launchTransactionModels();
-});
-
-afterEach(() => models.stopTracking());
+const models = setUpTransactionModels();
 
 /** Leaves a transaction that is in a block, with its 2 minutes of polling over. */
 async function sendWithStalledSolidityNode() {
@@ -169,10 +161,10 @@ describe('polling', () => {
     await models.sendIntent(createTrxTransfer());
     models.stopTracking();
 
-    models = await launchTransactionModels(models.chain);
+    const restarted = await launchTransactionModels(models.chain);
     await jest.advanceTimersByTimeAsync(70_000);
 
-    expect(models.getLatestOutcome()?.status).toBe('confirmed');
+    expect(restarted.getLatestOutcome()?.status).toBe('confirmed');
   });
 
   test('makes no request on another network', async () => {

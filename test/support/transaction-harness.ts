@@ -155,3 +155,14 @@ export function installFakeTimers(): void {
     doNotFake: ['nextTick', 'queueMicrotask'],
   });
 }
+
+/** Launches the models on a new chain before each test, and assigns them to the returned object. */
+export function setUpTransactionModels(): TransactionModels {
+  const models = {} as TransactionModels;
+  beforeEach(async () => {
+    installFakeTimers();
+    Object.assign(models, await launchTransactionModels());
+  });
+  afterEach(() => models.stopTracking());
+  return models;
+}

@@ -4,23 +4,16 @@ import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
-  type TransactionModels,
   createTrxTransfer,
   createUsdtTransfer,
-  installFakeTimers,
-  launchTransactionModels,
+  setUpTransactionModels,
 } from '@test/support/transaction-harness';
 
 import {estimateFee} from './fee';
 import {computeWaitUntilFreeMs, findHighFeeCause} from './fee-checks';
 import type {TransactionIntent} from './intent';
 
-let models: TransactionModels;
-
-beforeEach(async () => {
-  installFakeTimers();
-  models = await launchTransactionModels();
-});
+const models = setUpTransactionModels();
 
 async function fetchEstimate(intent: TransactionIntent) {
   return estimateFee(intent, await models.fetchFacts(intent));

@@ -4,22 +4,15 @@ import {generateAddress} from '@dev/node/generated-values';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
-  type TransactionModels,
   createTrxTransfer,
   createUsdtTransfer,
-  installFakeTimers,
-  launchTransactionModels,
+  setUpTransactionModels,
 } from '@test/support/transaction-harness';
 
 import {computeMaxAmountSun} from './max-amount';
 import {validateIntent} from './validation';
 
-let models: TransactionModels;
-
-beforeEach(async () => {
-  installFakeTimers();
-  models = await launchTransactionModels();
-});
+const models = setUpTransactionModels();
 
 function setBalance(balanceSun: bigint) {
   models.node.updateAccount(TEST_ADDRESS, {balanceSun});

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import {accountSchema} from '@app/core/chain/account';
 import {accountResourcesSchema} from '@app/core/chain/resources';
 import {tokenBalanceSchema} from '@app/core/tokens/token';
+import {readWithLagCheck} from '@app/services/chain/lag-checked-read';
 
 import {type CachedQueryOptions, useCachedQuery} from './use-cached-query';
 
@@ -21,12 +22,8 @@ export function useAccount(address: string, options?: AccountQueryOptions) {
   return useCachedQuery({
     key: [address, 'account'],
     schema: nullableAccountSchema,
-    fetchData: async chainClient => {
-      const account = await chainClient.getAccount(address);
-      // The reply has no time, and that of a lagging node must not replace the cache.
-      await chainClient.verifyNodeLag();
-      return account;
-    },
+    fetchData: chainClient =>
+      readWithLagCheck(chainClient, chainClient.getAccount(address)),
     staleTimeMs: STALE_TIME_MS,
     ...options,
   });
@@ -39,7 +36,8 @@ export function useAccountResources(
   return useCachedQuery({
     key: [address, 'resources'],
     schema: accountResourcesSchema,
-    fetchData: chainClient => chainClient.getAccountResources(address),
+    fetchData: chainClient =>
+      readWithLagCheck(chainClient, chainClient.getAccountResources(address)),
     staleTimeMs: STALE_TIME_MS,
     ...options,
   });
@@ -52,7 +50,8 @@ export function useTokenBalances(
   return useCachedQuery({
     key: [address, 'tokenBalances'],
     schema: tokenBalancesSchema,
-    fetchData: chainClient => chainClient.getTokenBalances(address),
+    fetchData: chainClient =>
+      readWithLagCheck(chainClient, chainClient.getTokenBalances(address)),
     staleTimeMs: STALE_TIME_MS,
     ...options,
   });

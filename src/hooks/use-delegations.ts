@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import * as v from 'valibot';
 
 import type {Delegation} from '@app/core/chain/delegation';
+import {readWithLagCheck} from '@app/services/chain/lag-checked-read';
 
 import {useCachedQuery} from './use-cached-query';
 import {useStores} from './use-stores';
@@ -18,7 +19,11 @@ export function useDelegationCounterparties(address: string) {
   return useCachedQuery({
     key: [address, 'delegationCounterparties'],
     schema: counterpartiesSchema,
-    fetchData: chainClient => chainClient.getDelegationCounterparties(address),
+    fetchData: chainClient =>
+      readWithLagCheck(
+        chainClient,
+        chainClient.getDelegationCounterparties(address),
+      ),
     staleTimeMs: STALE_TIME_MS,
   });
 }

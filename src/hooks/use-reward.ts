@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import {readWithLagCheck} from '@app/services/chain/lag-checked-read';
+
 import type {AccountQueryOptions} from './use-account';
 import {useCachedQuery} from './use-cached-query';
 
@@ -10,7 +12,8 @@ export function useReward(address: string, options?: AccountQueryOptions) {
   return useCachedQuery({
     key: [address, 'reward'],
     schema: v.bigint(),
-    fetchData: chainClient => chainClient.getRewardSun(address),
+    fetchData: chainClient =>
+      readWithLagCheck(chainClient, chainClient.getRewardSun(address)),
     staleTimeMs: STALE_TIME_MS,
     ...options,
   });

@@ -100,17 +100,19 @@ function estimateRecordingFee(
 ) {
   return estimateFee(intent, {
     parameters: parseReply(chainParametersReplySchema, before.chainParameters),
-    account: parseReply(
-      createAccountReplySchema(operation.owner),
-      before.senderAccount,
-    ),
+    account:
+      parseReply(
+        createAccountReplySchema(operation.owner),
+        before.senderAccount,
+      )?.account ?? null,
     resources: parseReply(resourcesReplySchema, before.senderResources),
     ...(before.dryRun === null
       ? {
-          recipientAccount: parseReply(
-            createAccountReplySchema(operation.to),
-            before.recipientAccount,
-          ),
+          recipientAccount:
+            parseReply(
+              createAccountReplySchema(operation.to),
+              before.recipientAccount,
+            )?.account ?? null,
         }
       : {dryRun: parseReply(contractCallReplySchema, before.dryRun).result}),
   }).totalFeeSun;

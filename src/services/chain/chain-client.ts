@@ -71,10 +71,10 @@ export interface ChainClient {
     node: NodeType,
     options?: RequestOptions,
   ): Promise<BlockHeader>;
-  /** The solidity node's latest block. Rejects with `nodeBehind` when it is far behind. */
-  getRecentSolidBlock(): Promise<BlockHeader>;
   /** Rejects with `nodeBehind` when the full node is far behind. It makes a request only without a recent measurement. */
   verifyNodeLag(): Promise<void>;
+  /** Throws `nodeBehind` when the last solid block that `getLatestBlock` read was far behind. */
+  assertSolidBlockRecent(): void;
   getGenesisBlockId(options?: RequestOptions): Promise<string>;
   callContract(
     call: ContractCall,

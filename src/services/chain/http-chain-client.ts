@@ -3,9 +3,11 @@ import type * as v from 'valibot';
 import type {BlockHeader} from '@app/core/chain/block';
 import type {ContractCall} from '@app/core/chain/contract-call';
 
+import {AccountRollbackDetector} from './account-rollback-detector';
 import {broadcastReplySchema, broadcastWithRetry} from './broadcast';
 import type {ChainClient, NodeType, RequestOptions} from './chain-client';
 import {
+  type HttpReply,
   type HttpRequest,
   HttpTransport,
   type HttpTransportOptions,
@@ -55,8 +57,12 @@ export function createHttpChainClient({
     }
   }
   const transport = new HttpTransport(transportOptions);
-  const lagMonitor = new NodeLagMonitor(transportOptions.clock);
-  const solidLagMonitor = new NodeLagMonitor(transportOptions.clock);
+  const {clock} = transportOptions;
+  const lagMonitors: Record<NodeType, NodeLagMonitor> = {
+    full: new NodeLagMonitor(clock),
+    solidity: new NodeLagMonitor(clock),
+  };
+  const rollbackDetector = new AccountRollbackDetector(clock);
 
   /** An endpoint with no `parameters` reads `visible` only from the URL. */
   function createRequest<Value>(
@@ -81,8 +87,11 @@ export function createHttpChainClient({
     return (await transport.sendWithRetry(request, options)).value;
   }
 
-  function requestLatestBlock(node: NodeType, options?: RequestOptions) {
-    return transport.sendWithRetry(
+  async function getLatestBlock(
+    node: NodeType,
+    options?: RequestOptions,
+  ): Promise<BlockHeader> {
+    const {value: block, serverTimeMs} = await transport.sendWithRetry(
       createRequest(
         `${NODE_PATHS[node]}/getblock`,
         {detail: false},
@@ -90,33 +99,32 @@ export function createHttpChainClient({
       ),
       options,
     );
-  }
-
-  async function getLatestBlock(
-    node: NodeType,
-    options?: RequestOptions,
-  ): Promise<BlockHeader> {
-    const {value: block, serverTimeMs} = await requestLatestBlock(
-      node,
-      options,
-    );
+    lagMonitors[node].recordHeadBlock(block, serverTimeMs);
+    // An old solid block is still irreversible, so it stays usable.
     if (node === 'full') {
-      lagMonitor.checkHeadBlock(block, serverTimeMs);
+      lagMonitors.full.assertNotBehind();
     }
     return block;
   }
 
-  /** Reads the full node's state. While the node is behind, it succeeds only if the head has caught up. */
-  async function readState<Value>(
+  /** Requests the full node's state. While the node is behind, it succeeds only if the head has caught up. */
+  async function requestState<Value>(
     endpoint: string,
     parameters: object | null,
     schema: v.GenericSchema<unknown, Value>,
     options?: RequestOptions,
-  ): Promise<Value> {
-    if (lagMonitor.isBehind) {
+  ): Promise<HttpReply<Value>> {
+    if (lagMonitors.full.isBehind) {
       await getLatestBlock('full', options);
     }
-    return readNode(`wallet/${endpoint}`, parameters, schema, options);
+    const request = createRequest(`wallet/${endpoint}`, parameters, schema);
+    return transport.sendWithRetry(request, options);
+  }
+
+  async function readState<Value>(
+    ...request: Parameters<typeof requestState<Value>>
+  ): Promise<Value> {
+    return (await requestState(...request)).value;
   }
 
   async function callContract(call: ContractCall, options?: RequestOptions) {
@@ -131,23 +139,21 @@ export function createHttpChainClient({
       options,
     );
     if (headLagMs !== null) {
-      lagMonitor.checkLag(headLagMs);
+      lagMonitors.full.recordLag(headLagMs);
+      lagMonitors.full.assertNotBehind();
     }
     return result;
   }
 
   return {
     networkId: config.networkId,
-    ...createIndexReader(config, transport),
+    ...createIndexReader(config, transport, clock),
     getLatestBlock,
 
-    async getRecentSolidBlock() {
-      const {value: block, serverTimeMs} = await requestLatestBlock('solidity');
-      solidLagMonitor.checkHeadBlock(block, serverTimeMs);
-      return block;
-    },
+    verifyNodeLag: () =>
+      lagMonitors.full.verifyLag(() => getLatestBlock('full')),
 
-    verifyNodeLag: () => lagMonitor.verifyLag(() => getLatestBlock('full')),
+    assertSolidBlockRecent: () => lagMonitors.solidity.assertNotBehind(),
 
     getGenesisBlockId: options =>
       readNode(
@@ -157,13 +163,16 @@ export function createHttpChainClient({
         options,
       ),
 
-    getAccount: (address, options) =>
-      readState(
+    async getAccount(address, options) {
+      const reply = await requestState(
         'getaccount',
         {address},
         createAccountReplySchema(address),
         options,
-      ),
+      );
+      rollbackDetector.checkReply(address, reply);
+      return reply.value?.account ?? null;
+    },
 
     getAccountResources: (address, options) =>
       readState('getaccountresource', {address}, resourcesReplySchema, options),
@@ -177,7 +186,7 @@ export function createHttpChainClient({
       ),
 
     callContract: (call, options) =>
-      lagMonitor.trackRequest(callContract(call, options)),
+      lagMonitors.full.trackRequest(callContract(call, options)),
 
     getReceipt: (txId, node, options) =>
       readNode(

@@ -3,6 +3,7 @@ import {type RequestListener, type Server, createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 
 import {FakeClock} from '@dev/fakes/fake-clock';
+import {HOUR_MS} from '@dev/node/time-units';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {createBlockReply} from '@test/support/stub-chain-client';
 
@@ -131,7 +132,7 @@ test('a repeating page cursor rejects on the second page', async () => {
 });
 
 test('a node that is far behind is rejected until it catches up', async () => {
-  let lagMs = 3_600_000;
+  let lagMs = HOUR_MS;
   handleRequest = (request, response) =>
     response.end(
       request.url === '/wallet/getblock'
@@ -148,4 +149,21 @@ test('a node that is far behind is rejected until it catches up', async () => {
   lagMs = 0;
 
   expect(await client.getAccount(TEST_ADDRESS)).toMatchObject({balanceSun: 5n});
+});
+
+test('a lagging node behind a load balancer is rejected right after a passed check', async () => {
+  const nowMs = Date.now();
+  const replies = [
+    createBlockReply(nowMs),
+    {address: TEST_ADDRESS, latest_opration_time: nowMs - HOUR_MS},
+    {address: TEST_ADDRESS, latest_opration_time: nowMs - 2 * HOUR_MS},
+  ];
+  handleRequest = (_request, response) =>
+    response.end(JSON.stringify(replies.shift()));
+  await client.verifyNodeLag();
+  await client.getAccount(TEST_ADDRESS);
+
+  await expect(client.getAccount(TEST_ADDRESS)).rejects.toMatchObject({
+    code: 'nodeBehind',
+  });
 });

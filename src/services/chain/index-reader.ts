@@ -2,14 +2,16 @@ import type * as v from 'valibot';
 
 import {ChainError} from '@app/core/chain/chain-error';
 import type {TokenBalance} from '@app/core/tokens/token';
+import type {Clock} from '@app/services/device/clock';
 
+import {AccountRollbackDetector} from './account-rollback-detector';
 import type {
   ChainClient,
   Page,
   PageQuery,
   RequestOptions,
 } from './chain-client';
-import type {HttpTransport} from './http-transport';
+import type {HttpReply, HttpTransport} from './http-transport';
 import {type NetworkConfig, getApiKey} from './network-config';
 import {createNextCursor, getFingerprint} from './page-cursor';
 import {parseValidElements} from './replies/fields';
@@ -59,15 +61,18 @@ function getHistoryParameters(query: PageQuery): QueryParameters {
 export function createIndexReader(
   config: NetworkConfig,
   transport: HttpTransport,
+  clock: Clock,
 ): IndexReader {
-  async function readIndex<Value>(
+  const rollbackDetector = new AccountRollbackDetector(clock);
+
+  function readIndex<Value>(
     path: string,
     schema: v.GenericSchema<unknown, Value>,
     options?: RequestOptions,
-  ): Promise<Value> {
+  ): Promise<HttpReply<Value>> {
     const url = `${config.indexUrl}/v1/${path}`;
     const request = {url, apiKey: getApiKey(config, url), schema};
-    return (await transport.sendWithRetry(request, options)).value;
+    return transport.sendWithRetry(request, options);
   }
 
   /** `rowSchema` outputs `null` for a valid row that the wallet ignores. */
@@ -82,11 +87,12 @@ export function createIndexReader(
   ): Promise<Page<Row>> {
     const {path, parameters, cursor, rowSchema} = list;
     const fingerprint = cursor && getFingerprint(cursor);
-    const {data, meta} = await readIndex(
+    const reply = await readIndex(
       `${path}?${formatQueryString({...parameters, fingerprint})}`,
       listReplySchema,
       options,
     );
+    const {data, meta} = reply.value;
     const validRows = parseValidElements(data, rowSchema);
     return {
       rows: validRows.filter(row => row !== null),
@@ -129,24 +135,25 @@ export function createIndexReader(
     contractAddresses: readonly string[],
     options?: RequestOptions,
   ) {
-    const {data} = await readIndex(
+    const {value} = await readIndex(
       `trc20/info?contract_list=${contractAddresses.join(',')}`,
       listReplySchema,
       options,
     );
-    return parseValidElements(data, tokenInfoRowSchema).filter(token =>
+    return parseValidElements(value.data, tokenInfoRowSchema).filter(token =>
       contractAddresses.includes(token.id),
     );
   }
 
   return {
     async getTokenBalances(address, options) {
-      const balances = await readIndex(
+      const reply = await readIndex(
         `accounts/${address}`,
         createIndexAccountReplySchema(address),
         options,
       );
-      return balances ?? readUnactivatedBalances(address, options);
+      rollbackDetector.checkReply(address, reply);
+      return reply.value?.balances ?? readUnactivatedBalances(address, options);
     },
 
     async getTokenMetadata(contractAddresses, options) {

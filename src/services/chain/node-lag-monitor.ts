@@ -13,7 +13,7 @@ const MAX_MEASUREMENT_AGE_MS = millisecondsInMinute;
 /** Decides whether the node is far behind. It never reads the device's wall clock, which can be wrong. */
 export class NodeLagMonitor {
   /** The result of the latest measurement. */
-  isBehind = false;
+  private lagMs = 0;
   /** The largest head block time minus monotonic time so far. It is constant while the node keeps up. */
   private maxChainTimeOffsetMs = -Infinity;
   private measurementTimeMs = -Infinity;
@@ -23,7 +23,11 @@ export class NodeLagMonitor {
 
   constructor(private readonly clock: Clock) {}
 
-  /** Makes `verifyLag` wait for `request`, which calls `checkLag` if its reply shows the lag. */
+  get isBehind(): boolean {
+    return this.lagMs > MAX_NODE_LAG_MS;
+  }
+
+  /** Makes `verifyLag` wait for `request`, which calls `recordLag` if its reply shows the lag. */
   trackRequest<Value>(request: Promise<Value>): Promise<Value> {
     this.latestRequest = request.catch(() => undefined);
     return request;
@@ -42,24 +46,27 @@ export class NodeLagMonitor {
   }
 
   /** Without `serverTimeMs`, only a head that stops advancing or goes backwards is detected. */
-  checkHeadBlock(head: BlockHeader, serverTimeMs: number | null): void {
+  recordHeadBlock(head: BlockHeader, serverTimeMs: number | null): void {
     const offsetMs = head.timestampMs - this.clock.getMonotonicTimeMs();
     this.maxChainTimeOffsetMs = Math.max(this.maxChainTimeOffsetMs, offsetMs);
-    this.checkLag(
+    this.recordLag(
       serverTimeMs === null
         ? this.maxChainTimeOffsetMs - offsetMs
         : serverTimeMs - head.timestampMs,
     );
   }
 
-  /** Throws `ChainError` when `lagMs` exceeds the limit. */
-  checkLag(lagMs: number): void {
+  recordLag(lagMs: number): void {
     this.measurementTimeMs = this.clock.getMonotonicTimeMs();
-    this.isBehind = lagMs > MAX_NODE_LAG_MS;
+    this.lagMs = lagMs;
+  }
+
+  /** Throws `ChainError` when the latest measurement exceeds the limit. */
+  assertNotBehind(): void {
     if (this.isBehind) {
       throw new ChainError(
         'nodeBehind',
-        `head block is ${lagMs} ms old, expected at most ${MAX_NODE_LAG_MS}`,
+        `head block is ${this.lagMs} ms old, expected at most ${MAX_NODE_LAG_MS}`,
       );
     }
   }

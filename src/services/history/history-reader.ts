@@ -28,7 +28,7 @@ export class HistoryReader {
 
   async refreshHistory(history: IndexHistory | null): Promise<IndexHistory> {
     const [solidBlock, transactions, tokenEvents] = await Promise.all([
-      this.chainClient.getRecentSolidBlock(),
+      this.chainClient.getLatestBlock('solidity'),
       refreshSegment(
         this.readTransactionPage,
         history?.transactions,
@@ -40,6 +40,10 @@ export class HistoryReader {
         history?.solidTimeMs,
       ),
     ]);
+    // With no earlier rows to keep, those after a lagging solid block are shown as pending.
+    if (history) {
+      this.chainClient.assertSolidBlockRecent();
+    }
     return {
       transactions,
       tokenEvents,

@@ -61,7 +61,21 @@ const stakeSchema = v.object({
 
 const legacyStakeSchema = v.object({frozen_balance: amountOrZeroSchema});
 
+/** The node and the index both have these. `opration` is the node's spelling. */
+export const activityTimeEntries = {
+  create_time: v.fallback(integerOrZeroSchema, 0),
+  latest_opration_time: v.fallback(integerOrZeroSchema, 0),
+};
+
+/** The block time of the account's last own operation, or else of its activation. */
+export function getActivityTimeMs(
+  reply: Record<keyof typeof activityTimeEntries, number>,
+): number {
+  return Math.max(reply.create_time, reply.latest_opration_time);
+}
+
 const accountFieldsSchema = v.object({
+  ...activityTimeEntries,
   address: addressSchema,
   type: v.optional(v.string()),
   balance: amountOrZeroSchema,
@@ -136,7 +150,10 @@ export function createAccountReplySchema(address: string) {
         ...accountFieldsSchema.entries,
         address: createExactAddressSchema(address),
       }),
-      v.transform(mapAccount),
+      v.transform(reply => ({
+        account: mapAccount(reply),
+        activityTimeMs: getActivityTimeMs(reply),
+      })),
     ),
   ]);
 }

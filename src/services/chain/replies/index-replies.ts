@@ -11,6 +11,7 @@ import {
   type TokenBalance,
 } from '@app/core/tokens/token';
 
+import {activityTimeEntries, getActivityTimeMs} from './account-reply';
 import {
   addressSchema,
   amountOrZeroSchema,
@@ -61,13 +62,19 @@ export function createIndexAccountReplySchema(address: string) {
     v.object({
       data: v.array(
         v.object({
+          ...activityTimeEntries,
           address: createExactAddressSchema(address),
           trc20: v.optional(v.array(v.unknown()), []),
         }),
       ),
     }),
     v.transform(({data: [account]}) =>
-      account ? parseValidElements(account.trc20, tokenBalanceRowSchema) : null,
+      account
+        ? {
+            balances: parseValidElements(account.trc20, tokenBalanceRowSchema),
+            activityTimeMs: getActivityTimeMs(account),
+          }
+        : null,
     ),
   );
 }

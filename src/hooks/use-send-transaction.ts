@@ -10,6 +10,7 @@ import type {Authorization} from '@app/services/security/authorization';
 import {useAuthentication} from './use-authentication';
 import {useServices} from './use-services';
 import {useStores} from './use-stores';
+import {useBlacklistStatus} from './use-token-facts';
 
 export type SendState =
   | {status: 'idle' | 'authenticating' | 'sending'}
@@ -38,6 +39,7 @@ export function useSendTransaction(
   const {clock, connectivity} = useServices();
   const {network, transactions, transactionSender, wallets} = useStores();
   const {authenticateUser} = useAuthentication();
+  const blacklist = useBlacklistStatus(intent);
   const [state, setState] = useState<SendState>({status: 'idle'});
   // State changes only at the next render, which a second press can precede.
   const isStarted = useRef(false);
@@ -77,12 +79,17 @@ export function useSendTransaction(
     const result = await transactionSender.sendTransaction({
       ...request,
       intent,
+      isBlacklistOptional: blacklist?.hasFailed,
       signTxId: txId => signTxId(txId, authorization),
     });
     authorization.revoke();
 
     if (result.status === 'submitted' || result.status === 'duplicate') {
       return result;
+    }
+    // If the blacklist read was the cause and fails again, the review says so, and the next Confirm does not need it.
+    if (result.status === 'error') {
+      void blacklist?.refetch();
     }
     const isReviewOutdated = ['feeRose', 'energyRose', 'invalid'].includes(
       result.status,

@@ -4,8 +4,8 @@ import type {
   BlacklistStatus,
   FetchedFact,
 } from '@app/core/recipients/recipient-check';
-import {findUsdt} from '@app/core/tokens/verified-tokens';
 import type {TransactionIntent} from '@app/core/transaction/intent';
+import {isUsdtTransfer} from '@app/core/transaction/payment';
 import {
   readBlacklistStatus,
   readTokenBalance,
@@ -44,11 +44,7 @@ export function useBlacklistStatus(
   intent: TransactionIntent,
 ): FactQuery<BlacklistStatus> | null {
   const {chainClient, networkId} = useStores().network;
-  const transfer =
-    intent.type === 'tokenTransfer' &&
-    intent.contractAddress === findUsdt(networkId)?.id
-      ? intent
-      : null;
+  const transfer = isUsdtTransfer(intent, networkId) ? intent : null;
   return useFactQuery(
     [intent.ownerAddress, 'blacklist', transfer?.recipientAddress ?? ''],
     transfer && (() => readBlacklistStatus(chainClient, transfer)),

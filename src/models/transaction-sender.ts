@@ -41,6 +41,8 @@ export interface SendRequest {
   acceptedMaxFeeSun?: bigint;
   /** True when the user chose to repeat a pending or recent payment. */
   isDuplicateAccepted: boolean;
+  /** True when the review told the user that the USDT blacklist could not be read. */
+  isBlacklistOptional?: boolean;
   /** Returns the signature of the sender's key over a txID. */
   signTxId: (txId: string) => Promise<Uint8Array>;
 }
@@ -74,6 +76,7 @@ export class TransactionSender {
       reviewedFeeLimitSun,
       acceptedMaxFeeSun,
       isDuplicateAccepted,
+      isBlacklistOptional,
       signTxId,
     }: SendRequest,
   ): Promise<SendResult> {
@@ -85,7 +88,10 @@ export class TransactionSender {
     );
     const [reportedFacts, solidBlock, headBlock, includedAttempt] =
       await Promise.all([
-        fetchTransactionFacts(chainClient, intent, REQUEST_OPTIONS),
+        fetchTransactionFacts(chainClient, intent, {
+          ...REQUEST_OPTIONS,
+          isBlacklistOptional,
+        }),
         chainClient.getLatestBlock('solidity', REQUEST_OPTIONS),
         chainClient.getLatestBlock('full', REQUEST_OPTIONS),
         this.recheckExpiredPayment(chainClient, intent),
@@ -145,7 +151,7 @@ export class TransactionSender {
       createdTimeMs: headTimeMs,
       expirationTimeMs,
       estimatedFeeSun: feeSun,
-      remainingBalances: computeRemainingBalances(intent, facts, feeSun),
+      remainingBalances: computeRemainingBalances(intent, facts, estimate),
       outcome: {status: 'pending', receipt: null},
     };
     return this.tracker.trackFirstBroadcast(txId, () =>

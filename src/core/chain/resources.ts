@@ -21,6 +21,13 @@ export const accountResourcesSchema = v.object({
 });
 export type AccountResources = v.InferOutput<typeof accountResourcesSchema>;
 
+export const POOL_NAMES = [
+  'energy',
+  'freeBandwidth',
+  'stakedBandwidth',
+] as const;
+export type PoolName = (typeof POOL_NAMES)[number];
+
 /** `used` can exceed `limit` after an unstake or an undelegation. */
 export function getAvailableUnits(pool: ResourcePool): bigint {
   return pool.limit > pool.used ? pool.limit - pool.used : 0n;

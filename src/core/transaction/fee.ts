@@ -3,7 +3,7 @@ import {
   OWNER_PERMISSION_ID,
   findSigningPermissionId,
 } from '@app/core/chain/permissions';
-import {getAvailableUnits} from '@app/core/chain/resources';
+import {type PoolName, getAvailableUnits} from '@app/core/chain/resources';
 
 import {
   type TransactionHeader,
@@ -38,6 +38,8 @@ export interface ResourceCharge {
   feeSun: bigint;
 }
 
+export type PoolUsage = Partial<Record<PoolName, bigint>>;
+
 export interface FeeEstimate {
   bandwidth: ResourceCharge;
   energy: ResourceCharge;
@@ -47,6 +49,8 @@ export interface FeeEstimate {
   totalFeeSun: bigint;
   /** The burn if a contract call uses all the energy that `feeLimitSun` allows. */
   maxFeeSun: bigint;
+  /** The units that the transaction takes from each of the sender's pools. */
+  poolUsage: PoolUsage;
   /** Header fields that the estimate assumes, and that the transaction is built with. */
   feeLimitSun: bigint;
   permissionId: number;
@@ -65,19 +69,23 @@ export function computeBandwidthUnits(
 }
 
 /** One pool must cover the whole size: staked and free bandwidth never add up. */
-function computeBandwidthFeeSun(
+function computeBandwidthCharge(
   units: bigint,
   isActivation: boolean,
   {parameters, resources}: TransactionFacts,
-): bigint {
-  const stakedUnits = getAvailableUnits(resources.stakedBandwidth);
-  if (isActivation) {
-    const isCovered = stakedUnits >= units * parameters.activationBandwidthRate;
-    return isCovered ? 0n : parameters.activationBandwidthFeeSun;
+): {feeSun: bigint; poolUsage: PoolUsage} {
+  const stakedUnits = isActivation
+    ? units * parameters.activationBandwidthRate
+    : units;
+  if (getAvailableUnits(resources.stakedBandwidth) >= stakedUnits) {
+    return {feeSun: 0n, poolUsage: {stakedBandwidth: stakedUnits}};
   }
-  const freeUnits = getAvailableUnits(resources.freeBandwidth);
-  const isCovered = stakedUnits >= units || freeUnits >= units;
-  return isCovered ? 0n : units * parameters.bandwidthPriceSun;
+  if (isActivation) {
+    return {feeSun: parameters.activationBandwidthFeeSun, poolUsage: {}};
+  }
+  return getAvailableUnits(resources.freeBandwidth) >= units
+    ? {feeSun: 0n, poolUsage: {freeBandwidth: units}}
+    : {feeSun: units * parameters.bandwidthPriceSun, poolUsage: {}};
 }
 
 function getEnergyUnits(
@@ -106,8 +114,8 @@ export function estimateFee(
 
   const energyUnits = getEnergyUnits(intent, facts);
   const energyCostSun = energyUnits * parameters.energyPriceSun;
-  const stakedEnergySun =
-    getAvailableUnits(resources.energy) * parameters.energyPriceSun;
+  const stakedEnergyUnits = getAvailableUnits(resources.energy);
+  const stakedEnergySun = stakedEnergyUnits * parameters.energyPriceSun;
   const energyFeeSun = maxBigInt(0n, energyCostSun - stakedEnergySun);
   // The limit caps staked energy too, so it covers the whole call and not only the burn.
   const feeLimitSun = minBigInt(
@@ -127,22 +135,26 @@ export function estimateFee(
     feeLimitSun,
     permissionId,
   });
-  const bandwidthFeeSun = computeBandwidthFeeSun(
+  const bandwidthCharge = computeBandwidthCharge(
     bandwidthUnits,
     isActivation,
     facts,
   );
   const activationFeeSun = isActivation ? parameters.activationFeeSun : 0n;
   const memoFeeSun = getMemo(intent) === '' ? 0n : parameters.memoFeeSun;
-  const fixedFeeSun = bandwidthFeeSun + activationFeeSun + memoFeeSun;
+  const fixedFeeSun = bandwidthCharge.feeSun + activationFeeSun + memoFeeSun;
 
   return {
-    bandwidth: {units: bandwidthUnits, feeSun: bandwidthFeeSun},
+    bandwidth: {units: bandwidthUnits, feeSun: bandwidthCharge.feeSun},
     energy: {units: energyUnits, feeSun: energyFeeSun},
     activationFeeSun,
     memoFeeSun,
     totalFeeSun: fixedFeeSun + energyFeeSun,
     maxFeeSun: fixedFeeSun + maxEnergyFeeSun,
+    poolUsage: {
+      ...bandwidthCharge.poolUsage,
+      energy: minBigInt(energyUnits, stakedEnergyUnits),
+    },
     feeLimitSun,
     permissionId,
   };

@@ -1,7 +1,9 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 
 import {type Operation} from '@app/core/chain/index-records';
+import type {NetworkId} from '@app/core/chain/network';
 import {TRX} from '@app/core/tokens/token';
+import {findUsdt} from '@app/core/tokens/verified-tokens';
 
 import type {IntentOf, TransactionIntent} from './intent';
 import {type TrackedTransaction, isPending} from './tracked-transaction';
@@ -12,6 +14,16 @@ export type PaymentIntent = IntentOf<'transfer' | 'tokenTransfer'>;
 
 export function isPayment(operation: Operation): operation is PaymentIntent {
   return operation.type === 'transfer' || operation.type === 'tokenTransfer';
+}
+
+export function isUsdtTransfer(
+  intent: TransactionIntent,
+  networkId: NetworkId,
+): intent is IntentOf<'tokenTransfer'> {
+  return (
+    intent.type === 'tokenTransfer' &&
+    intent.contractAddress === findUsdt(networkId)?.id
+  );
 }
 
 export function getPaymentTokenId(intent: PaymentIntent): string {

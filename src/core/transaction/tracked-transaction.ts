@@ -27,7 +27,7 @@ export const trackedTransactionSchema = v.object({
   createdTimeMs: v.number(),
   expirationTimeMs: v.number(),
   estimatedFeeSun: v.bigint(),
-  /** What the sender had left after this transaction, at signing, by token id. */
+  /** What the sender had left after this transaction, at signing, by token ID or `PoolName`. */
   remainingBalances: v.record(v.string(), v.bigint()),
   outcome: outcomeSchema,
 });

@@ -1,5 +1,5 @@
 import {BURN_ADDRESS} from '@app/core/address';
-import {decodeString, decodeUint} from '@app/core/chain/abi';
+import {WORD_HEX_LENGTH, decodeString, decodeUint} from '@app/core/chain/abi';
 import {ChainError} from '@app/core/chain/chain-error';
 import {
   TRC20_SELECTORS,
@@ -82,10 +82,11 @@ async function readUint(
   options?: RequestOptions,
 ): Promise<bigint> {
   const data = await callGetter(chainClient, contractAddress, dataHex, options);
-  if (!data.ok) {
+  if (!data.ok || data.value.length < WORD_HEX_LENGTH) {
+    const reason = data.ok ? 'less than a word of data' : data.error;
     throw new ChainError(
       'invalidReply',
-      `call ${dataHex} to ${contractAddress} failed with ${data.error}`,
+      `call ${dataHex} to ${contractAddress} failed with ${reason}`,
     );
   }
   return decodeUint(data.value);

@@ -36,13 +36,17 @@ test('a new TRX amount needs no new facts', () => {
 });
 
 test('an empty balanceOf result is not a balance of 0', async () => {
-  const {node, fetchFacts} = await launchTransactionModels();
+  const {node, network} = await launchTransactionModels();
   node.registerContract(USDT.id, () => ({
     status: 'succeeded',
     returnDataHex: '',
   }));
 
-  const facts = await fetchFacts(createUsdtTransfer());
+  const facts = await fetchSenderFacts(
+    network.chainClient,
+    createUsdtTransfer(),
+    {},
+  );
 
   expect(facts.tokenBalanceBaseUnits).toBeNull();
 });

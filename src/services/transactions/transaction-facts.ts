@@ -1,12 +1,12 @@
 import {WORD_HEX_LENGTH, decodeUint} from '@app/core/chain/abi';
 import {encodeBalanceOfCall, encodeTransferCall} from '@app/core/chain/trc20';
-import {findUsdt} from '@app/core/tokens/verified-tokens';
 import {
   type OperationFacts,
   type TransactionFacts,
   needsRecipientAccount,
 } from '@app/core/transaction/facts';
 import type {IntentOf, TransactionIntent} from '@app/core/transaction/intent';
+import {isUsdtTransfer} from '@app/core/transaction/payment';
 import type {
   ChainClient,
   RequestOptions,
@@ -18,6 +18,11 @@ export type SenderFacts = Omit<
   TransactionFacts,
   'parameters' | 'recipientAccount'
 >;
+
+interface FactOptions extends RequestOptions {
+  /** When true, a failed read of the USDT blacklist leaves that fact out instead of rejecting. */
+  isBlacklistOptional?: boolean;
+}
 
 async function fetchTokenFacts(
   chainClient: ChainClient,
@@ -124,38 +129,36 @@ export async function fetchSenderFacts(
   return {account, resources, ...operationFacts};
 }
 
-/**
- * Detects a USDT recipient that was listed after the review; the dry run
- * detects a listed sender. A failed read resolves `undefined`, which leaves
- * the result that the review showed in force.
- */
+/** Detects a USDT recipient that was listed after the review; the dry run detects a listed sender. */
 async function fetchRecipientListing(
   chainClient: ChainClient,
   intent: TransactionIntent,
-  options: RequestOptions,
+  {isBlacklistOptional, ...options}: FactOptions,
 ): Promise<'recipientListed' | undefined> {
-  if (
-    intent.type !== 'tokenTransfer' ||
-    intent.contractAddress !== findUsdt(chainClient.networkId)?.id
-  ) {
+  if (!isUsdtTransfer(intent, chainClient.networkId)) {
     return undefined;
   }
-  return readIsBlacklisted(
-    chainClient,
-    intent.contractAddress,
-    intent.recipientAddress,
-    options,
-  ).then(
-    isListed => (isListed ? 'recipientListed' : undefined),
-    () => undefined,
-  );
+  try {
+    const isListed = await readIsBlacklisted(
+      chainClient,
+      intent.contractAddress,
+      intent.recipientAddress,
+      options,
+    );
+    return isListed ? 'recipientListed' : undefined;
+  } catch (error) {
+    if (isBlacklistOptional) {
+      return undefined;
+    }
+    throw error;
+  }
 }
 
 /** Fetches every fact in one parallel round trip, with no cache. */
 export async function fetchTransactionFacts(
   chainClient: ChainClient,
   intent: TransactionIntent,
-  options: RequestOptions,
+  options: FactOptions,
 ): Promise<TransactionFacts> {
   const [senderFacts, parameters, recipientAccount, blacklistStatus] =
     await Promise.all([

@@ -25,7 +25,7 @@ const paymentPageSchema = v.object({
 });
 
 export interface PastRecipients {
-  /** The number of successful payments that the user signed, by recipient. */
+  /** The number of successful payments that the user signed, by recipient, in the order of their first payments. */
   paymentCounts: ReadonlyMap<string, number>;
   /** False when older payments of `address` may be missing. `undefined` until the index has answered once. */
   isComplete: boolean | undefined;

@@ -1,4 +1,6 @@
 import type {PastTransaction} from '@dev/node/past-transaction';
+import {DAY_MS} from '@dev/node/time-units';
+import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {
   INCOMING,
@@ -40,6 +42,24 @@ test('TRX and token payments count toward their recipient', async () => {
   );
 });
 
+test('recipients are ordered by their first payment', async () => {
+  const {landlord, stranger} = DEMO_ADDRESSES;
+  const createPayment = (recipientAddress: string, ageDays: number) => ({
+    operation: createTrxTransfer({recipientAddress}),
+    timeMs: Date.now() - ageDays * DAY_MS,
+  });
+  const payments = await loadPayments(
+    createPayment(landlord, 3),
+    createPayment(stranger, 2),
+    createPayment(stranger, 1),
+  );
+
+  expect([...countPaymentsByRecipient(payments).keys()]).toEqual([
+    landlord,
+    stranger,
+  ]);
+});
+
 test.each<[string, PastTransaction]>([
   [
     'a forged event',
@@ -68,4 +88,14 @@ test('a payment that two sources list counts once', async () => {
   const payments = await loadPayments({operation: createTrxTransfer()});
 
   expect(mergePayments(payments, payments)).toHaveLength(1);
+});
+
+test('only the newest 2,000 payments are kept', () => {
+  const payments = Array.from({length: 2001}, (_, index) => ({
+    txId: String(index),
+    recipientAddress: COUNTERPARTY_ADDRESS,
+    timeMs: index,
+  }));
+
+  expect(mergePayments(payments, [])).toEqual(payments.slice(1));
 });

@@ -14,15 +14,18 @@ const MAX_PAYMENT_COUNT = 2000;
 export const signedPaymentSchema = v.object({
   txId: v.string(),
   recipientAddress: v.string(),
+  /** Block time. A cached payment without one counts as the oldest. */
+  timeMs: v.optional(v.number(), 0),
 });
 export type SignedPayment = v.InferOutput<typeof signedPaymentSchema>;
 
 function convertToPayments(
   txId: string,
   operation: Operation,
+  timeMs: number,
 ): SignedPayment[] {
   return isPayment(operation) && getPaymentBaseUnits(operation) > 0n
-    ? [{txId, recipientAddress: operation.recipientAddress}]
+    ? [{txId, recipientAddress: operation.recipientAddress, timeMs}]
     : [];
 }
 
@@ -34,7 +37,7 @@ export function listIndexedPayments(
     row.kind === 'transaction' &&
     row.failure === null &&
     row.operation.ownerAddress === address
-      ? convertToPayments(row.txId, row.operation)
+      ? convertToPayments(row.txId, row.operation, row.blockTimeMs)
       : [],
   );
 }
@@ -42,9 +45,15 @@ export function listIndexedPayments(
 export function listTrackedPayments(
   transactions: readonly TrackedTransaction[],
 ): SignedPayment[] {
-  return transactions.flatMap(({txId, intent, outcome}) =>
-    outcome.status === 'confirmed' ? convertToPayments(txId, intent) : [],
+  return transactions.flatMap(({txId, intent, createdTimeMs, outcome}) =>
+    outcome.status === 'confirmed'
+      ? convertToPayments(txId, intent, createdTimeMs)
+      : [],
   );
+}
+
+function sortOldestFirst(payments: Iterable<SignedPayment>): SignedPayment[] {
+  return [...payments].sort((first, second) => first.timeMs - second.timeMs);
 }
 
 /** Keeps each txID once, and drops the oldest payments beyond the limit. */
@@ -53,16 +62,17 @@ export function mergePayments(
   newer: readonly SignedPayment[],
 ): SignedPayment[] {
   const paymentsByTxId = new Map(
-    [...newer, ...older].map(payment => [payment.txId, payment]),
+    [...older, ...newer].map(payment => [payment.txId, payment]),
   );
-  return [...paymentsByTxId.values()].slice(0, MAX_PAYMENT_COUNT);
+  return sortOldestFirst(paymentsByTxId.values()).slice(-MAX_PAYMENT_COUNT);
 }
 
+/** The recipients are in the order of their first payments. */
 export function countPaymentsByRecipient(
   payments: readonly SignedPayment[],
 ): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const {recipientAddress} of payments) {
+  for (const {recipientAddress} of sortOldestFirst(payments)) {
     counts.set(recipientAddress, (counts.get(recipientAddress) ?? 0) + 1);
   }
   return counts;

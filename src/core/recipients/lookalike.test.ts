@@ -130,6 +130,23 @@ describe('after one payment to a forgery', () => {
   });
 });
 
+describe('after more payments to a forgery than to the real address', () => {
+  const known = createKnownAddresses({[landlord]: 1, [landlordLookalike]: 3});
+
+  test('still flags the forgery, which was paid later', () => {
+    expect(findImitatedAddress(landlordLookalike, known)).toEqual({
+      kind: 'similarRecipient',
+      address: landlord,
+    });
+  });
+
+  test('does not offer it for a third lookalike', () => {
+    expect(findImitatedAddress(forgeAddress(landlord, 0, 4), known)?.kind).toBe(
+      'similarRecipient',
+    );
+  });
+});
+
 test('splitAtDifference separates the shared ends', () => {
   expect(splitAtDifference(landlordLookalike, landlord)).toEqual({
     prefix: 'TYJhGn',

@@ -8,11 +8,11 @@ const MIN_SHARED_LENGTH = 4;
 
 export interface KnownAddresses {
   labeledAddresses: ReadonlyMap<string, LabeledAddress>;
-  /** Payments that the user signed, by recipient. */
+  /** Payments that the user signed, by recipient, in the order of their first payments. */
   paymentCounts: ReadonlyMap<string, number>;
 }
 
-/** `similarRecipient` means that both addresses were paid, so either can be the forgery. */
+/** `similarRecipient` means that two similar addresses were paid, so either can be the forgery. */
 export type KnownAddress =
   | LabeledAddress
   | {kind: 'pastRecipient' | 'similarRecipient'; address: string};
@@ -50,10 +50,33 @@ function isLookalike(address: string, knownAddress: string): boolean {
 }
 
 /**
- * Returns the known address that `address` resembles. A labeled address is
- * never a lookalike. A past recipient can be, since a victim has paid the
- * forgery, but not of a recipient with fewer payments.
+ * A victim may have paid the forgery, even repeatedly, so a recipient is
+ * trusted over similar ones only if it was paid both first and most often.
  */
+function findImitatedRecipient(
+  address: string,
+  paymentCounts: KnownAddresses['paymentCounts'],
+): KnownAddress | null {
+  const [earliest, ...later] = [...paymentCounts]
+    .filter(([known]) => known === address || isLookalike(address, known))
+    .map(([known, count]) => ({address: known, count}));
+  if (earliest === undefined) {
+    return null;
+  }
+  if (earliest.address === address) {
+    const match = later.find(({count}) => count >= earliest.count);
+    return match ? {kind: 'similarRecipient', address: match.address} : null;
+  }
+  const isOffered =
+    !paymentCounts.has(address) &&
+    later.every(({count}) => count < earliest.count);
+  return {
+    kind: isOffered ? 'pastRecipient' : 'similarRecipient',
+    address: earliest.address,
+  };
+}
+
+/** Returns the known address that `address` resembles. A labeled address is never a lookalike. */
 export function findImitatedAddress(
   address: string,
   {labeledAddresses, paymentCounts}: KnownAddresses,
@@ -64,17 +87,7 @@ export function findImitatedAddress(
   const labeledMatch = [...labeledAddresses.values()].find(entry =>
     isLookalike(address, entry.address),
   );
-  if (labeledMatch) {
-    return labeledMatch;
-  }
-  const ownCount = paymentCounts.get(address) ?? 0;
-  const [mostPaidMatch] = [...paymentCounts]
-    .filter(
-      ([known, count]) => count >= ownCount && isLookalike(address, known),
-    )
-    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount);
-  const kind = ownCount === 0 ? 'pastRecipient' : 'similarRecipient';
-  return mostPaidMatch ? {kind, address: mostPaidMatch[0]} : null;
+  return labeledMatch ?? findImitatedRecipient(address, paymentCounts);
 }
 
 /** Splits `text` into the ends that it shares with `otherText` and the part between them. */

@@ -15,7 +15,7 @@ export function useWithdrawnAmount(entry: HistoryEntry) {
     entry.status === 'confirmed' &&
     entry.withdrawnSun === null;
   const {data, error, refetch} = useCachedQuery({
-    key: ['withdrawnAmount', entry.txId],
+    key: [entry.operation.ownerAddress, 'withdrawnAmount', entry.txId],
     schema: amountSchema,
     fetchData: async chainClient => {
       const receipt = await chainClient.getReceipt(entry.txId, 'full', {

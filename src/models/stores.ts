@@ -1,5 +1,6 @@
 import type {AppServices} from '@app/services/app-services';
 import {Vault} from '@app/services/security/vault';
+import {pruneAddressCaches} from '@app/services/storage/address-caches';
 import {CacheStorage} from '@app/services/storage/cache-storage';
 import {withWriteGuard} from '@app/services/storage/guarded-storage';
 
@@ -40,7 +41,14 @@ export async function loadStores(deviceServices: StoreServices) {
   const settings = new SettingsStore(services.storage);
   const network = new NetworkStore(services);
   const vault = new Vault(services);
-  const wallets = new WalletStore(services, vault);
+  const getOwnAddresses = () =>
+    new Set(wallets.addresses.map(({base58}) => base58));
+  const wallets: WalletStore = new WalletStore(services, vault, () =>
+    Promise.all([
+      pruneAddressCaches(services.storage, getOwnAddresses()),
+      transactions.pruneSettledTransactions(getOwnAddresses()),
+    ]),
+  );
   const session = new SessionStore(services, vault, wallets, settings);
   const tokenMetadata = new TokenMetadataStore(queryCache);
   const tokens = new TokenStore(services.storage);
@@ -68,6 +76,10 @@ export async function loadStores(deviceServices: StoreServices) {
   ]);
   const recovery = new RecoveryStore(services.storage, wallets.list);
   await recovery.load();
+  // A deletion can be interrupted, and a reply can arrive after it.
+  pruneAddressCaches(services.storage, getOwnAddresses()).catch(
+    () => undefined,
+  );
 
   return {
     addressDirectory: new AddressDirectory(wallets, contacts),

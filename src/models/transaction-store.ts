@@ -67,6 +67,17 @@ export class TransactionStore {
     );
   }
 
+  /** A pending transaction stays, because it still guards against a second payment after a restore. */
+  pruneSettledTransactions(keptSenders: ReadonlySet<string>): Promise<void> {
+    return this.state.update(transactions =>
+      transactions.filter(
+        transaction =>
+          isPending(transaction) ||
+          keptSenders.has(transaction.intent.ownerAddress),
+      ),
+    );
+  }
+
   removeTransaction(txId: string): Promise<void> {
     return this.state.update(transactions =>
       transactions.filter(transaction => transaction.txId !== txId),

@@ -43,6 +43,8 @@ export class WalletStore {
   constructor(
     private readonly services: WalletListServices & Pick<AppServices, 'clock'>,
     private readonly vault: Vault,
+    /** Removes what other stores hold about the addresses of a deleted wallet. */
+    private readonly onWalletDeleted?: () => Promise<unknown>,
   ) {
     this.list = new WalletList(services);
     this.selectedAddressId = new StoredState(services.storage, {
@@ -156,6 +158,8 @@ export class WalletStore {
     }
     // A key without a wallet decrypts nothing, and the next first wallet replaces it.
     await this.vault.removeUnusedKey().catch(() => undefined);
+    // The wallet is deleted by now, so data that cannot be removed is no failure to delete it.
+    await this.onWalletDeleted?.().catch(() => undefined);
   }
 
   /** Rejects an authorization that came from biometrics. */

@@ -17,6 +17,13 @@ describe('scaleVotesToStake', () => {
     );
   });
 
+  test('keeps 28 of 290 votes in 1,000 with 100 TRX left, as the node’s doubles do', () => {
+    // In IEEE 754, 290 / 1000 * 1e8 / 1e6 is 28.999999999999996.
+    expect(scaleVotesToStake(createVotes(290n, 710n), 100_000_000n)).toEqual(
+      createVotes(28n, 71n),
+    );
+  });
+
   test('removes a vote that rounds down to 0', () => {
     expect(scaleVotesToStake(createVotes(99n, 1n), 50_000_000n)).toEqual(
       createVotes(49n),

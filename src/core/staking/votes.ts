@@ -1,7 +1,8 @@
 import {maxBigInt, sumBigInts} from '@app/core/bigint-math';
 import type {Account, Vote} from '@app/core/chain/account';
-import {getVotePower} from '@app/core/staking/staking-limits';
 import {SUN_PER_TRX} from '@app/core/tokens/token';
+
+import {getVotePower} from './staking-limits';
 
 export function sumVotes(votes: readonly Vote[]): bigint {
   return sumBigInts(votes.map(vote => vote.count));
@@ -37,19 +38,25 @@ export function splitVotesEvenly(
   }));
 }
 
-/** The votes that the node keeps when the account's total stake falls to `stakedSun`. */
+/**
+ * The votes that the node keeps when the account's total stake falls to
+ * `stakedSun`. The operations and their order are those of java-tron's
+ * `UnfreezeBalanceV2Actuator.updateVote`, whose floating-point result can be
+ * one below the exact quotient.
+ */
 export function scaleVotesToStake(
   votes: readonly Vote[],
   stakedSun: bigint,
 ): Vote[] {
-  const votedSun = sumVotes(votes) * SUN_PER_TRX;
-  if (stakedSun >= votedSun) {
+  const castCount = sumVotes(votes);
+  if (stakedSun >= castCount * SUN_PER_TRX) {
     return [...votes];
   }
   return omitZeroVotes(
-    votes.map(({address, count}) => ({
-      address,
-      count: (count * stakedSun) / votedSun,
-    })),
+    votes.map(({address, count}) => {
+      const share = Number(count) / Number(castCount);
+      const scaledCount = (share * Number(stakedSun)) / Number(SUN_PER_TRX);
+      return {address, count: BigInt(Math.trunc(scaledCount))};
+    }),
   );
 }

@@ -3,7 +3,7 @@ import type {Page} from '@playwright/test';
 import {DAY_MS} from '@dev/node/time-units';
 import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
 
-import {captureScreen} from '../support/capture-screen';
+import {captureScreenWithText} from '../support/capture-screen';
 import {test} from '../support/fixtures';
 import {
   applyScenario,
@@ -18,10 +18,8 @@ async function openStaking(page: Page, ...scenarios: string[]) {
   await selectTab(page, 'Staking');
 }
 
-/** Captures the screen once `text` is on it. */
-async function captureState(page: Page, text: string | RegExp, name: string) {
-  await page.getByText(text).filter({visible: true}).first().waitFor();
-  await captureScreen(page, `staking-${name}`);
+function captureState(page: Page, text: string | RegExp, name: string) {
+  return captureScreenWithText(page, text, `staking-${name}`);
 }
 
 test('overview, history and offline', async ({page}) => {
@@ -29,6 +27,8 @@ test('overview, history and offline', async ({page}) => {
   await captureState(page, '2 free USDT transfers', 'home-meters');
   await selectTab(page, 'Staking');
   await captureState(page, /% a year/, 'loaded');
+  await page.getByText('Stake planner').scrollIntoViewIfNeeded();
+  await captureState(page, 'Stake planner', 'loaded-end');
   await pressButton(page, 'Staking history');
   await captureState(page, 'Unstaked', 'history');
   await pressButton(page, 'Back');
@@ -41,6 +41,42 @@ test('hidden balances', async ({page}) => {
   await pressButton(page, 'Hide balances');
   await selectTab(page, 'Staking');
   await captureState(page, /% a year/, 'hidden');
+  await pressButton(page, 'Vote');
+  await captureState(page, 'Pays nothing', 'hidden-vote');
+  await pressButton(page, /^1 cedar/);
+  await captureState(page, 'Commission', 'hidden-vote-sheet');
+});
+
+test('all stake delegated', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await page.evaluate(address => {
+    const {node} = window.preview.environment;
+    node.setStake(address, 'energy', 0n);
+    node.setStake(address, 'bandwidth', 0n);
+    window.preview.restartApp();
+  }, TEST_ADDRESS);
+  await pressKeys(page, TEST_PASSCODE);
+  await selectTab(page, 'Staking');
+  await pressButton(page, 'Unstake');
+  await captureState(page, 'Undelegate it', 'unstake-delegated');
+  await applyScenario(page, 'offline');
+  await captureState(page, /offline/, 'unstake-offline');
+});
+
+test('a representative with a long name', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await page.evaluate(() => {
+    const {representatives} = window.preview.environment.node.state;
+    representatives[1]!.url = `https://${'community'.repeat(6)}.example`;
+  });
+  await selectTab(page, 'Staking');
+  await pressButton(page, 'Vote');
+  await pressButton(page, /^Add community/);
+  await captureState(page, 'Split evenly to share', 'vote-long-name');
+  await pressButton(page, 'Split evenly');
+  await pressButton(page, 'Review votes');
+  await page.getByText('TRX burned').scrollIntoViewIfNeeded();
+  await captureState(page, 'TRX burned', 'review-vote-long-name');
 });
 
 test('notices and a matured unstake', async ({page}) => {
@@ -114,6 +150,9 @@ test('hard content', async ({page}) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Close');
   await pressButton(page, 'Vote');
+  await page.getByRole('radio', {name: 'My votes'}).click();
+  await captureState(page, 'No votes yet', 'vote-none');
+  await page.getByRole('radio', {name: 'Rank'}).click();
   await pressButton(page, 'Add cedar-node.example');
   await captureState(page, 'All votes given', 'hard-vote');
   await pressButton(page, 'Review votes');
@@ -127,7 +166,7 @@ test('planner and stake', async ({page}) => {
   await page.getByLabel('USDT transfers a day').fill('');
   await captureState(page, /whole number/, 'planner-invalid');
   await page.getByLabel('USDT transfers a day').fill('8');
-  await captureState(page, 'You would save', 'planner');
+  await captureState(page, 'Fees saved', 'planner');
   await pressButton(page, /for energy$/);
   await captureState(page, 'Not enough TRX', 'stake-above-balance');
   await pressButton(page, 'Max');
@@ -172,7 +211,7 @@ test('delegate', async ({page}) => {
   await pressButton(page, 'Continue');
   await pressButton(page, /Switch unit/);
   await pressKeys(page, '65000');
-  await captureState(page, /TRX of stake/, 'delegate');
+  await captureState(page, 'TRX of stake', 'delegate');
   await pressButton(page, /^Lock/);
   await captureState(page, 'Lock the delegation', 'delegate-lock');
   await page.getByRole('radio', {name: '7 days'}).click();

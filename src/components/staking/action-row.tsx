@@ -4,16 +4,20 @@ import {StyleSheet, View} from 'react-native';
 import {SIZES, SPACING} from '@app/theme/metrics';
 
 import {Text} from '../ui/text';
+import {useIsLargeText} from '../ui/use-is-large-text';
 
 interface ActionRowProps {
   title: string;
   subtitle: string;
-  /** A small `Button` or a chevron. */
-  trailing?: ReactNode;
+  /** Stays at the right edge. */
+  icon?: ReactNode;
+  /** A small `Button` at the right edge, or below large text. */
+  button?: ReactNode;
 }
 
 /** A row of a `Panel` whose text wraps, because it holds amounts. */
-export function ActionRow({title, subtitle, trailing}: ActionRowProps) {
+export function ActionRow({title, subtitle, icon, button}: ActionRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       <View style={styles.labels}>
@@ -21,8 +25,10 @@ export function ActionRow({title, subtitle, trailing}: ActionRowProps) {
         <Text variant="secondary" color="textSecondary">
           {subtitle}
         </Text>
+        {isLargeText && button}
       </View>
-      {trailing}
+      {!isLargeText && button}
+      {icon}
     </View>
   );
 }

@@ -16,7 +16,7 @@ export function LinkRow({title, subtitle, onPress}: LinkRowProps) {
       <ActionRow
         title={title}
         subtitle={subtitle}
-        trailing={<Icon icon={ChevronRight} color="textSecondary" size={18} />}
+        icon={<Icon icon={ChevronRight} color="textSecondary" size={18} />}
       />
     </Touchable>
   );

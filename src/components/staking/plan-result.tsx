@@ -1,10 +1,11 @@
 import {RESOURCES} from '@app/core/chain/account';
 import type {StakePlan} from '@app/core/staking/planner';
 import {t} from '@app/i18n/i18n';
-import {maskAmount} from '@app/i18n/mask-amount';
-import {formatShortTrx} from '@app/i18n/staking-text';
+import {formatShortTrx, formatTrxBalance} from '@app/i18n/staking-text';
+import {SPACING} from '@app/theme/metrics';
 import {createThemedStyles} from '@app/theme/themed-styles';
 
+import {AmountText} from '../ui/amount-text';
 import {DetailRow} from '../ui/detail-row';
 import {Divider} from '../ui/divider';
 import {Notice} from '../ui/notice';
@@ -16,6 +17,7 @@ interface PlanResultProps {
   savingFiatText: string | null;
   availableSun: bigint | undefined;
   areBalancesHidden: boolean;
+  onReceive: () => void;
 }
 
 export function PlanResult({
@@ -23,11 +25,10 @@ export function PlanResult({
   savingFiatText,
   availableSun,
   areBalancesHidden,
+  onReceive,
 }: PlanResultProps) {
   const styles = useStyles();
   const totalSun = stakeSun.energy + stakeSun.bandwidth;
-  const formatBalance = (amountSun: bigint) =>
-    maskAmount(formatShortTrx(amountSun), areBalancesHidden);
 
   return (
     <>
@@ -35,14 +36,17 @@ export function PlanResult({
         <Text variant="secondary" color="accent">
           {t('staking.planner.saving')}
         </Text>
-        <Text variant="title" color="accent">
+        <AmountText
+          variant="title"
+          color="accent"
+          reservedWidth={2 * SPACING.lg}>
           {formatShortTrx(monthlySavingSun)}
-        </Text>
-        <Text variant="secondary" color="accent">
-          {savingFiatText === null
-            ? t('staking.planner.perMonth')
-            : t('staking.planner.perMonthWithFiat', {fiat: savingFiatText})}
-        </Text>
+        </AmountText>
+        {savingFiatText !== null && (
+          <Text variant="secondary" color="accent">
+            {t('staking.planner.savingFiat', {fiat: savingFiatText})}
+          </Text>
+        )}
       </Panel>
       <Panel padding="rows">
         {RESOURCES.map(resource => (
@@ -64,8 +68,12 @@ export function PlanResult({
       {availableSun !== undefined && availableSun < totalSun && (
         <Notice
           text={t('staking.planner.shortfall', {
-            amount: formatBalance(totalSun - availableSun),
+            amount: formatTrxBalance(
+              totalSun - availableSun,
+              areBalancesHidden,
+            ),
           })}
+          action={{label: t('staking.planner.receive'), onPress: onReceive}}
         />
       )}
     </>

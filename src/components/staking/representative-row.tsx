@@ -1,10 +1,14 @@
 import {View} from 'react-native';
 
-import {formatCompactInteger, formatInteger} from '@app/core/amount-format';
+import {formatCompactInteger} from '@app/core/amount-format';
 import type {RankedRepresentative} from '@app/core/staking/representative-ranking';
 import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/mask-amount';
-import {formatApr, formatVoteCount} from '@app/i18n/staking-text';
+import {
+  formatApr,
+  formatVoteBalance,
+  formatVoteCount,
+} from '@app/i18n/staking-text';
 import {RADII, SIZES, SPACING} from '@app/theme/metrics';
 import {createThemedStyles} from '@app/theme/themed-styles';
 
@@ -12,6 +16,7 @@ import {Button} from '../ui/button';
 import {Skeleton} from '../ui/skeleton';
 import {Text} from '../ui/text';
 import {Touchable} from '../ui/touchable';
+import {useIsCompactHeight} from '../ui/use-is-compact-height';
 import {useIsLargeText} from '../ui/use-is-large-text';
 
 export interface RepresentativeRowProps {
@@ -20,7 +25,7 @@ export interface RepresentativeRowProps {
   rewardPerVoteSun: bigint | null;
   isCommissionLoading: boolean;
   /** `undefined` if the user has not added this representative. */
-  givenCount: bigint | undefined;
+  allocatedCount: bigint | undefined;
   areBalancesHidden: boolean;
   onAdd: () => void;
   onOpen: () => void;
@@ -49,13 +54,14 @@ export function RepresentativeRow({
   representative: {name, rank, voteCount},
   rewardPerVoteSun,
   isCommissionLoading,
-  givenCount,
+  allocatedCount,
   areBalancesHidden,
   onAdd,
   onOpen,
 }: RepresentativeRowProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactHeight() && !isLargeText;
   const totalVotes = t('staking.voteCount', {
     count: Number(voteCount),
     number: formatCompactInteger(voteCount),
@@ -65,8 +71,12 @@ export function RepresentativeRow({
     <View style={[styles.row, isLargeText && styles.stackedRow]}>
       <Touchable
         onPress={() => onOpen()}
-        style={[styles.details, isLargeText && styles.fullLine]}>
-        <View style={styles.rank}>
+        style={[
+          styles.details,
+          isCompact && styles.compactDetails,
+          isLargeText && styles.fullLine,
+        ]}>
+        <View style={[styles.rank, isCompact && styles.compactRank]}>
           <Text
             variant="secondary"
             weight="semibold"
@@ -76,25 +86,19 @@ export function RepresentativeRow({
           </Text>
         </View>
         <View style={styles.labels}>
-          <Text
-            weight="semibold"
-            numberOfLines={isLargeText ? undefined : 1}
-            ellipsizeMode="middle">
-            {name}
-          </Text>
+          <Text weight="semibold">{name}</Text>
           <View style={styles.figures}>
-            <Text
-              variant="secondary"
-              color="textSecondary">{`${totalVotes} ·`}</Text>
-            {isCommissionLoading ? (
-              <Skeleton width={62} height={12} />
-            ) : (
-              <AprText rewardPerVoteSun={rewardPerVoteSun} />
-            )}
+            <Text variant="secondary" color="textSecondary">
+              {totalVotes} ·{' '}
+              {!isCommissionLoading && (
+                <AprText rewardPerVoteSun={rewardPerVoteSun} />
+              )}
+            </Text>
+            {isCommissionLoading && <Skeleton width={62} height={12} />}
           </View>
         </View>
       </Touchable>
-      {givenCount === undefined ? (
+      {allocatedCount === undefined ? (
         <Button
           label={t('staking.vote.add')}
           aria-label={t('staking.vote.addLabel', {name})}
@@ -106,7 +110,10 @@ export function RepresentativeRow({
         <Touchable
           aria-label={t('staking.vote.editLabel', {
             name,
-            votes: maskAmount(formatVoteCount(givenCount), areBalancesHidden),
+            votes: maskAmount(
+              formatVoteCount(allocatedCount),
+              areBalancesHidden,
+            ),
           })}
           onPress={() => onOpen()}>
           <View style={styles.count}>
@@ -116,7 +123,7 @@ export function RepresentativeRow({
               color="accent"
               align="center"
               maxFontSizeMultiplier={1.5}>
-              {maskAmount(formatInteger(givenCount), areBalancesHidden)}
+              {formatVoteBalance(allocatedCount, areBalancesHidden)}
             </Text>
           </View>
         </Touchable>
@@ -126,18 +133,30 @@ export function RepresentativeRow({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  stackedRow: {flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0},
+  // A count that leaves the details less than their basis wraps below them.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  stackedRow: {
+    paddingBottom: SPACING.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   fullLine: {flexBasis: '100%'},
   details: {
     flexGrow: 1,
-    flexBasis: 0,
+    flexBasis: 180,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: SIZES.row,
     paddingVertical: SPACING.sm,
   },
+  compactDetails: {gap: SPACING.sm},
   rank: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -146,12 +165,13 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.tile,
     backgroundColor: colors.surface,
   },
+  compactRank: {width: 32, height: 32, borderRadius: RADII.chip},
   labels: {flex: 1, gap: 1},
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.xs,
+    columnGap: 2,
   },
   count: {
     justifyContent: 'center',

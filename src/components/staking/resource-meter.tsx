@@ -9,6 +9,7 @@ import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/mask-amount';
 import {SPACING} from '@app/theme/metrics';
 
+import {MaskedBar} from './masked-bar';
 import {RESOURCE_APPEARANCE} from './resource-appearance';
 import {Icon} from '../ui/icon';
 import {Meter} from '../ui/meter';
@@ -21,7 +22,8 @@ const MIN_INLINE_WIDTH = 360;
 interface ResourceMeterProps {
   resource: Resource;
   pools: readonly ResourcePool[];
-  caption: string;
+  /** The free transfers. While it is `null` or balances are hidden, the resource's purpose is shown. */
+  caption: string | null;
   areBalancesHidden: boolean;
 }
 
@@ -34,7 +36,7 @@ export function ResourceMeter({
   const {icon, color} = RESOURCE_APPEARANCE[resource];
   const isInline = useSafeAreaFrame().width >= MIN_INLINE_WIDTH;
   const name = t(`staking.resources.${resource}`);
-  const available = sumBigInts(pools.map(getAvailableUnits));
+  const availableUnits = sumBigInts(pools.map(getAvailableUnits));
   const limit = sumBigInts(pools.map(pool => pool.limit));
 
   return (
@@ -47,16 +49,22 @@ export function ResourceMeter({
           </Text>
         </View>
         <Text variant="secondary" weight="semibold" isTabular>
-          {maskAmount(formatCompactInteger(available), areBalancesHidden)}
+          {maskAmount(formatCompactInteger(availableUnits), areBalancesHidden)}
         </Text>
       </View>
-      <Meter
-        label={t('staking.meters.label', {resource: name})}
-        fraction={limit === 0n ? 0 : Number(available) / Number(limit)}
-        color={color}
-      />
+      {areBalancesHidden ? (
+        <MaskedBar />
+      ) : (
+        <Meter
+          label={t('staking.meters.label', {resource: name})}
+          fraction={limit === 0n ? 0 : Number(availableUnits) / Number(limit)}
+          color={color}
+        />
+      )}
       <Text variant="caption" color="textSecondary">
-        {caption}
+        {caption === null || areBalancesHidden
+          ? t(`staking.meters.purpose.${resource}`)
+          : caption}
       </Text>
     </Panel>
   );

@@ -42,10 +42,10 @@ export function ResourceMeters({
   function describeFreeTransfers(asset: 'Usdt' | 'Trx', cost: ResourceCost) {
     const freeCount = countFreeTransactions(cost, resources);
     if (freeCount > 0n) {
-      const text = t(`staking.meters.free${asset}`, {
-        ...createCountOptions(freeCount),
-        ...(areBalancesHidden && {number: t('common.hiddenAmount')}),
-      });
+      const text = t(
+        `staking.meters.free${asset}`,
+        createCountOptions(freeCount),
+      );
       const hasEnergyForMore =
         cost.energyUnits > 0n &&
         getAvailableUnits(resources.energy) / cost.energyUnits > freeCount;
@@ -67,9 +67,7 @@ export function ResourceMeters({
         resource="energy"
         pools={[resources.energy]}
         caption={
-          usdtTransferCost
-            ? describeFreeTransfers('Usdt', usdtTransferCost)
-            : t('staking.meters.energyPurpose')
+          usdtTransferCost && describeFreeTransfers('Usdt', usdtTransferCost)
         }
         areBalancesHidden={areBalancesHidden}
       />

@@ -3,8 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Account} from '@app/core/chain/account';
 import {getNextClaimTimeMs} from '@app/core/staking/staking-limits';
 import {t} from '@app/i18n/i18n';
-import {maskAmount} from '@app/i18n/mask-amount';
-import {formatShortTrx} from '@app/i18n/staking-text';
+import {formatTrxBalance} from '@app/i18n/staking-text';
 import {formatCountdown} from '@app/i18n/time-format';
 import {SPACING} from '@app/theme/metrics';
 
@@ -65,7 +64,7 @@ export function RewardsPanel({
           <Text
             variant="heading"
             color={rewardSun > 0n ? 'accent' : 'textPrimary'}>
-            {maskAmount(formatShortTrx(rewardSun), areBalancesHidden)}
+            {formatTrxBalance(rewardSun, areBalancesHidden)}
           </Text>
         )}
         {rewardSun === undefined && !hasLoadFailed && (

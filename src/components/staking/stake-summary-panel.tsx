@@ -9,14 +9,18 @@ import {
 } from '@app/core/chain/account';
 import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/mask-amount';
-import {formatShortAmount, formatShortTrx} from '@app/i18n/staking-text';
+import {formatShortAmount, formatTrxBalance} from '@app/i18n/staking-text';
 import type {ColorToken} from '@app/theme/colors';
 import {SPACING} from '@app/theme/metrics';
 import {useTheme} from '@app/theme/theme';
 
+import {MaskedBar} from './masked-bar';
 import {RESOURCE_APPEARANCE} from './resource-appearance';
+import {AmountText} from '../ui/amount-text';
 import {Panel} from '../ui/panel';
 import {Text} from '../ui/text';
+
+const BAR_HEIGHT = 10;
 
 interface Segment {
   label: string;
@@ -56,6 +60,25 @@ function listUnstakedSegments(
   ];
 }
 
+function SegmentBar({segments}: {segments: readonly Segment[]}) {
+  const {colors} = useTheme();
+  return (
+    <View aria-hidden style={styles.bar}>
+      {segments
+        .filter(({amountSun}) => amountSun > 0n)
+        .map(({label, color, amountSun}) => (
+          <View
+            key={label}
+            style={[
+              styles.segment,
+              {flexGrow: Number(amountSun), backgroundColor: colors[color]},
+            ]}
+          />
+        ))}
+    </View>
+  );
+}
+
 interface StakeSummaryPanelProps {
   account: Account;
   withdrawableSun: bigint;
@@ -82,27 +105,15 @@ export function StakeSummaryPanel({
         <Text variant="secondary" color="textSecondary">
           {t('staking.summary.staked')}
         </Text>
-        <Text variant="title">
-          {maskAmount(
-            formatShortTrx(getTotalStakedSun(account)),
-            areBalancesHidden,
-          )}
-        </Text>
+        <AmountText variant="title" reservedWidth={2 * SPACING.lg}>
+          {formatTrxBalance(getTotalStakedSun(account), areBalancesHidden)}
+        </AmountText>
       </View>
-      <View aria-hidden style={styles.bar}>
-        {columns
-          .flat()
-          .filter(({amountSun}) => amountSun > 0n)
-          .map(({label, color, amountSun}) => (
-            <View
-              key={label}
-              style={[
-                styles.segment,
-                {flexGrow: Number(amountSun), backgroundColor: colors[color]},
-              ]}
-            />
-          ))}
-      </View>
+      {areBalancesHidden ? (
+        <MaskedBar height={BAR_HEIGHT} />
+      ) : (
+        <SegmentBar segments={columns.flat()} />
+      )}
       <View style={styles.legend}>
         {columns.map((segments, index) => (
           <View key={index} style={styles.legendColumn}>
@@ -126,7 +137,7 @@ export function StakeSummaryPanel({
       {legacySun > 0n && (
         <Text variant="caption" color="textSecondary">
           {t('staking.summary.legacy', {
-            amount: maskAmount(formatShortTrx(legacySun), areBalancesHidden),
+            amount: formatTrxBalance(legacySun, areBalancesHidden),
           })}
         </Text>
       )}
@@ -137,7 +148,7 @@ export function StakeSummaryPanel({
 const styles = StyleSheet.create({
   panel: {gap: 10},
   bar: {flexDirection: 'row', gap: 2},
-  segment: {minWidth: 6, height: 10, borderRadius: 4},
+  segment: {minWidth: 6, height: BAR_HEIGHT, borderRadius: 4},
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

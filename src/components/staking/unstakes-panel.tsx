@@ -4,8 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {type Unstake, sumUnstakes} from '@app/core/chain/account';
 import {partitionUnstakes} from '@app/core/staking/stake-effects';
 import {t} from '@app/i18n/i18n';
-import {maskAmount} from '@app/i18n/mask-amount';
-import {formatShortTrx} from '@app/i18n/staking-text';
+import {formatTrxBalance} from '@app/i18n/staking-text';
 import {formatCountdown, formatDeadline} from '@app/i18n/time-format';
 
 import {ActionRow} from './action-row';
@@ -36,12 +35,12 @@ export function UnstakesPanel({
   const [isExpanded, setIsExpanded] = useState(false);
   const {matured, pending} = partitionUnstakes(unstakes, headTimeMs ?? 0);
   const hasMatured = matured.length > 0;
-  const shownUnstakes = isExpanded
+  const visibleUnstakes = isExpanded
     ? pending
     : pending.slice(0, COLLAPSED_ROW_COUNT);
 
   const formatAmount = (amountSun: bigint) =>
-    maskAmount(formatShortTrx(amountSun), areBalancesHidden);
+    formatTrxBalance(amountSun, areBalancesHidden);
   const describeUnlock = ({unlockTimeMs}: Unstake) =>
     headTimeMs === null
       ? t('staking.unstakes.unlockTime', {time: formatDeadline(unlockTimeMs)})
@@ -67,17 +66,17 @@ export function UnstakesPanel({
             amount: formatAmount(sumUnstakes(matured)),
           })}
           subtitle={t('staking.unstakes.readyText')}
-          trailing={withdrawButton}
+          button={withdrawButton}
         />
       )}
-      {shownUnstakes.map((unstake, index) => (
+      {visibleUnstakes.map((unstake, index) => (
         <ActionRow
           key={index}
           title={t('staking.unstakes.pending', {
             amount: formatAmount(unstake.amountSun),
           })}
           subtitle={describeUnlock(unstake)}
-          trailing={index === 0 && !hasMatured && withdrawButton}
+          button={index === 0 && !hasMatured && withdrawButton}
         />
       ))}
       {pending.length > 0 && (

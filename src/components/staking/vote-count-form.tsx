@@ -1,8 +1,9 @@
 import {useState} from 'react';
 
-import {formatInteger} from '@app/core/amount-format';
 import {parseCount} from '@app/core/staking/count-input';
 import {t} from '@app/i18n/i18n';
+import {maskAmount} from '@app/i18n/mask-amount';
+import {formatVoteBalance} from '@app/i18n/staking-text';
 
 import {Button} from '../ui/button';
 import {ButtonRow} from '../ui/button-row';
@@ -12,21 +13,33 @@ const MAX_INPUT_LENGTH = 15;
 
 interface VoteCountFormProps {
   /** `undefined` if the user has not added this representative. */
-  givenCount: bigint | undefined;
+  allocatedCount: bigint | undefined;
   /** The vote power that other representatives do not hold. */
   maxCount: bigint;
+  areBalancesHidden: boolean;
   onSave: (count: bigint) => void;
   onRemove: () => void;
 }
 
 export function VoteCountForm({
-  givenCount,
+  allocatedCount,
   maxCount,
+  areBalancesHidden,
   onSave,
   onRemove,
 }: VoteCountFormProps) {
-  const [text, setText] = useState(givenCount ? givenCount.toString() : '');
+  const [text, setText] = useState(
+    allocatedCount && !areBalancesHidden ? allocatedCount.toString() : '',
+  );
   const count = parseCount(text);
+  const hint =
+    count !== null && count > maxCount
+      ? t('staking.vote.sheet.excessHint', {
+          number: formatVoteBalance(count - maxCount, areBalancesHidden),
+        })
+      : t('staking.vote.sheet.hint', {
+          number: formatVoteBalance(maxCount, areBalancesHidden),
+        });
 
   // A count above `maxCount` is accepted, so votes can be moved in any order. The total is checked on the list.
   const saveCount = () => {
@@ -45,9 +58,9 @@ export function VoteCountForm({
         inputMode="numeric"
         enterKeyHint="done"
         maxLength={MAX_INPUT_LENGTH}
-        placeholder="0"
+        placeholder={maskAmount('0', areBalancesHidden)}
         selectTextOnFocus
-        hint={t('staking.vote.sheet.hint', {number: formatInteger(maxCount)})}
+        hint={hint}
         error={
           count === null && text !== '' ? t('staking.vote.sheet.invalid') : null
         }
@@ -61,7 +74,7 @@ export function VoteCountForm({
         }
       />
       <ButtonRow>
-        {givenCount !== undefined && (
+        {allocatedCount !== undefined && (
           <Button
             label={t('staking.vote.sheet.remove')}
             variant="destructive"

@@ -1,22 +1,22 @@
 import {StyleSheet, View} from 'react-native';
 
-import {formatInteger} from '@app/core/amount-format';
 import type {Vote} from '@app/core/chain/account';
 import {MAX_VOTED_REPRESENTATIVE_COUNT} from '@app/core/staking/staking-limits';
 import {sumVotes} from '@app/core/staking/votes';
 import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/mask-amount';
-import {formatVoteCount} from '@app/i18n/staking-text';
+import {formatVoteBalance, formatVoteCount} from '@app/i18n/staking-text';
 import {SPACING} from '@app/theme/metrics';
 
+import {MaskedBar} from './masked-bar';
 import {Button} from '../ui/button';
-import {FieldError} from '../ui/field-error';
 import {Meter} from '../ui/meter';
 import {Panel} from '../ui/panel';
 import {Text} from '../ui/text';
+import {useIsCompactHeight} from '../ui/use-is-compact-height';
 
-/** The panel stays above the list, and must leave room for it. */
-const MAX_FONT_SCALE = 1.3;
+/** The limit of the button's label, which shares a line with these texts. */
+const MAX_FONT_SCALE = 1.5;
 
 interface VotePowerPanelProps {
   votes: readonly Vote[];
@@ -31,10 +31,39 @@ export function VotePowerPanel({
   areBalancesHidden,
   onSplitEvenly,
 }: VotePowerPanelProps) {
-  const givenCount = sumVotes(votes);
-  const remainingCount = votePower - givenCount;
-  const formatCount = (count: bigint) =>
-    maskAmount(formatInteger(count), areBalancesHidden);
+  const isCompact = useIsCompactHeight();
+  const allocatedCount = sumVotes(votes);
+  const remainingCount = votePower - allocatedCount;
+
+  function describeRemainder(): string {
+    if (remainingCount < 0n) {
+      return t('staking.vote.tooMany');
+    }
+    if (remainingCount > 0n) {
+      return t('staking.vote.remaining', {
+        number: formatVoteBalance(remainingCount, areBalancesHidden),
+      });
+    }
+    return votes.some(({count}) => count === 0n)
+      ? t('staking.vote.noneLeft')
+      : t('staking.vote.allGiven');
+  }
+
+  const selectionText = t(
+    votes.length === 0
+      ? 'staking.vote.noneSelected'
+      : 'staking.vote.selectedCount',
+    {count: votes.length, limit: MAX_VOTED_REPRESENTATIVE_COUNT},
+  );
+  const splitButton = (
+    <Button
+      label={t('staking.vote.splitEvenly')}
+      variant="text"
+      size="small"
+      isDisabled={votes.length === 0}
+      onPress={onSplitEvenly}
+    />
+  );
 
   return (
     <Panel style={styles.panel}>
@@ -42,67 +71,51 @@ export function VotePowerPanel({
         <Text
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           color="textSecondary"
-          style={[styles.total, styles.heading]}>
+          style={styles.heading}>
           <Text maxFontSizeMultiplier={MAX_FONT_SCALE} weight="semibold">
-            {formatCount(givenCount)}
+            {formatVoteBalance(allocatedCount, areBalancesHidden)}
           </Text>{' '}
           {t('staking.vote.ofTotal', {
             votes: maskAmount(formatVoteCount(votePower), areBalancesHidden),
           })}
         </Text>
-        <Button
-          label={t('staking.vote.splitEvenly')}
-          variant="text"
-          size="small"
-          isDisabled={votes.length === 0}
-          onPress={onSplitEvenly}
-        />
+        {!isCompact && splitButton}
       </View>
-      <Meter
-        label={t('staking.vote.meter')}
-        fraction={Number(givenCount) / Number(votePower)}
-        color={remainingCount < 0n ? 'error' : 'chartPrimary'}
-      />
-      <View style={styles.footer}>
-        {remainingCount < 0n ? (
-          <FieldError
-            message={t('staking.vote.excess', {
-              number: formatCount(-remainingCount),
-            })}
-          />
-        ) : (
-          <View style={styles.line}>
+      {areBalancesHidden ? (
+        <MaskedBar />
+      ) : (
+        <Meter
+          label={t('staking.vote.meter')}
+          fraction={Number(allocatedCount) / Number(votePower)}
+          color={remainingCount < 0n ? 'error' : 'chartPrimary'}
+        />
+      )}
+      <View style={styles.line}>
+        <View style={[styles.captions, !isCompact && styles.inlineCaptions]}>
+          {[describeRemainder(), selectionText].map((text, index) => (
             <Text
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              variant="caption"
-              color="textSecondary"
-              style={styles.total}>
-              {remainingCount === 0n
-                ? t('staking.vote.allGiven')
-                : t('staking.vote.remaining', {
-                    number: formatCount(remainingCount),
-                  })}
-            </Text>
-            <Text
+              key={index}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               variant="caption"
               color="textSecondary">
-              {t('staking.vote.selectedCount', {
-                count: votes.length,
-                limit: MAX_VOTED_REPRESENTATIVE_COUNT,
-              })}
+              {text}
             </Text>
-          </View>
-        )}
+          ))}
+        </View>
+        {isCompact && splitButton}
       </View>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {paddingTop: 2, paddingBottom: SPACING.md},
+  panel: {paddingTop: 2, paddingBottom: SPACING.xs},
   line: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  heading: {paddingVertical: SPACING.sm},
-  total: {flex: 1},
-  footer: {paddingTop: SPACING.sm},
+  heading: {flex: 1, paddingVertical: SPACING.sm},
+  captions: {flex: 1, paddingVertical: SPACING.sm},
+  inlineCaptions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
 });

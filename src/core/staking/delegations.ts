@@ -3,12 +3,10 @@ import {millisecondsInDay} from 'date-fns/constants';
 import type {Resource} from '@app/core/chain/account';
 import {BLOCK_INTERVAL_MS} from '@app/core/chain/block';
 import type {Delegation} from '@app/core/chain/delegation';
-import {
-  getLockDurationMs,
-  isDelegationLocked,
-} from '@app/core/staking/staking-limits';
 import {type TransactionFacts, getFact} from '@app/core/transaction/facts';
 import type {IntentOf} from '@app/core/transaction/intent';
+
+import {getLockDurationMs, isDelegationLocked} from './staking-limits';
 
 const LOCK_OPTION_DAYS = [1, 3, 7, 14, 30];
 

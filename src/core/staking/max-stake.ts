@@ -2,11 +2,12 @@ import {
   OWNER_PERMISSION_ID,
   findSigningPermissionId,
 } from '@app/core/chain/permissions';
-import {MAX_VOTED_REPRESENTATIVE_COUNT} from '@app/core/staking/staking-limits';
 import type {TransactionFacts} from '@app/core/transaction/facts';
 import {computeBandwidthUnits} from '@app/core/transaction/fee';
 import type {IntentOf} from '@app/core/transaction/intent';
 import {computeMaxAmountSun} from '@app/core/transaction/max-amount';
+
+import {MAX_VOTED_REPRESENTATIVE_COUNT} from './staking-limits';
 
 /** Has the encoded length of any count below 268 million. */
 const SIZING_VOTE_COUNT = 100_000_000n;

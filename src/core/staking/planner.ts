@@ -6,9 +6,10 @@ import type {AccountResources} from '@app/core/chain/resources';
 import {convertUnitsToStakeSun} from './resource-conversion';
 import {type ResourceCost, countFreeTransactions} from './resource-recovery';
 
+export const MAX_DAILY_TRANSFER_COUNT = 9999n;
 const DAYS_PER_MONTH = 30n;
 /** A stake gives fewer units as the network's total stake grows. */
-const MARGIN_PERCENT = 101n;
+const MARGIN_PERCENT = 1n;
 
 interface PlanInput {
   dailyTransferCount: bigint;
@@ -65,7 +66,7 @@ export function planStake({
 
   const computeStakeSun = (units: bigint, resource: Resource) =>
     convertUnitsToStakeSun(
-      divideRoundingUp(units * MARGIN_PERCENT, 100n),
+      divideRoundingUp(units * (100n + MARGIN_PERCENT), 100n),
       resource,
       networkSupply,
     );

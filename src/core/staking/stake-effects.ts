@@ -8,11 +8,11 @@ import {
   getTotalStakedSun,
   sumUnstakes,
 } from '@app/core/chain/account';
-import {isUnstakeMatured} from '@app/core/staking/staking-limits';
 import {SUN_PER_TRX} from '@app/core/tokens/token';
 import {type TransactionFacts, getFact} from '@app/core/transaction/facts';
 
 import {convertStakeToUnits} from './resource-conversion';
+import {isUnstakeMatured} from './staking-limits';
 import {scaleVotesToStake, sumVotes} from './votes';
 
 interface StakeChange {

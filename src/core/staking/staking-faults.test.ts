@@ -1,5 +1,4 @@
 import {getOwnedSun, getTotalStakedSun} from '@app/core/chain/account';
-import {getVotePower} from '@app/core/staking/staking-limits';
 import {HOUR_MS} from '@dev/node/time-units';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
@@ -16,6 +15,7 @@ import {
 } from './delegations';
 import {computeMaxStakeSun} from './max-stake';
 import {computeUnstakeEffect} from './stake-effects';
+import {getVotePower} from './staking-limits';
 
 const owner = {ownerAddress: TEST_ADDRESS} as const;
 const energy = {...owner, resource: 'energy'} as const;
@@ -54,6 +54,14 @@ test('fault 8: after a Max stake with no bandwidth left, a vote for 30 represent
   const result = await models.sendIntent({type: 'vote', ...owner, votes});
 
   expect(result.status).toBe('submitted');
+});
+
+test('Max keeps less than 2 of 100 TRX in reserve', async () => {
+  models.node.setUsage(TEST_ADDRESS, 'freeBandwidth', 600n);
+  const stake = {type: 'stake', ...energy, amountSun: 0n} as const;
+
+  const amountSun = computeMaxStakeSun(stake, await models.fetchFacts(stake));
+
   expect(amountSun).toBeGreaterThan(98_000_000n);
 });
 

@@ -5,7 +5,8 @@ import {StakingHero} from '@app/components/review/staking-hero';
 import {DetailRow} from '@app/components/ui/detail-row';
 import {Panel} from '@app/components/ui/panel';
 import {formatTrx} from '@app/core/amount-format';
-import {getWithdrawableSun} from '@app/core/staking/stake-effects';
+import {sumUnstakes} from '@app/core/chain/account';
+import {partitionUnstakes} from '@app/core/staking/stake-effects';
 import {getFact} from '@app/core/transaction/facts';
 import {t} from '@app/i18n/i18n';
 
@@ -13,20 +14,28 @@ import {OwnerRow} from './owner-row';
 import type {SummaryProps} from './summary-props';
 
 export function WithdrawSummary({intent, facts}: SummaryProps<'withdraw'>) {
+  const unstakes =
+    facts &&
+    partitionUnstakes(
+      facts.account?.unstakes ?? [],
+      getFact(facts, 'headTimeMs'),
+    );
+
   return (
     <>
       <StakingHero
         icon={ArrowDownToLine}
-        amountText={
-          facts &&
-          formatTrx(
-            getWithdrawableSun(facts.account, getFact(facts, 'headTimeMs')),
-          )
-        }
+        amountText={unstakes && formatTrx(sumUnstakes(unstakes.matured))}
         description={t('staking.review.withdrawSubtitle')}
       />
       <Panel padding="rows">
         <OwnerRow address={intent.ownerAddress} />
+        {unstakes && unstakes.pending.length > 0 && (
+          <DetailRow
+            label={t('staking.review.stillUnfreezing')}
+            value={formatTrx(sumUnstakes(unstakes.pending))}
+          />
+        )}
       </Panel>
     </>
   );

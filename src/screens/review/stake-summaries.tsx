@@ -1,9 +1,10 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Zap from 'lucide-react-native/icons/zap';
 
 import {ResourceChangeRow} from '@app/components/review/resource-change-row';
 import {StakingHero} from '@app/components/review/staking-hero';
+import {RESOURCE_APPEARANCE} from '@app/components/staking/resource-appearance';
+import {RevokedVotesNotice} from '@app/components/staking/revoked-votes-notice';
 import {DetailRow} from '@app/components/ui/detail-row';
 import {Notice} from '@app/components/ui/notice';
 import {Panel} from '@app/components/ui/panel';
@@ -15,7 +16,6 @@ import {
   computeUnstakeEffect,
 } from '@app/core/staking/stake-effects';
 import {t} from '@app/i18n/i18n';
-import {formatVoteCount} from '@app/i18n/staking-text';
 import {formatDeadline} from '@app/i18n/time-format';
 
 import {OwnerRow} from './owner-row';
@@ -37,7 +37,7 @@ export function StakeSummary({intent, facts}: SummaryProps<'stake'>) {
   return (
     <>
       <StakingHero
-        icon={Zap}
+        icon={RESOURCE_APPEARANCE[resource].icon}
         amountText={formatTrx(intent.amountSun)}
         description={t('staking.review.stakeSubtitle', {
           resource: t(`staking.resourcesInSentence.${resource}`),
@@ -75,14 +75,8 @@ export function UnstakeSummary({intent, facts}: SummaryProps<'unstake'>) {
           resource: t(`staking.resourcesInSentence.${resource}`),
         })}
       />
-      {effect && effect.revokedVoteCount > 0n && (
-        <Notice
-          tone="warning"
-          title={t('staking.review.revokedTitle', {
-            votes: formatVoteCount(effect.revokedVoteCount),
-          })}
-          text={t('staking.review.revokedText')}
-        />
+      {effect && facts.account && (
+        <RevokedVotesNotice account={facts.account} effect={effect} />
       )}
       <Panel padding="rows">
         <OwnerRow address={intent.ownerAddress} />

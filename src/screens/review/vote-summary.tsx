@@ -1,15 +1,15 @@
 import Vote from 'lucide-react-native/icons/vote';
 import {observer} from 'mobx-react-lite';
+import {Fragment} from 'react';
 
 import {StakingHero} from '@app/components/review/staking-hero';
 import {NonPayingNotice} from '@app/components/staking/non-paying-notice';
+import {ReviewedVoteRow} from '@app/components/staking/reviewed-vote-row';
 import {DetailRow} from '@app/components/ui/detail-row';
-import {ListRow} from '@app/components/ui/list-row';
+import {Divider} from '@app/components/ui/divider';
 import {Notice} from '@app/components/ui/notice';
 import {Panel} from '@app/components/ui/panel';
 import {Skeleton} from '@app/components/ui/skeleton';
-import {shortenAddress} from '@app/core/address';
-import {formatInteger} from '@app/core/amount-format';
 import {getUnusedVoteCount, sumVotes} from '@app/core/staking/votes';
 import {useVoteRewards} from '@app/hooks/use-vote-rewards';
 import {t} from '@app/i18n/i18n';
@@ -74,26 +74,17 @@ export const VoteSummary = observer(({intent, facts}: SummaryProps<'vote'>) => {
         )}
       </Panel>
       <Panel padding="rows">
-        {votes.map(({address, count}) => {
-          const representative = representatives.find(
-            entry => entry.address === address,
-          );
-          const shortAddress = shortenAddress(address);
-          return (
-            <ListRow
-              key={address}
-              title={representative?.name ?? shortAddress}
-              subtitle={
-                representative &&
-                t('staking.review.representative', {
-                  rank: representative.rank,
-                  address: shortAddress,
-                })
-              }
-              value={formatInteger(count)}
+        {votes.map((vote, index) => (
+          <Fragment key={vote.address}>
+            {index > 0 && <Divider />}
+            <ReviewedVoteRow
+              vote={vote}
+              representative={representatives.find(
+                ({address}) => address === vote.address,
+              )}
             />
-          );
-        })}
+          </Fragment>
+        ))}
       </Panel>
       {account && account.votes.length > 0 && (
         <Notice text={t('staking.review.replacesVotes')} />

@@ -25,7 +25,7 @@ import {useChainParameters} from '@app/hooks/use-chain-parameters';
 import {useFeeEstimate} from '@app/hooks/use-fee-estimate';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
-import {formatResourceUnits, formatShortTrx} from '@app/i18n/staking-text';
+import {formatDailyUnits, formatShortTrx} from '@app/i18n/staking-text';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
 import {SPACING} from '@app/theme/metrics';
 
@@ -43,7 +43,7 @@ export const DelegateAmountScreen = observer(
       useChainParameters().data?.maxLockPeriodBlocks ?? 0;
     const [resource, setResource] = useStakedResource(ownerAddress);
     const [lockDays, setLockDays] = useState<number | null>(null);
-    const [isChoosingLock, setIsChoosingLock] = useState(false);
+    const [isLockSheetVisible, setIsLockSheetVisible] = useState(false);
     const [isEnteringUnits, setIsEnteringUnits] = useState(false);
 
     const unit = isEnteringUnits
@@ -83,11 +83,7 @@ export const DelegateAmountScreen = observer(
           amount: formatShortTrx(amountSun),
         });
       }
-      return units === undefined
-        ? null
-        : t('staking.form.units', {
-            units: formatResourceUnits(units, resource),
-          });
+      return units === undefined ? null : formatDailyUnits(units, resource);
     }
 
     const summary = (
@@ -109,7 +105,7 @@ export const DelegateAmountScreen = observer(
             leading={
               <Icon icon={lockDays === null ? LockOpen : Lock} size={16} />
             }
-            onPress={() => setIsChoosingLock(true)}
+            onPress={() => setIsLockSheetVisible(true)}
           />
         </View>
       </View>
@@ -139,12 +135,12 @@ export const DelegateAmountScreen = observer(
           onMax={enterTrx}
         />
         <LockSheet
-          isVisible={isChoosingLock}
+          isVisible={isLockSheetVisible}
           optionDays={listLockOptionDays(maxLockPeriodBlocks)}
           lockDays={lockDays}
           headTimeMs={fee.facts?.headTimeMs}
           onChange={setLockDays}
-          onClose={() => setIsChoosingLock(false)}
+          onClose={() => setIsLockSheetVisible(false)}
         />
       </>
     );

@@ -12,7 +12,8 @@ import {SegmentedControl} from '@app/components/ui/segmented-control';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {useRefreshControl} from '@app/components/ui/use-refresh-control';
 import {formatInteger} from '@app/core/amount-format';
-import {useAccountResources} from '@app/hooks/use-account';
+import {hasUndelegatedStake} from '@app/core/staking/staking-activity';
+import {useAccount, useAccountResources} from '@app/hooks/use-account';
 import {useAddressRefresh} from '@app/hooks/use-address-refresh';
 import {useBlockTime} from '@app/hooks/use-block-time';
 import {useDelegationCounterparties} from '@app/hooks/use-delegations';
@@ -43,6 +44,8 @@ export const DelegationsScreen = observer(
     const failure = describeLoadFailure(query.error, useIsOnline());
     const canTransact =
       usePermissionCheck(address).canStake && failure === null;
+    const account = useAccount(address, {isCacheOnly: true}).data;
+    const needsStake = account && !hasUndelegatedStake(account);
     const addresses = {
       outgoing: query.data?.recipientAddresses,
       incoming: query.data?.ownerAddresses,
@@ -89,11 +92,19 @@ export const DelegationsScreen = observer(
         layout="list"
         header={<FlowHeader title={t('staking.delegations.title')} />}
         footer={
-          <Button
-            label={t('staking.actions.delegate')}
-            isDisabled={!canTransact}
-            onPress={() => navigation.navigate('DelegateRecipient')}
-          />
+          needsStake ? (
+            <Button
+              label={t('staking.introduction.stake')}
+              isDisabled={!canTransact}
+              onPress={() => navigation.navigate('Stake')}
+            />
+          ) : (
+            <Button
+              label={t('staking.actions.delegate')}
+              isDisabled={!canTransact}
+              onPress={() => navigation.navigate('DelegateRecipient')}
+            />
+          )
         }>
         <List
           data={addresses[direction]}
@@ -135,6 +146,6 @@ export const DelegationsScreen = observer(
 );
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: SPACING.gutter},
+  content: {flexGrow: 1, paddingHorizontal: SPACING.gutter},
   header: {gap: SPACING.md, paddingBottom: SPACING.md},
 });

@@ -5,6 +5,7 @@ import {UnstakesPanel} from '@app/components/staking/unstakes-panel';
 import type {Account} from '@app/core/chain/account';
 import {useBlockTime} from '@app/hooks/use-block-time';
 import type {CachedQuery} from '@app/hooks/use-cached-query';
+import {useIsOnline} from '@app/hooks/use-is-online';
 import {useStores} from '@app/hooks/use-stores';
 import {useOpenReview} from '@app/screens/common/use-open-review';
 
@@ -18,6 +19,7 @@ interface PayoutPanelsProps {
 export const PayoutPanels = observer(
   ({account, rewardQuery, canTransact}: PayoutPanelsProps) => {
     const ownerAddress = account.address;
+    const isOnline = useIsOnline();
     const openReview = useOpenReview();
     const {areBalancesHidden} = useStores().settings.values;
     const headTimeMs = useBlockTime(ownerAddress);
@@ -29,7 +31,7 @@ export const PayoutPanels = observer(
           {...sharedProps}
           account={account}
           rewardSun={rewardQuery.data}
-          hasLoadFailed={rewardQuery.error !== null || !canTransact}
+          hasLoadFailed={rewardQuery.error !== null || !isOnline}
           onClaim={() => openReview({type: 'claim', ownerAddress})}
         />
         {account.unstakes.length > 0 && (

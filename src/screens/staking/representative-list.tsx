@@ -142,7 +142,7 @@ export const RepresentativeList = observer(
           renderItem={({item: representative}) => (
             <RepresentativeCell
               representative={representative}
-              givenCount={
+              allocatedCount={
                 votes.find(({address}) => address === representative.address)
                   ?.count
               }
@@ -176,7 +176,7 @@ export const RepresentativeList = observer(
 );
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: SPACING.gutter},
+  content: {flexGrow: 1, paddingHorizontal: SPACING.gutter},
   pinnedSummary: {paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm},
   header: {gap: SPACING.sm, paddingTop: SPACING.xs},
   views: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},

@@ -20,6 +20,7 @@ interface RepresentativeSheetProps {
   representative: RankedRepresentative | null;
   votes: readonly Vote[];
   getMaxCount: (address: string) => bigint;
+  areBalancesHidden: boolean;
   onSave: (vote: Vote) => void;
   onRemove: (address: string) => void;
   onClose: () => void;
@@ -30,6 +31,7 @@ export const RepresentativeSheet = observer(
     representative,
     votes,
     getMaxCount,
+    areBalancesHidden,
     onSave,
     onRemove,
     onClose,
@@ -38,14 +40,17 @@ export const RepresentativeSheet = observer(
       representative ? [representative] : [],
     );
 
-    function renderDetails(shown: RankedRepresentative) {
-      const {address} = shown;
+    function renderDetails(selected: RankedRepresentative) {
+      const {address} = selected;
       const commissionPercent = commissions.get(address);
-      const rewardPerVoteSun = computeRewardPerVoteSun(shown, commissions);
+      const rewardPerVoteSun = computeRewardPerVoteSun(selected, commissions);
 
       return (
         <Panel padding="rows">
-          <DetailRow label={t('staking.vote.sheet.rank')} value={shown.rank} />
+          <DetailRow
+            label={t('staking.vote.sheet.rank')}
+            value={selected.rank}
+          />
           {commissionPercent !== undefined && (
             <DetailRow
               label={t('staking.vote.sheet.commission')}
@@ -74,8 +79,9 @@ export const RepresentativeSheet = observer(
       return (
         <VoteCountForm
           key={address}
-          givenCount={votes.find(vote => vote.address === address)?.count}
+          allocatedCount={votes.find(vote => vote.address === address)?.count}
           maxCount={getMaxCount(address)}
+          areBalancesHidden={areBalancesHidden}
           onSave={count => {
             onSave({address, count});
             onClose();

@@ -1,22 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 
 import {PlanResult} from '@app/components/staking/plan-result';
+import {TransferCountField} from '@app/components/staking/transfer-count-field';
 import {Button} from '@app/components/ui/button';
 import {EmptyState} from '@app/components/ui/empty-state';
 import {ErrorState} from '@app/components/ui/error-state';
-import {IconButton} from '@app/components/ui/icon-button';
 import {Screen} from '@app/components/ui/screen';
 import {Skeleton} from '@app/components/ui/skeleton';
 import {Text} from '@app/components/ui/text';
-import {TextField} from '@app/components/ui/text-field';
-import {formatInteger, formatPlainAmount} from '@app/core/amount-format';
+import {formatPlainAmount} from '@app/core/amount-format';
 import {RESOURCES} from '@app/core/chain/account';
 import {parseCount} from '@app/core/staking/count-input';
-import {countDailyFreeTransfers, planStake} from '@app/core/staking/planner';
+import {
+  MAX_DAILY_TRANSFER_COUNT,
+  countDailyFreeTransfers,
+  planStake,
+} from '@app/core/staking/planner';
 import {TRX} from '@app/core/tokens/token';
 import {useAvailableBalance} from '@app/hooks/use-available-balance';
 import {useChainParameters} from '@app/hooks/use-chain-parameters';
@@ -36,10 +38,9 @@ import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 
 import {describeLoadFailure} from './load-failure';
 
-const MAX_TRANSFER_COUNT = 9999n;
-
 export const StakePlannerScreen = observer(
   ({navigation}: StakingScreenProps<'StakePlanner'>) => {
+    const rootNavigation = useNavigation();
     const address = useSelectedAddress().base58;
     const {areBalancesHidden} = useStores().settings.values;
     const fiat = useFiat({isCacheOnly: true});
@@ -126,50 +127,21 @@ export const StakePlannerScreen = observer(
     return (
       <Screen header={header} footer={stakeButtons}>
         <StaleDataNotice query={resourcesQuery} onRetry={retryLoad} />
-        <TextField
-          label={t('staking.planner.question')}
-          value={countText}
-          onChangeText={setCountText}
-          inputMode="numeric"
-          enterKeyHint="done"
-          maxLength={MAX_TRANSFER_COUNT.toString().length}
-          selectTextOnFocus
-          error={
-            count > 0n
-              ? null
-              : t('staking.planner.invalid', {
-                  limit: formatInteger(MAX_TRANSFER_COUNT),
-                })
-          }
-          trailing={
-            <>
-              <IconButton
-                icon={Minus}
-                label={t('staking.planner.fewer')}
-                color="accent"
-                isDisabled={count <= 1n}
-                onPress={() => setCountText((count - 1n).toString())}
-              />
-              <IconButton
-                icon={Plus}
-                label={t('staking.planner.more')}
-                color="accent"
-                isDisabled={count >= MAX_TRANSFER_COUNT}
-                onPress={() => setCountText((count + 1n).toString())}
-              />
-            </>
-          }
-        />
+        <TransferCountField text={countText} onChangeText={setCountText} />
         {count > 0n && plan === null && (
           <EmptyState
             icon={Check}
             title={t('staking.planner.covered')}
-            text={t(
-              'staking.planner.coveredText',
-              createCountOptions(coveredCount),
-            )}
+            text={
+              areBalancesHidden
+                ? t('staking.planner.coveredTextHidden')
+                : t(
+                    'staking.planner.coveredText',
+                    createCountOptions(coveredCount),
+                  )
+            }
             action={
-              coveredCount < MAX_TRANSFER_COUNT
+              coveredCount < MAX_DAILY_TRANSFER_COUNT
                 ? {
                     label: t('staking.planner.planMore'),
                     onPress: () => setCountText((coveredCount + 1n).toString()),
@@ -184,6 +156,7 @@ export const StakePlannerScreen = observer(
             savingFiatText={fiat.formatValue(TRX.id, plan.monthlySavingSun)}
             availableSun={canStake ? availableSun : undefined}
             areBalancesHidden={areBalancesHidden}
+            onReceive={() => rootNavigation.navigate('Receive')}
           />
         )}
         <Text variant="caption" color="textSecondary">

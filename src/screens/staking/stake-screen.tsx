@@ -8,7 +8,7 @@ import {getBalanceSun} from '@app/core/transaction/facts';
 import {useFeeEstimate} from '@app/hooks/use-fee-estimate';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
-import {formatResourceUnits, formatVoteCount} from '@app/i18n/staking-text';
+import {formatDailyUnits, formatVoteCount} from '@app/i18n/staking-text';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
 
 import {StakingAmountForm} from './staking-amount-form';
@@ -36,13 +36,8 @@ export const StakeScreen = observer(({route}: StakingScreenProps<'Stake'>) => {
       summary={<ResourceSelector resource={resource} onChange={setResource} />}
       text={input.text}
       onChangeText={input.setText}
-      caption={
-        effect &&
-        t('staking.form.gain', {
-          units: formatResourceUnits(effect.units, resource),
-          votes: formatVoteCount(effect.votePower),
-        })
-      }
+      caption={effect && `+${formatDailyUnits(effect.units, resource)}`}
+      captionSuffix={effect && `+${formatVoteCount(effect.votePower)}`}
       hint={
         maxSun && maxSun === input.amount
           ? t('staking.stake.reserve')

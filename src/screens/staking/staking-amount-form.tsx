@@ -27,7 +27,7 @@ interface StakingAmountFormProps {
   intent: IntentOf<'stake' | 'unstake' | 'delegate' | 'undelegate'>;
   fee: FeeEstimateQuery;
   summary: ReactNode;
-  /** The default names TRX. On a short phone, the default gives its line to `caption`. */
+  /** The default names TRX. */
   chip?: ReactNode;
   /** The unit of `text`. The default is TRX. */
   unit?: Pick<Token, 'decimals' | 'symbol'>;
@@ -35,6 +35,8 @@ interface StakingAmountFormProps {
   onChangeText: (text: string) => void;
   /** What the amount adds or removes. It is shown once there is an amount. */
   caption: string | null;
+  /** Follows `caption`, except in the compact layout, whose line is too short. */
+  captionSuffix?: string | null;
   /** Shown unless there is a problem or a fee to report. */
   hint: string | null;
   /** `null` without `fee.facts`. */
@@ -53,9 +55,10 @@ export const StakingAmountForm = observer(
   ({
     intent,
     fee,
-    chip,
+    chip = <TrxLabel />,
     unit = TRX,
     caption,
+    captionSuffix,
     hint,
     availableSun,
     maxSun = availableSun,
@@ -81,7 +84,8 @@ export const StakingAmountForm = observer(
       issue && !isMissingTrxIssue(issue)
         ? describeIntentIssue(issue, TRX)
         : null;
-    const hasCaption = hasAmount || blockingText !== null;
+    const fullCaption =
+      captionSuffix && !isCompact ? `${caption} · ${captionSuffix}` : caption;
     const isUnavailable = !isOnline || error !== null;
 
     function renderNotice() {
@@ -101,7 +105,10 @@ export const StakingAmountForm = observer(
           />
         );
       }
-      const text = blockingText?.message ?? hint;
+      const revealsHiddenAmount =
+        areBalancesHidden && issue !== null && 'availableSun' in issue;
+      const text =
+        blockingText && !revealsHiddenAmount ? blockingText.message : hint;
       return text !== null && <Notice text={text} />;
     }
 
@@ -119,8 +126,8 @@ export const StakingAmountForm = observer(
         {...formProps}
         header={<FlowHeader title={t(`staking.actions.${intent.type}`)} />}
         token={unit}
-        chip={chip ?? (!(isCompact && hasCaption) && <TrxLabel />)}
-        caption={hasAmount ? caption : null}
+        chip={chip}
+        caption={hasAmount ? fullCaption : null}
         error={blockingText?.title ?? null}
         availableText={getAvailableText()}
         isMaxDisabled={maxSun === null || !isOnline}

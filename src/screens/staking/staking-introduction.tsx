@@ -44,11 +44,11 @@ export const StakingIntroduction = observer(
     const parameters = useChainParameters().data;
     const resources = usePlanningResources(address).data;
     const topRepresentative = useRepresentatives().data?.[0];
-    const canStake = balanceSun >= MIN_STAKE_SUN;
+    const hasEnoughTrx = balanceSun >= MIN_STAKE_SUN;
 
     function describeFeeSaving(): string {
       const stakeSun =
-        canStake && !areBalancesHidden ? balanceSun : DEFAULT_EXAMPLE_SUN;
+        hasEnoughTrx && !areBalancesHidden ? balanceSun : DEFAULT_EXAMPLE_SUN;
       const units =
         resources &&
         convertStakeToUnits(stakeSun, 'energy', resources.networkSupply);
@@ -69,7 +69,11 @@ export const StakingIntroduction = observer(
           )}
           <PageTitle
             title={t('staking.introduction.title')}
-            description={t('staking.introduction.text')}
+            description={
+              hasEnoughTrx
+                ? t('staking.introduction.text')
+                : t('staking.introduction.textWithoutTrx')
+            }
             align="center"
           />
         </View>
@@ -103,7 +107,7 @@ export const StakingIntroduction = observer(
           }
         />
         <View style={styles.actions}>
-          {canStake ? (
+          {hasEnoughTrx ? (
             <Button
               label={t('staking.introduction.stake')}
               isDisabled={!canTransact}

@@ -11,17 +11,23 @@ import {ActionTile} from '@app/components/ui/action-tile';
 import {ButtonRow} from '@app/components/ui/button-row';
 import {Notice} from '@app/components/ui/notice';
 import {Panel} from '@app/components/ui/panel';
-import {formatInteger} from '@app/core/amount-format';
 import type {Account} from '@app/core/chain/account';
-import {getDelegationTotals} from '@app/core/staking/staking-activity';
+import {
+  getDelegationTotals,
+  hasUndelegatedStake,
+} from '@app/core/staking/staking-activity';
 import {getVotePower} from '@app/core/staking/staking-limits';
 import {getUnusedVoteCount, sumVotes} from '@app/core/staking/votes';
 import type {CachedQuery} from '@app/hooks/use-cached-query';
 import {useStores} from '@app/hooks/use-stores';
 import {useVoteRewards} from '@app/hooks/use-vote-rewards';
 import {t} from '@app/i18n/i18n';
-import {maskAmount} from '@app/i18n/mask-amount';
-import {formatApr, formatShortTrx} from '@app/i18n/staking-text';
+import {
+  formatApr,
+  formatTrxBalance,
+  formatVoteBalance,
+} from '@app/i18n/staking-text';
+import type {RepresentativeView} from '@app/navigation/staking-routes';
 
 import {AccountMeters} from './account-meters';
 import {AccountStakeSummary} from './account-stake-summary';
@@ -42,7 +48,7 @@ function describeVotes(
   if (castCount === 0n) {
     return t('staking.links.noVotes');
   }
-  const number = maskAmount(formatInteger(castCount), isHidden);
+  const number = formatVoteBalance(castCount, isHidden);
   return yearlyRewardSun === null
     ? t('staking.links.votesCast', {number})
     : t('staking.links.votesCastWithApr', {
@@ -56,8 +62,8 @@ function describeDelegations(account: Account, isHidden: boolean): string {
   return outgoingSun + incomingSun === 0n
     ? t('staking.links.noDelegations')
     : t('staking.links.delegationTotals', {
-        outgoing: maskAmount(formatShortTrx(outgoingSun), isHidden),
-        incoming: maskAmount(formatShortTrx(incomingSun), isHidden),
+        outgoing: formatTrxBalance(outgoingSun, isHidden),
+        incoming: formatTrxBalance(incomingSun, isHidden),
       });
 }
 
@@ -69,14 +75,15 @@ export const StakingOverview = observer(
       account.votes,
     );
     const unusedVoteCount = getUnusedVoteCount(account);
-    const {bandwidth, energy} = account.stake;
-    const canMoveStake =
-      canTransact && bandwidth.undelegatedSun + energy.undelegatedSun > 0n;
+    const canDelegate = hasUndelegatedStake(account);
+    // The form explains that delegated stake must be undelegated first.
+    const canOpenUnstake =
+      canDelegate || getDelegationTotals(account).outgoingSun > 0n;
 
-    const openVote = () => navigation.navigate('Staking', {screen: 'Vote'});
-    const voteAction = canTransact
-      ? {label: t('staking.notices.voteAction'), onPress: openVote}
-      : undefined;
+    const openVote = (view: RepresentativeView) =>
+      navigation.navigate('Staking', {screen: 'Vote', params: {view}});
+    const createVoteAction = (label: string, view: RepresentativeView) =>
+      canTransact ? {label, onPress: () => openVote(view)} : undefined;
 
     return (
       <>
@@ -91,13 +98,13 @@ export const StakingOverview = observer(
           <ActionTile
             icon={Minus}
             label={t('staking.actions.unstake')}
-            isDisabled={!canMoveStake}
+            isDisabled={!canTransact || !canOpenUnstake}
             onPress={() => navigation.navigate('Staking', {screen: 'Unstake'})}
           />
           <ActionTile
             icon={Share2}
             label={t('staking.actions.delegate')}
-            isDisabled={!canMoveStake}
+            isDisabled={!canTransact || !canDelegate}
             onPress={() =>
               navigation.navigate('Staking', {screen: 'DelegateRecipient'})
             }
@@ -106,25 +113,25 @@ export const StakingOverview = observer(
             icon={Vote}
             label={t('staking.actions.vote')}
             isDisabled={!canTransact || getVotePower(account) === 0n}
-            onPress={openVote}
+            onPress={() => openVote('rank')}
           />
         </ButtonRow>
         {unusedVoteCount > 0n && (
           <Notice
             tone="warning"
             title={t('staking.notices.unusedVotes', {
-              number: maskAmount(
-                formatInteger(unusedVoteCount),
-                areBalancesHidden,
-              ),
+              number: formatVoteBalance(unusedVoteCount, areBalancesHidden),
             })}
             text={t('staking.notices.unusedVotesText')}
-            action={voteAction}
+            action={createVoteAction(t('staking.notices.voteAction'), 'rank')}
           />
         )}
         <NonPayingNotice
           representatives={nonPayingRepresentatives}
-          action={voteAction}
+          action={createVoteAction(
+            t('staking.notices.changeAction'),
+            'selected',
+          )}
         />
         <AccountMeters address={account.address} />
         <PayoutPanels
@@ -141,10 +148,7 @@ export const StakingOverview = observer(
               areBalancesHidden,
             )}
             onPress={() =>
-              navigation.navigate('Staking', {
-                screen: 'Vote',
-                params: {view: account.votes.length > 0 ? 'selected' : 'rank'},
-              })
+              openVote(account.votes.length > 0 ? 'selected' : 'rank')
             }
           />
           <LinkRow

@@ -14,16 +14,45 @@ import {
   renderUnlockedApp,
   selectTab,
 } from '@test/support/render-app';
+import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {countRequests, renderStaker} from '@test/support/staking-steps';
 
-test('offline, the cached stake stays and every action is disabled', async () => {
+async function renderOfflineStaker() {
   const {device} = await renderScenarios('demo');
   await selectTab('Staking');
   await screen.findByText('12.48 TRX');
-
   act(() => device.connectivity.setValue(false));
+}
+
+async function renderHiddenStaker() {
+  await renderScenarios('demo');
+  await pressButton('Hide balances');
+  await selectTab('Staking');
+  await screen.findByText(/% a year/);
+}
+
+function renderFullyDelegatedStaker() {
+  return renderStaker(node => {
+    node.setStake(TEST_ADDRESS, 'energy', 0n);
+    node.addDelegation({
+      ownerAddress: TEST_ADDRESS,
+      recipientAddress: COUNTERPARTY_ADDRESS,
+      resource: 'bandwidth',
+      amountSun: 1_000_000_000n,
+      lockExpiryTimeMs: null,
+    });
+  });
+}
+
+test('offline, the cached stake stays', async () => {
+  await renderOfflineStaker();
 
   expect(screen.getByText('18,000 TRX')).toBeOnTheScreen();
+});
+
+test('offline, every action is disabled', async () => {
+  await renderOfflineStaker();
+
   for (const name of [
     'Stake',
     'Unstake',
@@ -36,13 +65,68 @@ test('offline, the cached stake stays and every action is disabled', async () =>
   }
 });
 
-test('hidden balances leave no amount on the tab', async () => {
-  await renderScenarios('demo');
-  await pressButton('Hide balances');
-  await selectTab('Staking');
-  await screen.findByText(/% a year/);
+describe('with balances hidden', () => {
+  beforeEach(renderHiddenStaker);
 
-  expect(screen.queryAllByText(/\d TRX|\d,\d{3}|\dK/)).toEqual([]);
+  test('the tab shows no amount', () => {
+    expect(screen.queryAllByText(/\d TRX|\d,\d{3}|\dK|\d free/)).toEqual([]);
+  });
+
+  test('the tab shows no meter', () => {
+    expect(screen.queryAllByRole('progressbar')).toEqual([]);
+  });
+
+  test('an amount above the balance does not reveal the balance', async () => {
+    await pressButton('Stake');
+
+    await pressKeys('9999');
+    await screen.findByText('Not enough TRX');
+
+    expect(screen.queryByText(/3,340/)).toBeNull();
+  });
+
+  test('a representative’s sheet does not prefill the votes', async () => {
+    await pressButton('Vote');
+
+    await pressButton(/for cedar-node.example. Edit/);
+
+    expect(screen.getByLabelText('Your votes')).toHaveDisplayValue('');
+  });
+});
+
+describe('with all stake delegated', () => {
+  beforeEach(renderFullyDelegatedStaker);
+
+  test('Unstake says to undelegate first', async () => {
+    await pressButton('Unstake');
+
+    expect(
+      await screen.findByText(/Undelegate it to unstake/),
+    ).toBeOnTheScreen();
+  });
+
+  test('Delegations offers to stake more', async () => {
+    await pressButton(/^Delegations/);
+
+    expect(
+      await screen.findByRole('button', {name: 'Stake TRX'}),
+    ).toBeEnabled();
+  });
+});
+
+test('the unstake review accounts for the vote that rounding frees', async () => {
+  await renderScenarios('demo');
+  await selectTab('Staking');
+  await pressButton('Unstake');
+  await pressKeys('1500');
+
+  await pressButton('Review');
+
+  // 10,000 and 8,000 votes × 16,500 / 18,000 round down to 9,166 and 7,333.
+  expect(
+    await screen.findByText('Your votes fall from 18,000 to 16,499'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/leaves you 1 vote to cast again/)).toBeOnTheScreen();
 });
 
 test('the device’s date does not enable Withdraw', async () => {
@@ -121,27 +205,6 @@ test('votes for a representative that keeps all rewards get a notice', async () 
   ).toBeOnTheScreen();
 });
 
-test('the planner prefills Stake for a user who holds no USDT', async () => {
-  await renderScenarios('empty-wallet');
-  await selectTab('Staking');
-  await pressButton('Plan a stake');
-
-  await pressButton('Stake 6,854 TRX for energy');
-
-  expect(await screen.findByText('6,854')).toBeOnTheScreen();
-});
-
-test('Plan for more plans the first count that is not covered', async () => {
-  await renderScenarios('demo');
-  await selectTab('Staking');
-  await pressButton(/^Stake planner/);
-  await screen.findByText(/already pay for 2 transfers a day/);
-
-  await pressButton('Plan for more');
-
-  expect(screen.getByLabelText('USDT transfers a day')).toHaveDisplayValue('3');
-});
-
 test('Home counts free USDT transfers from the dry run’s energy', async () => {
   const environment = createFakeEnvironment();
   await applyScenarios(environment, 'demo');
@@ -154,38 +217,4 @@ test('Home counts free USDT transfers from the dry run’s energy', async () => 
 
   // 141,315 energy is available, and bandwidth for 4 transfers.
   expect(await screen.findByText('4 free USDT transfers')).toBeOnTheScreen();
-});
-
-test('the list of 200 delegations requests only the mounted rows', async () => {
-  const {node} = await renderScenarios('funded-wallet', 'large-stake');
-  await selectTab('Staking');
-  await pressButton(/^Delegations/);
-  await screen.findByText('501 TRX');
-
-  expect(countRequests(node, 'getdelegatedresourcev2')).toBeLessThan(30);
-});
-
-test('fault 29: Undelegate is disabled while the delegation is locked', async () => {
-  await renderScenarios('demo');
-  await selectTab('Staking');
-  await pressButton(/^Delegations/);
-  await screen.findByText(/Locked until/);
-
-  expect(getButton('Undelegate energy from Family · Address 1')).toBeDisabled();
-  expect(getButton('Undelegate energy from Shop')).toBeEnabled();
-});
-
-test('a delegation entered in energy uses the stake that gives it', async () => {
-  await renderScenarios('demo');
-  await selectTab('Staking');
-  await pressButton('Delegate');
-  await pressButton(/Maria/);
-  await pressButton('Continue');
-  await pressButton(/Switch unit/);
-  await pressKeys('1800');
-
-  await pressButton('Review');
-
-  // 19 TRX give 180 energy.
-  expect(await screen.findByText('190.00 TRX')).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import {useAddressLabel} from '@app/hooks/use-address-label';
 import {useFeeEstimate} from '@app/hooks/use-fee-estimate';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
-import {formatResourceUnits} from '@app/i18n/staking-text';
+import {formatDailyUnits} from '@app/i18n/staking-text';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
 
 import {StakingAmountForm} from './staking-amount-form';
@@ -51,11 +51,7 @@ export const UndelegateScreen = observer(
         text={input.text}
         onChangeText={input.setText}
         caption={
-          units === null
-            ? null
-            : t('staking.form.units', {
-                units: formatResourceUnits(units, resource),
-              })
+          units === null ? null : `+${formatDailyUnits(units, resource)}`
         }
         hint={t('staking.undelegate.hint', {
           resource: t(`staking.resourcesInSentence.${resource}`),

@@ -1,11 +1,12 @@
 import {observer} from 'mobx-react-lite';
 
 import {ResourceSelector} from '@app/components/staking/resource-selector';
+import {MINUS_SIGN} from '@app/core/amount-format';
 import {computeUnstakeEffect} from '@app/core/staking/stake-effects';
 import {useFeeEstimate} from '@app/hooks/use-fee-estimate';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
-import {formatResourceUnits, formatVoteCount} from '@app/i18n/staking-text';
+import {formatDailyUnits, formatVoteCount} from '@app/i18n/staking-text';
 import {formatDeadline} from '@app/i18n/time-format';
 
 import {StakingAmountForm} from './staking-amount-form';
@@ -25,6 +26,17 @@ export const UnstakeScreen = observer(() => {
   const fee = useFeeEstimate(intent);
   const {facts} = fee;
   const effect = facts && computeUnstakeEffect(intent, facts);
+  const stake = facts?.account?.stake[resource];
+
+  function getHint(): string | null {
+    if (stake?.undelegatedSun === 0n && stake.delegatedOutSun > 0n) {
+      return t('staking.unstake.allDelegated');
+    }
+    return (
+      effect &&
+      t('staking.unstake.unlock', {date: formatDeadline(effect.unlockTimeMs)})
+    );
+  }
 
   return (
     <StakingAmountForm
@@ -33,20 +45,10 @@ export const UnstakeScreen = observer(() => {
       summary={<ResourceSelector resource={resource} onChange={setResource} />}
       text={input.text}
       onChangeText={input.setText}
-      caption={
-        effect &&
-        t('staking.form.loss', {
-          units: formatResourceUnits(effect.units, resource),
-          votes: formatVoteCount(effect.votePower),
-        })
-      }
-      hint={
-        effect &&
-        t('staking.unstake.unlock', {date: formatDeadline(effect.unlockTimeMs)})
-      }
-      availableSun={
-        facts && (facts.account?.stake[resource].undelegatedSun ?? 0n)
-      }
+      caption={effect && MINUS_SIGN + formatDailyUnits(effect.units, resource)}
+      captionSuffix={effect && MINUS_SIGN + formatVoteCount(effect.votePower)}
+      hint={getHint()}
+      availableSun={facts && (stake?.undelegatedSun ?? 0n)}
       onMax={input.setAmountSun}
     />
   );

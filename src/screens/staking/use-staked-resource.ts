@@ -1,12 +1,14 @@
 import {useState} from 'react';
 
-import type {Resource} from '@app/core/chain/account';
+import {RESOURCES, type Resource} from '@app/core/chain/account';
 import {useAccount} from '@app/hooks/use-account';
 
-/** The resource that a form acts on. It starts at energy, unless only bandwidth has undelegated stake. */
+/** The resource that a form acts on. It starts at the first with undelegated stake, or else with delegated stake. */
 export function useStakedResource(address: string) {
   const stake = useAccount(address, {isCacheOnly: true}).data?.stake;
-  const hasOnlyBandwidth =
-    stake?.energy.undelegatedSun === 0n && stake.bandwidth.undelegatedSun > 0n;
-  return useState<Resource>(hasOnlyBandwidth ? 'bandwidth' : 'energy');
+  return useState<Resource>(
+    RESOURCES.find(resource => stake?.[resource].undelegatedSun) ??
+      RESOURCES.find(resource => stake?.[resource].delegatedOutSun) ??
+      'energy',
+  );
 }

@@ -3,6 +3,7 @@ import {type ReactNode, useMemo, useState} from 'react';
 
 import {VotePowerPanel} from '@app/components/staking/vote-power-panel';
 import {Button} from '@app/components/ui/button';
+import {FieldError} from '@app/components/ui/field-error';
 import {Screen} from '@app/components/ui/screen';
 import {useToast} from '@app/components/ui/use-toast';
 import {maxBigInt} from '@app/core/bigint-math';
@@ -23,6 +24,7 @@ import {
 } from '@app/core/staking/votes';
 import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
+import {formatVoteBalance} from '@app/i18n/staking-text';
 import type {RepresentativeView} from '@app/navigation/staking-routes';
 import {useOpenReview} from '@app/screens/common/use-open-review';
 
@@ -62,7 +64,8 @@ export const VoteForm = observer(
       [representatives, account.votes],
     );
     const votePower = getVotePower(account);
-    const givenCount = sumVotes(votes);
+    const allocatedCount = sumVotes(votes);
+    const excessCount = allocatedCount - votePower;
 
     const omitVote = (address: string) =>
       votes.filter(vote => vote.address !== address);
@@ -86,19 +89,28 @@ export const VoteForm = observer(
         layout="list"
         header={header}
         footer={
-          <Button
-            label={t('staking.vote.review')}
-            isDisabled={
-              !canTransact || givenCount === 0n || givenCount > votePower
-            }
-            onPress={() =>
-              openReview({
-                type: 'vote',
-                ownerAddress: account.address,
-                votes: omitZeroVotes(votes),
-              })
-            }
-          />
+          <>
+            {excessCount > 0n && (
+              <FieldError
+                message={t('staking.vote.excess', {
+                  number: formatVoteBalance(excessCount, areBalancesHidden),
+                })}
+              />
+            )}
+            <Button
+              label={t('staking.vote.review')}
+              isDisabled={
+                !canTransact || allocatedCount === 0n || excessCount > 0n
+              }
+              onPress={() =>
+                openReview({
+                  type: 'vote',
+                  ownerAddress: account.address,
+                  votes: omitZeroVotes(votes),
+                })
+              }
+            />
+          </>
         }>
         <RepresentativeList
           notice={notice}
@@ -125,6 +137,7 @@ export const VoteForm = observer(
           representative={openedRepresentative}
           votes={votes}
           getMaxCount={getMaxCount}
+          areBalancesHidden={areBalancesHidden}
           onSave={saveVote}
           onRemove={address => setEditedVotes(omitVote(address))}
           onClose={() => setOpenedRepresentative(null)}

@@ -79,6 +79,14 @@ test('Split evenly shares all votes among the chosen representatives', async () 
   );
 });
 
+test('adding a representative with no votes left suggests an even split', async () => {
+  await openVote([1000n]);
+
+  await pressButton('Add harbor-stake.example');
+
+  expect(screen.getByText('Split evenly to share')).toBeOnTheScreen();
+});
+
 test('more votes than the vote power disable the review', async () => {
   await openVote([600n, 400n]);
 

@@ -61,7 +61,7 @@ export const VoteScreen = observer(
           <EmptyState
             icon={Vote}
             title={t('staking.vote.noPowerTitle')}
-            text={t('staking.vote.noPower')}
+            text={t('staking.vote.noPowerText')}
             action={
               canStake
                 ? {

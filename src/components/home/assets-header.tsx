@@ -45,5 +45,11 @@ export function AssetsHeader({
 }
 
 const styles = StyleSheet.create({
-  link: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  // The padding shows only at large text sizes, which outgrow the 44-point target.
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
 });

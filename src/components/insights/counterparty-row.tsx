@@ -1,4 +1,4 @@
-import {Avatar} from '@app/components/ui/avatar';
+import {AddressAvatar} from '@app/components/send/address-avatar';
 import {ListRow} from '@app/components/ui/list-row';
 import {shortenAddress} from '@app/core/address';
 import type {Counterparty} from '@app/core/insights/insights';
@@ -18,11 +18,10 @@ export function CounterpartyRow({
   volumeText,
 }: CounterpartyRowProps) {
   const {address, transferCount} = counterparty;
-  const name = label ?? shortenAddress(address);
   return (
     <ListRow
-      tile={<Avatar name={name} colorSeed={address} />}
-      title={name}
+      tile={<AddressAvatar address={address} label={label} />}
+      title={label ?? shortenAddress(address)}
       subtitle={t('insights.transfers', createCountOptions(transferCount))}
       value={volumeText}
       subvalue={volumeText === null && t('insights.noPrice')}

@@ -133,3 +133,8 @@ body {
     border-radius: 20px;
   }
 }
+
+/* A multiline input grows with its text, as on a phone. */
+main textarea {
+  field-sizing: content;
+}

@@ -5,6 +5,7 @@ import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
 import {
+  applyScenario,
   openPreview,
   openUnlockedPreview,
   pressButton,
@@ -37,7 +38,7 @@ test('TRX', async ({page}) => {
   await captureScreen(page, 'asset-chart-selection');
   await page.mouse.up();
 
-  await page.evaluate(() => window.preview.applyScenarios('offline'));
+  await applyScenario(page, 'offline');
   await page.getByRole('radio', {name: '1Y'}).click();
   await captureScreen(page, 'asset-offline');
 });
@@ -56,6 +57,12 @@ test('an unverified token', async ({page}) => {
   await captureScreen(page, 'asset-unverified');
 });
 
+test('changed permissions', async ({page}) => {
+  await openUnlockedPreview(page, 'permission-changed');
+  await openAsset(page, 'USDT');
+  await captureScreen(page, 'asset-permission-changed');
+});
+
 test('hidden balances', async ({page}) => {
   await openUnlockedPreview(page, 'demo');
   await pressButton(page, 'Hide balances');
@@ -67,7 +74,7 @@ test('loading', async ({page}) => {
   await openUnlockedPreview(page, 'demo');
   await page.getByRole('button', {name: /^USDT/}).waitFor();
   await setPriceStatus(page, 'stalled');
-  await page.evaluate(() => window.preview.applyScenarios('stalled'));
+  await applyScenario(page, 'stalled');
   await openAsset(page, 'USDT');
   await captureScreen(page, 'asset-loading');
 });
@@ -76,7 +83,7 @@ test('failed requests', async ({page}) => {
   await openUnlockedPreview(page, 'demo');
   await page.getByRole('button', {name: /^USDT/}).waitFor();
   await setPriceStatus(page, 'failing');
-  await page.evaluate(() => window.preview.applyScenarios('node-error'));
+  await applyScenario(page, 'node-error');
   await openAsset(page, 'USDT');
   await page.getByText('Unavailable').waitFor();
   await captureScreen(page, 'asset-error');

@@ -154,7 +154,11 @@ test('missing fee with a foreign key', async ({page}) => {
   await fillRecipient(page, stranger);
   await pressButton(page, 'Continue');
   await pressKeys(page, '5');
-  await captureScreenWithText(page, 'The fee is', 'checks-foreign-key-fee');
+  await captureScreenWithText(
+    page,
+    'more for the fee',
+    'checks-foreign-key-fee',
+  );
 });
 
 test('unchecked permissions', async ({page}) => {

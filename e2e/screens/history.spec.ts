@@ -72,6 +72,8 @@ test('hard content', async ({page}) => {
   await openHistory(page, 'hard-content');
   await page.getByText('Today').waitFor();
   await captureScreen(page, 'history-hard-content');
+  await captureDetail(page, /^Sent/, 'hard-memo');
+  await captureDetail(page, /^Received.*JST/, 'hard-amount');
 });
 
 test('hidden balances', async ({page}) => {

@@ -1,4 +1,4 @@
-import {appendSymbol} from './amount-layout';
+import {allowWrappingIfLong, appendSymbol} from './amount-layout';
 import {TRX, type Token} from './tokens/token';
 
 const MIN_FRACTION_DIGIT_COUNT = 2;
@@ -113,7 +113,7 @@ export function formatRoundedAmount(
   if (roundedAmount === 0n && amountBaseUnits !== 0n) {
     return `${sign}<${formatExactAmount(1n, keptDecimals)}`;
   }
-  return formatExactAmount(roundedAmount, keptDecimals);
+  return allowWrappingIfLong(formatExactAmount(roundedAmount, keptDecimals));
 }
 
 /** The rounded amount with its sign: `+1,200.00`, `−250.00`, `0`. */

@@ -9,11 +9,15 @@ test('counts a separator as narrower than a digit', () => {
   expect(computeFittingFontSize('1,234.56', 100)).toBe(21);
 });
 
-test('allows a line break only after a separator', () => {
+test('gives a break opportunity no width', () => {
+  expect(computeFittingFontSize('1,\u200B234\u200B.56', 100)).toBe(21);
+});
+
+test('allows a line break after a group separator and before the decimal point', () => {
   expect(insertBreakOpportunities('1,234.5678').split('\u200B')).toEqual([
     '1,',
-    '234.',
-    '5678',
+    '234',
+    '.5678',
   ]);
 });
 
@@ -24,5 +28,11 @@ test('joins an amount and its symbol with a no-break space', () => {
 test('lets the symbol of a long amount wrap', () => {
   expect(appendSymbol('1,234,567.123456', 'USDT')).toBe(
     '1,234,567.123456 USDT',
+  );
+});
+
+test('lets a number that is longer than a line wrap at its separator', () => {
+  expect(appendSymbol('0.000000000000000001', 'USDD')).toBe(
+    '0\u200B.000000000000000001 USDD',
   );
 });

@@ -13,21 +13,34 @@ export function computeFittingFontSize(
   amountText: string,
   width: number,
 ): number {
-  const separatorCount = amountText.match(/[,.\s]/g)?.length ?? 0;
+  const visibleText = amountText.replaceAll(ZERO_WIDTH_SPACE, '');
+  const separatorCount = visibleText.match(/[,.\s]/g)?.length ?? 0;
   const widthEm =
     separatorCount * SEPARATOR_WIDTH_EM +
-    (amountText.length - separatorCount) * CHARACTER_WIDTH_EM;
+    (visibleText.length - separatorCount) * CHARACTER_WIDTH_EM;
   return Math.floor(width / widthEm);
 }
 
-/** Lets a line break after each group separator and the decimal point, so that none falls between two digits. */
+/**
+ * Lets a line break after a group separator, so that none falls between two
+ * digits, and before the decimal point, so that a fraction never reads as an integer.
+ */
 export function insertBreakOpportunities(amountText: string): string {
-  return amountText.replace(/[,.](?=\d)/g, `$&${ZERO_WIDTH_SPACE}`);
+  return amountText
+    .replace(/,(?=\d)/g, `,${ZERO_WIDTH_SPACE}`)
+    .replace(/(\d)\.(?=\d)/g, `$1${ZERO_WIDTH_SPACE}.`);
 }
 
-/** Keeps both on one line, unless they are too long for one. */
+/** Inserts break opportunities only into a `numberText` that can be wider than a line. */
+export function allowWrappingIfLong(numberText: string): string {
+  return numberText.length > MAX_UNBREAKABLE_LENGTH
+    ? insertBreakOpportunities(numberText)
+    : numberText;
+}
+
+/** Keeps both on one line, unless they can be wider than a line. */
 export function appendSymbol(numberText: string, symbol: string): string {
-  const isUnbreakable =
-    numberText.length + symbol.length < MAX_UNBREAKABLE_LENGTH;
-  return numberText + (isUnbreakable ? NO_BREAK_SPACE : ' ') + symbol;
+  return numberText.length + symbol.length < MAX_UNBREAKABLE_LENGTH
+    ? numberText + NO_BREAK_SPACE + symbol
+    : `${allowWrappingIfLong(numberText)} ${symbol}`;
 }

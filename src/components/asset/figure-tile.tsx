@@ -2,9 +2,12 @@ import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '@app/theme/metrics';
 
+import {AmountText} from '../ui/amount-text';
 import {Panel} from '../ui/panel';
 import {Skeleton} from '../ui/skeleton';
 import {Text} from '../ui/text';
+
+const PANEL_PADDING_WIDTH = 2 * SPACING.lg;
 
 interface FigureTileProps {
   label: string;
@@ -25,7 +28,9 @@ export function FigureTile({label, value, note}: FigureTileProps) {
           <Skeleton width={96} height={16} />
         </View>
       ) : (
-        <Text weight="semibold">{value}</Text>
+        <AmountText weight="semibold" reservedWidth={PANEL_PADDING_WIDTH}>
+          {value}
+        </AmountText>
       )}
       {note ? (
         <Text variant="caption" color="textSecondary">

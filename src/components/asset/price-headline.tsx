@@ -16,6 +16,7 @@ import {formatDateTime, formatUpdatedTime} from '@app/i18n/time-format';
 import {CHANGE_COLORS} from '@app/theme/colors';
 import {SPACING} from '@app/theme/metrics';
 
+import {AmountText} from '../ui/amount-text';
 import {Skeleton} from '../ui/skeleton';
 import {Text} from '../ui/text';
 
@@ -93,9 +94,9 @@ export function PriceHeadline(props: PriceHeadlineProps) {
   return (
     <View style={styles.headline}>
       {value ? (
-        <Text variant="balance" numberOfLines={1} adjustsFontSizeToFit>
+        <AmountText variant="balance">
           {formatPrice(value, currency)}
-        </Text>
+        </AmountText>
       ) : (
         <Text variant="subtitle">{t('asset.priceUnavailable')}</Text>
       )}

@@ -5,10 +5,9 @@ import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
 
 import {TokenIcon} from '../tokens/token-icon';
+import {AmountText} from '../ui/amount-text';
 import {Skeleton} from '../ui/skeleton';
 import {Text} from '../ui/text';
-
-const MAX_LARGE_TEXT_LENGTH = 20;
 
 interface UnpricedHeadlineProps {
   token: ClassifiedToken;
@@ -27,14 +26,9 @@ export function UnpricedHeadline({token, balanceText}: UnpricedHeadlineProps) {
       {balanceText === undefined ? (
         <Skeleton width={180} height={36} />
       ) : (
-        <Text
-          variant={
-            balanceText.length > MAX_LARGE_TEXT_LENGTH ? 'heading' : 'title'
-          }
-          align="center"
-          style={styles.balance}>
+        <AmountText variant="title" align="center" style={styles.balance}>
           {balanceText}
-        </Text>
+        </AmountText>
       )}
     </View>
   );

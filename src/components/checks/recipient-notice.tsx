@@ -45,23 +45,3 @@ export function RecipientNotice({check, symbol}: RecipientNoticeProps) {
     />
   );
 }
-
-export function FailedChecksNotice({
-  check: {failedChecks},
-  symbol,
-  onRetry,
-}: RecipientNoticeProps & {onRetry: () => void}) {
-  if (failedChecks.length === 0) {
-    return null;
-  }
-  return (
-    <Notice
-      tone="warning"
-      title={t('checks.failed.title')}
-      text={failedChecks
-        .map(name => t(`checks.failed.${name}`, {symbol}))
-        .join('\n')}
-      action={{label: t('common.retry'), onPress: onRetry}}
-    />
-  );
-}

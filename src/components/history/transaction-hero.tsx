@@ -6,8 +6,9 @@ import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useReducedMotion} from 'react-native-reanimated';
 
+import {AmountText} from '@app/components/ui/amount-text';
 import {IconTile} from '@app/components/ui/icon-tile';
-import {Text} from '@app/components/ui/text';
+import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
 import {formatExactAmount} from '@app/core/amount-format';
 import {
   type HistoryEntry,
@@ -17,8 +18,6 @@ import {
 import {formatEntryAmount, getEntryTitle} from '@app/i18n/history-entry-text';
 import type {Tone} from '@app/theme/colors';
 import {DURATIONS_MS, SPACING} from '@app/theme/metrics';
-
-const MAX_LARGE_AMOUNT_LENGTH = 20;
 
 type Emblem = {icon: LucideIcon; tone: Tone};
 
@@ -54,6 +53,7 @@ interface TransactionHeroProps {
 
 export function TransactionHero({entry, fiatText}: TransactionHeroProps) {
   const isMotionReduced = useReducedMotion();
+  const emblemSize = useIsCompactHeight() ? 48 : 72;
   const emblem =
     entry.suspicion || isAllowanceWarning(entry)
       ? WARNING_EMBLEM
@@ -68,18 +68,18 @@ export function TransactionHero({entry, fiatText}: TransactionHeroProps) {
       <Animated.View
         key={entry.status}
         style={[styles.emblem, !isMotionReduced && animation]}>
-        <IconTile {...emblem} size={72} shape="circle" />
+        <IconTile {...emblem} size={emblemSize} shape="circle" />
       </Animated.View>
-      <Text
-        variant={
-          headline.length > MAX_LARGE_AMOUNT_LENGTH ? 'subtitle' : 'title'
-        }
+      <AmountText
+        variant="title"
         color={isStruckThrough ? 'textSecondary' : 'textPrimary'}
         align="center"
         style={[styles.headline, isStruckThrough && styles.struckThrough]}>
         {headline}
-      </Text>
-      {fiatText !== null && <Text color="textSecondary">{fiatText}</Text>}
+      </AmountText>
+      {fiatText !== null && (
+        <AmountText color="textSecondary">{fiatText}</AmountText>
+      )}
     </View>
   );
 }

@@ -1,13 +1,12 @@
 import Clock from 'lucide-react-native/icons/clock';
 
 import {Notice} from '@app/components/ui/notice';
-import {formatExactAmount} from '@app/core/amount-format';
+import {formatTokenAmount} from '@app/core/amount-format';
 import {
   type HistoryEntry,
   isSpenderTransfer,
   isUnlimitedAllowance,
 } from '@app/core/history/history-entry';
-import {formatEntryAmount} from '@app/i18n/history-entry-text';
 import {t} from '@app/i18n/i18n';
 
 interface TransactionNoticeProps {
@@ -51,7 +50,7 @@ export function TransactionNotice({entry, isOverdue}: TransactionNoticeProps) {
       isUnlimitedAllowance(operation.amountBaseUnits) || entry.token === null
         ? t('history.notices.approval.unlimitedText')
         : t('history.notices.approval.text', {
-            amount: formatEntryAmount(entry, formatExactAmount),
+            amount: formatTokenAmount(operation.amountBaseUnits, entry.token),
           });
     return (
       <Notice

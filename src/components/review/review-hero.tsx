@@ -3,14 +3,13 @@ import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '@app/theme/metrics';
 
+import {AmountText} from '../ui/amount-text';
 import {Text} from '../ui/text';
 import {useIsCompactHeight} from '../ui/use-is-compact-height';
 
-const MAX_LARGE_TITLE_LENGTH = 22;
-
 interface ReviewHeroProps {
   renderIcon: (size: number) => ReactNode;
-  /** It wraps and is never cut off, because it holds the exact amount. */
+  /** The exact amount, which is never cut off. */
   title: string;
   subtitle?: string | null;
   /** A `Badge`, for example. */
@@ -28,13 +27,9 @@ export function ReviewHero({
   return (
     <View style={styles.hero}>
       <View style={styles.icon}>{renderIcon(iconSize)}</View>
-      <Text
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title'}
-        weight="bold"
-        align="center"
-        style={styles.title}>
+      <AmountText variant="title" align="center" style={styles.title}>
         {title}
-      </Text>
+      </AmountText>
       {subtitle ? (
         <Text color="textSecondary" align="center">
           {subtitle}

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import {Avatar} from '@app/components/ui/avatar';
 import {Icon} from '@app/components/ui/icon';
-import {RADII, SIZES} from '@app/theme/metrics';
+import {SIZES, getTileRadius} from '@app/theme/metrics';
 import {createThemedStyles} from '@app/theme/themed-styles';
 
 interface AddressAvatarProps {
@@ -23,7 +23,15 @@ export function AddressAvatar({
     return <Avatar name={label} colorSeed={address} size={size} />;
   }
   return (
-    <View style={[styles.tile, {width: size, height: size}]}>
+    <View
+      style={[
+        styles.tile,
+        {
+          width: size,
+          height: size,
+          borderRadius: getTileRadius(size, 'square'),
+        },
+      ]}>
       <Icon icon={UserRound} size={size / 2} />
     </View>
   );
@@ -33,7 +41,6 @@ const useStyles = createThemedStyles(colors => ({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADII.tile,
     backgroundColor: colors.track,
   },
 }));

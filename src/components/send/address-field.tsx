@@ -7,9 +7,6 @@ import {IconButton} from '@app/components/ui/icon-button';
 import {TextField} from '@app/components/ui/text-field';
 import {t} from '@app/i18n/i18n';
 
-/** A search for a name stays on one line. */
-const MAX_SINGLE_LINE_LENGTH = 14;
-
 interface AddressFieldProps {
   label: string;
   placeholder: string;
@@ -69,7 +66,6 @@ export function AddressField({
       onSubmitEditing={() => onSubmit()}
       multiline
       maxFontSizeMultiplier={1.3}
-      numberOfLines={text.length <= MAX_SINGLE_LINE_LENGTH ? 1 : undefined}
       submitBehavior="blurAndSubmit"
       enterKeyHint="done"
       autoCapitalize="none"

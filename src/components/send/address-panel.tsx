@@ -10,6 +10,8 @@ import {SPACING} from '@app/theme/metrics';
 
 import {AddressAvatar} from './address-avatar';
 
+const AVATAR_SIZE = 32;
+
 interface AddressPanelProps {
   address: string;
   entry: LabeledAddress | undefined;
@@ -19,25 +21,26 @@ interface AddressPanelProps {
 export function AddressPanel({address, entry}: AddressPanelProps) {
   return (
     <Panel style={styles.panel}>
-      <AddressAvatar address={address} label={entry?.label} />
-      <View style={styles.labels}>
-        <View style={styles.titleLine}>
-          <Text weight="semibold" style={styles.title}>
-            {entry?.label ?? t('send.recipient.confirmTitle')}
-          </Text>
-          {entry?.kind === 'own' && (
-            <Badge label={t('send.recipient.ownAddressBadge')} tone="success" />
-          )}
-        </View>
-        <AddressText address={address} color="textSecondary" />
+      <View style={styles.titleLine}>
+        <AddressAvatar
+          address={address}
+          label={entry?.label}
+          size={AVATAR_SIZE}
+        />
+        <Text weight="semibold" style={styles.title}>
+          {entry?.label ?? t('send.recipient.confirmTitle')}
+        </Text>
+        {entry?.kind === 'own' && (
+          <Badge label={t('send.recipient.ownAddressBadge')} tone="success" />
+        )}
       </View>
+      <AddressText address={address} />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  labels: {flex: 1, gap: 2},
+  panel: {gap: SPACING.sm},
   titleLine: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  title: {flexShrink: 1},
+  title: {flexShrink: 1, minWidth: 0},
 });

@@ -1,18 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
-import {Text} from '@app/components/ui/text';
+import {AmountText} from '@app/components/ui/amount-text';
 import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
 import {useIsLargeText} from '@app/components/ui/use-is-large-text';
 import {groupDigits} from '@app/core/amount-format';
 import {t} from '@app/i18n/i18n';
-import {SPACING} from '@app/theme/metrics';
 import {TEXT_VARIANTS} from '@app/theme/typography';
-
-/** The advance of Inter Bold's widest digit, as a share of the font size. */
-const DIGIT_WIDTH_RATIO = 0.68;
-/** Below this size the amount wraps instead of shrinking. */
-const MIN_FONT_SIZE = 20;
 
 interface AmountDisplayProps {
   text: string;
@@ -21,34 +14,22 @@ interface AmountDisplayProps {
 
 /** The amount being typed. It shrinks to fit the width, and never drops a digit. */
 export function AmountDisplay({text, symbol}: AmountDisplayProps) {
-  const width = useSafeAreaFrame().width - 2 * SPACING.gutter;
   const isLargeText = useIsLargeText();
   const variant =
     useIsCompactHeight() && !isLargeText ? 'balance' : 'amountEntry';
-  const fullSize = TEXT_VARIANTS[variant].style;
+  const {lineHeight} = TEXT_VARIANTS[variant].style;
   const amount = groupDigits(text || '0');
-  const fontSize = Math.min(
-    fullSize.fontSize,
-    Math.max(MIN_FONT_SIZE, width / (amount.length * DIGIT_WIDTH_RATIO)),
-  );
-  const scale = fontSize / fullSize.fontSize;
-  const textStyle = {
-    fontSize,
-    lineHeight: fullSize.lineHeight * scale,
-    letterSpacing: fullSize.letterSpacing * scale,
-  };
   return (
-    <View style={[styles.frame, {minHeight: fullSize.lineHeight}]}>
-      <Text
+    <View style={[styles.frame, {minHeight: lineHeight}]}>
+      <AmountText
         variant={variant}
         color={text === '' ? 'textSecondary' : 'textPrimary'}
         align="center"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         role="status"
-        aria-label={t('send.amount.value', {amount, symbol})}
-        style={textStyle}>
+        aria-label={t('send.amount.value', {amount, symbol})}>
         {amount}
-      </Text>
+      </AmountText>
     </View>
   );
 }

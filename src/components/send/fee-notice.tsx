@@ -9,6 +9,7 @@ import type {Token} from '@app/core/tokens/token';
 import type {FeeEstimate} from '@app/core/transaction/fee';
 import {type IntentIssue, isMissingTrxIssue} from '@app/core/transaction/issue';
 import {getChainErrorMessage} from '@app/i18n/chain-error-message';
+import {describeNetworkFee} from '@app/i18n/fee-text';
 import {t} from '@app/i18n/i18n';
 import {describeIntentIssue} from '@app/i18n/intent-issue-text';
 
@@ -77,12 +78,11 @@ export function FeeNotice({
         : t('send.fee.coveredByBandwidth');
     return <Notice tone="success" icon={Zap} text={text} />;
   }
-  const fee = formatTrx(estimate.totalFeeSun);
-  const title =
-    fiatText === null
-      ? t('send.fee.total', {fee})
-      : t('send.fee.totalWithFiat', {fee, fiat: fiatText});
   return (
-    <Notice icon={Flame} title={title} text={describeExtraFees(estimate)} />
+    <Notice
+      icon={Flame}
+      title={describeNetworkFee(estimate.totalFeeSun, fiatText)}
+      text={describeExtraFees(estimate)}
+    />
   );
 }

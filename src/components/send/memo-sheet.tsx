@@ -1,5 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '@app/components/ui/button';
 import {Notice} from '@app/components/ui/notice';
@@ -52,6 +53,7 @@ function MemoField({memo, feeSun, onChange}: MemoFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       multiline
+      style={styles.input}
     />
   );
 }
@@ -79,3 +81,6 @@ export function MemoSheet({isVisible, onClose, ...fieldProps}: MemoSheetProps) {
     </Sheet>
   );
 }
+
+// The field grows to eight lines and then scrolls, so that its error stays near.
+const styles = StyleSheet.create({input: {maxHeight: 208}});

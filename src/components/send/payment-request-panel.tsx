@@ -2,6 +2,7 @@ import {DetailRow} from '@app/components/ui/detail-row';
 import {Panel} from '@app/components/ui/panel';
 import {SectionHeader} from '@app/components/ui/section-header';
 import {formatExactAmount, groupDigits} from '@app/core/amount-format';
+import {allowWrappingIfLong} from '@app/core/amount-layout';
 import type {PaymentRequest} from '@app/core/payment-request';
 import {sanitizeDisplayText} from '@app/core/text/invisible-characters';
 import type {Token} from '@app/core/tokens/token';
@@ -29,7 +30,10 @@ export function PaymentRequestPanel({
         value={token?.symbol ?? t('send.request.assetUnnamed')}
       />
       {amount !== '' && (
-        <DetailRow label={t('send.request.amount')} value={amount} />
+        <DetailRow
+          label={t('send.request.amount')}
+          value={allowWrappingIfLong(amount)}
+        />
       )}
       {memo !== undefined && (
         <DetailRow

@@ -19,6 +19,7 @@ interface AmountTextProps extends ComponentProps<typeof Text> {
   children: string;
   /** The points between the page's gutters that the amount cannot use. */
   reservedWidth?: number;
+  maxFontSizeMultiplier?: number;
 }
 
 /**
@@ -29,13 +30,14 @@ export function AmountText({
   children,
   reservedWidth = 0,
   variant = 'body',
+  maxFontSizeMultiplier = TEXT_VARIANTS[variant].maxFontScale,
   style,
   ...textProps
 }: AmountTextProps) {
   const {useFontScale} = useNativeUi();
-  const {style: baseStyle, maxFontScale} = TEXT_VARIANTS[variant];
+  const baseStyle = TEXT_VARIANTS[variant].style;
   const fullFontSize =
-    baseStyle.fontSize * Math.min(useFontScale(), maxFontScale);
+    baseStyle.fontSize * Math.min(useFontScale(), maxFontSizeMultiplier);
   const minFontSize = useIsLargeText()
     ? MIN_LARGE_TEXT_FONT_SIZE
     : MIN_FONT_SIZE;

@@ -37,13 +37,15 @@ export function DetailRow({
           {label}
         </Text>
         <View style={[styles.valueLine, !isLargeText && styles.endAligned]}>
-          <Text
-            weight={isEmphasized ? 'bold' : 'medium'}
-            color={valueColor}
-            align={isLargeText ? 'left' : 'right'}
-            style={styles.value}>
-            {value}
-          </Text>
+          {value !== undefined && (
+            <Text
+              weight={isEmphasized ? 'bold' : 'medium'}
+              color={valueColor}
+              align={isLargeText ? 'left' : 'right'}
+              style={styles.value}>
+              {value}
+            </Text>
+          )}
           {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         </View>
       </View>

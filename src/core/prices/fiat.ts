@@ -1,6 +1,7 @@
 import Decimal from 'decimal.js';
 
 import {MINUS_SIGN, groupDigits} from '@app/core/amount-format';
+import {allowWrappingIfLong} from '@app/core/amount-layout';
 
 import type {FiatCurrency} from './price';
 
@@ -8,6 +9,7 @@ import type {FiatCurrency} from './price';
 const FiatDecimal = Decimal.clone({precision: 60});
 
 const PRICE_SIGNIFICANT_DIGIT_COUNT = 4;
+const MIN_PRICE_DECIMALS = 2;
 const COMPACT_SIGNIFICANT_DIGIT_COUNT = 3;
 
 const CURRENCY_FORMATS: Record<FiatCurrency, {sign: string; decimals: number}> =
@@ -74,7 +76,9 @@ function formatMagnitude(
   currency: FiatCurrency,
   decimals: number,
 ): string {
-  return getCurrencySign(currency) + groupDigits(value.abs().toFixed(decimals));
+  return allowWrappingIfLong(
+    getCurrencySign(currency) + groupDigits(value.abs().toFixed(decimals)),
+  );
 }
 
 function getSignText(value: Decimal): string {
@@ -103,15 +107,12 @@ export function formatSignedFiat(
   return getSignText(value) + formatFiat(value.abs(), currency);
 }
 
-/** Four significant digits, and at least the currency's decimals: `$1.00`, `$0.3341`, `¥52.62`. */
+/** Four significant digits, and at least two decimals in every currency: `$1.00`, `$0.3341`, `¥157.50`. */
 export function formatPrice(price: Decimal, currency: FiatCurrency): string {
   const significantDecimals = price
     .toSignificantDigits(PRICE_SIGNIFICANT_DIGIT_COUNT)
     .decimalPlaces();
-  const decimals = Math.max(
-    significantDecimals,
-    CURRENCY_FORMATS[currency].decimals,
-  );
+  const decimals = Math.max(significantDecimals, MIN_PRICE_DECIMALS);
   return formatMagnitude(price, currency, decimals);
 }
 
@@ -123,7 +124,7 @@ export function formatPriceChange(
 ): string {
   const decimals = Math.max(
     PRICE_SIGNIFICANT_DIGIT_COUNT - 1 - price.e,
-    CURRENCY_FORMATS[currency].decimals,
+    MIN_PRICE_DECIMALS,
   );
   const roundedAmount = amount.toDecimalPlaces(decimals);
   return getSignText(roundedAmount) + formatPrice(roundedAmount, currency);

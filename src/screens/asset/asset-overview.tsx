@@ -3,19 +3,17 @@ import {StyleSheet, View} from 'react-native';
 
 import {FigureTile} from '@app/components/asset/figure-tile';
 import {UnpricedHeadline} from '@app/components/asset/unpriced-headline';
+import {PermissionNotice} from '@app/components/checks/permission-notice';
 import {TokenWarning} from '@app/components/tokens/token-warning';
-import {DetailRow} from '@app/components/ui/detail-row';
 import {Notice} from '@app/components/ui/notice';
-import {Panel} from '@app/components/ui/panel';
 import {Text} from '@app/components/ui/text';
 import {formatTokenAmount} from '@app/core/amount-format';
-import {getTotalStakedSun, sumUnstakes} from '@app/core/chain/account';
 import {MAINNET_ID} from '@app/core/chain/network';
 import {findPricedToken} from '@app/core/prices/price-feeds';
 import {TRX} from '@app/core/tokens/token';
 import type {ClassifiedToken} from '@app/core/tokens/token-classification';
-import {useAccount} from '@app/hooks/use-account';
 import {useIsOnline} from '@app/hooks/use-is-online';
+import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {
   type Portfolio,
   type PortfolioQuery,
@@ -33,6 +31,12 @@ import {TokenContract} from '@app/screens/tokens/token-contract';
 import {SPACING} from '@app/theme/metrics';
 
 import {AssetPrice, MarketCapTile} from './asset-market';
+import {TrxBreakdown} from './trx-breakdown';
+
+interface AssetOverviewProps {
+  token: ClassifiedToken;
+  portfolio: PortfolioQuery;
+}
 
 /** Returns `undefined` while the balance is not known. */
 function getAmountBaseUnits(
@@ -69,44 +73,13 @@ function BalanceNotice({token, portfolio}: AssetOverviewProps) {
   return <StaleDataNotice query={{error, updatedTimeMs}} onRetry={refetch} />;
 }
 
-const TrxBreakdown = observer(
-  ({formatAmount}: {formatAmount: (amountSun: bigint) => string}) => {
-    const {data: account} = useAccount(useSelectedAddress().base58, {
-      isCacheOnly: true,
-    });
-    if (!account) {
-      return null;
-    }
-    return (
-      <Panel padding="rows">
-        <DetailRow
-          label={t('asset.available')}
-          value={formatAmount(account.balanceSun)}
-        />
-        <DetailRow
-          label={t('asset.staked')}
-          value={formatAmount(getTotalStakedSun(account))}
-        />
-        <DetailRow
-          label={t('asset.unfreezing')}
-          value={formatAmount(sumUnstakes(account.unstakes))}
-        />
-      </Panel>
-    );
-  },
-);
-
-interface AssetOverviewProps {
-  token: ClassifiedToken;
-  portfolio: PortfolioQuery;
-}
-
 /** Everything above the asset's history. */
 export const AssetOverview = observer(
   ({token, portfolio}: AssetOverviewProps) => {
     const {clock} = useServices();
     const {network, settings} = useStores();
     const isOnline = useIsOnline();
+    const permissions = usePermissionCheck(useSelectedAddress().base58);
     const {data, fiat, error} = portfolio;
     const {areBalancesHidden} = settings.values;
     const isPriced = findPricedToken(network.networkId, token.id) !== undefined;
@@ -127,6 +100,7 @@ export const AssetOverview = observer(
 
     return (
       <View style={styles.overview}>
+        {!permissions.canSend && <PermissionNotice check={permissions} />}
         <BalanceNotice token={token} portfolio={portfolio} />
         {isPriced ? (
           <>

@@ -4,6 +4,7 @@ import {
   type FakeEnvironment,
   createFakeEnvironment,
 } from '@dev/fakes/fake-services';
+import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
 import {applyScenarios} from '@dev/scenarios/scenarios';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {pressButton, renderUnlockedApp} from '@test/support/render-app';
@@ -26,6 +27,14 @@ test('the TRX balance includes the stake', async () => {
   await openAsset(/^TRX/);
 
   expect(await screen.findByText('1,250.00 TRX')).toBeOnTheScreen();
+});
+
+test('a TRX balance with no stake has no breakdown', async () => {
+  await openAsset(/^TRX/);
+
+  await screen.findByText('1,000.00 TRX');
+
+  expect(screen.queryByText('Unfreezing')).toBeNull();
 });
 
 test('the market cap of a token is its supply times its price', async () => {
@@ -71,4 +80,15 @@ test('Send is disabled offline', async () => {
   act(() => environment.device.connectivity.setValue(false));
 
   expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
+});
+
+test('an address that cannot sign says why Send is disabled', async () => {
+  environment.node.setControllingKey(TEST_ADDRESS, DEMO_ADDRESSES.attacker);
+
+  await openAsset(/^USDT/);
+
+  await screen.findByText('Your balance');
+  expect(
+    screen.getByText('You can’t move funds from this address'),
+  ).toBeVisible();
 });

@@ -35,6 +35,14 @@ test('shows the amount, the whole address and the fee', async () => {
   expect(screen.getByText('130,285 · 13.0285 TRX')).toBeVisible();
 });
 
+test('repeats the fee beside Confirm with large text', async () => {
+  const {device} = await renderReview();
+
+  act(() => device.fontScale.setValue(2));
+
+  expect(screen.getByText('Network fee 13.0285 TRX ($4.35)')).toBeVisible();
+});
+
 test('Confirm and the passcode pay the recipient and open the transaction', async () => {
   const environment = await renderReview();
 

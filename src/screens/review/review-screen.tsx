@@ -29,7 +29,8 @@ import type {RootScreenProps} from '@app/navigation/root-routes';
 import {NetworkBadge} from '@app/screens/common/network-badge';
 
 import {IntentSummary} from './intent-summary';
-import {ReviewHint, ReviewWarnings} from './review-checks';
+import {ReviewHint} from './review-hint';
+import {ReviewWarnings} from './review-warnings';
 import {useReviewChecks} from './use-review-checks';
 import {useReviewNavigation} from './use-review-navigation';
 
@@ -79,6 +80,8 @@ export const ReviewScreen = observer(
       isPayment(intent) && token
         ? formatTokenAmount(getPaymentBaseUnits(intent), token)
         : null;
+    const feeFiatText =
+      estimate && fiat.formatValue(TRX.id, estimate.totalFeeSun);
 
     const confirmReview = (isDuplicateAccepted: boolean) => {
       if (!isConfirmEnabled) {
@@ -138,6 +141,7 @@ export const ReviewScreen = observer(
               isValid={isValid}
               estimate={estimate}
               facts={facts}
+              feeFiatText={feeFiatText}
             />
             <ReviewActions
               biometryType={session.isBiometricsEnabled ? biometryType : null}
@@ -157,12 +161,7 @@ export const ReviewScreen = observer(
           onChangeRecipient={isBusy ? null : changeRecipient}
         />
         <IntentSummary intent={intent} facts={facts} />
-        {estimate && (
-          <FeePanel
-            estimate={estimate}
-            fiatText={fiat.formatValue(TRX.id, estimate.totalFeeSun)}
-          />
-        )}
+        {estimate && <FeePanel estimate={estimate} fiatText={feeFiatText} />}
         {facts === null && error === null && isOnline && (
           <FeePanelSkeleton hasEnergy={intent.type === 'tokenTransfer'} />
         )}

@@ -20,7 +20,7 @@ import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePortfolio} from '@app/hooks/use-portfolio';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useStores} from '@app/hooks/use-stores';
-import {getChainErrorMessage} from '@app/i18n/chain-error-message';
+import {getLoadErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import {SPACING} from '@app/theme/metrics';
 
@@ -83,7 +83,7 @@ export const AssetPicker = observer((props: AssetPickerProps) => {
     return (
       <ErrorState
         title={t('send.asset.loadFailed')}
-        text={isOnline ? getChainErrorMessage(error) : t('send.fee.offline')}
+        text={getLoadErrorMessage(error, isOnline)}
         isRetrying={isOnline && isFetching}
         onRetry={refetch}
       />

@@ -7,7 +7,7 @@ import {Screen} from '@app/components/ui/screen';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {type TokenQuery, useToken} from '@app/hooks/use-token';
-import {getChainErrorMessage} from '@app/i18n/chain-error-message';
+import {getLoadErrorMessage} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import type {SendScreenProps} from '@app/navigation/send-routes';
 import {useOpenReview} from '@app/screens/common/use-open-review';
@@ -22,10 +22,9 @@ function getTokenErrorMessage({token, error}: TokenQuery, isOnline: boolean) {
   if (token === null) {
     return t('send.asset.notAToken');
   }
-  if (!isOnline) {
-    return t('send.fee.offline');
-  }
-  return error && getChainErrorMessage(error);
+  return isOnline && error === null
+    ? null
+    : getLoadErrorMessage(error, isOnline);
 }
 
 /** No amount is entered until the token's own contract has supplied its decimals. */

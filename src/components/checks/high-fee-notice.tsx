@@ -1,11 +1,9 @@
-import Clock from 'lucide-react-native/icons/clock';
 import Flame from 'lucide-react-native/icons/flame';
 
 import {formatInteger, formatTrx} from '@app/core/amount-format';
 import type {FeeEstimate} from '@app/core/transaction/fee';
 import type {HighFeeCause} from '@app/core/transaction/fee-checks';
 import {t} from '@app/i18n/i18n';
-import {formatDeadline} from '@app/i18n/time-format';
 
 import {Checkbox} from '../ui/checkbox';
 import {Notice} from '../ui/notice';
@@ -40,14 +38,5 @@ export function HighFeeNotice({
         onChange={onChange}
       />
     </Notice>
-  );
-}
-
-export function FreeLaterNotice({freeTimeMs}: {freeTimeMs: number}) {
-  return (
-    <Notice
-      icon={Clock}
-      text={t('checks.freeLater', {time: formatDeadline(freeTimeMs)})}
-    />
   );
 }

@@ -1,26 +1,20 @@
-import type {TrackedTransaction} from '@app/core/transaction/tracked-transaction';
 import type {NetworkConfig} from '@app/services/chain/network-config';
 import {FakeDevice} from '@dev/fakes/fake-device';
 import {createFakeDeviceServices} from '@dev/fakes/fake-device-services';
 import {seedWallet} from '@dev/seed-wallet';
 import {TEST_ADDRESS} from '@dev/test-credentials';
+import {createTrackedTransaction} from '@test/support/history-harness';
 import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {failWrite} from '@test/support/security-stores';
 import {createStubChainClient} from '@test/support/stub-chain-client';
 
 import {type Stores, loadStores} from './stores';
 
-const PENDING_TRANSACTION: TrackedTransaction = {
+const PENDING_TRANSACTION = createTrackedTransaction({
   txId: 'a',
-  networkId: 'mainnet',
   intent: {type: 'claim', ownerAddress: TEST_ADDRESS},
-  signedHex: '00',
-  createdTimeMs: 0,
-  expirationTimeMs: 60_000,
-  estimatedFeeSun: 0n,
-  remainingBalances: {},
   outcome: {status: 'pending', receipt: null},
-};
+});
 
 const EXPECTED_USER_DATA = {
   walletNames: ['Main wallet'],

@@ -4,13 +4,12 @@ import {TEST_ADDRESS} from '@dev/test-credentials';
 import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
   createUsdtTransfer,
-  installFakeTimers,
-  launchTransactionModels,
+  setUpTransactionModels,
 } from '@test/support/transaction-harness';
 
 import {readBlacklistStatus} from './token-contract';
 
-beforeEach(() => installFakeTimers());
+const models = setUpTransactionModels();
 
 test.each([
   {listedAddress: TEST_ADDRESS, expectedCode: 'senderBlacklisted'},
@@ -18,7 +17,7 @@ test.each([
 ])(
   'fault 16: a listed party gives the issue $expectedCode',
   async ({listedAddress, expectedCode}) => {
-    const {node, network, fetchFacts} = await launchTransactionModels();
+    const {node, network, fetchFacts} = models;
     const intent = createUsdtTransfer();
     node.getToken(USDT.id).blacklist.add(listedAddress);
 
@@ -32,7 +31,7 @@ test.each([
 );
 
 test('a reverted isBlackListed call is not read as unlisted', async () => {
-  const {node, network} = await launchTransactionModels();
+  const {node, network} = models;
   node.addToken({...USDT, hasBlacklist: false});
 
   await expect(

@@ -2,13 +2,12 @@ import {USDT} from '@dev/node/default-tokens';
 import {
   createTrxTransfer,
   createUsdtTransfer,
-  installFakeTimers,
-  launchTransactionModels,
+  setUpTransactionModels,
 } from '@test/support/transaction-harness';
 
 import {fetchSenderFacts, getSenderFactsKey} from './transaction-facts';
 
-beforeEach(() => installFakeTimers());
+const models = setUpTransactionModels();
 
 test.each([
   {intent: createTrxTransfer(), expectedCount: 2},
@@ -16,7 +15,7 @@ test.each([
 ])(
   '$intent.type takes $expectedCount requests in one round trip',
   async ({intent, expectedCount}) => {
-    const {node, network} = await launchTransactionModels();
+    const {node, network} = models;
     node.faults.latencyMs = 100;
     const startTimeMs = Date.now();
 
@@ -36,7 +35,7 @@ test('a new TRX amount needs no new facts', () => {
 });
 
 test('an empty balanceOf result is not a balance of 0', async () => {
-  const {node, network} = await launchTransactionModels();
+  const {node, network} = models;
   node.registerContract(USDT.id, () => ({
     status: 'succeeded',
     returnDataHex: '',

@@ -94,6 +94,8 @@ export function useHistory(
     queryFn: async () => {
       void transactionTracker.checkPendingTransactions();
       await addressHistory.refreshHistory(reader);
+      // A first load keeps the rows of a lagging node, and the screen must say why they are pending.
+      chainClient.assertSolidBlockRecent();
       return null;
     },
     enabled: !isCacheOnly,

@@ -91,7 +91,7 @@ test('stake, vote, claim, delegate, undelegate, unstake and withdraw add up', as
       .filter({visible: true})
       .first()
       .innerText();
-    const reward = new Decimal(rewardText.replace(' TRX', ''));
+    const reward = new Decimal(rewardText.replace(/\sTRX$/, ''));
     // 200 TRX at about 3% a year
     expect(reward.toNumber()).toBeCloseTo(0.16, 1);
     await confirmReview(page);

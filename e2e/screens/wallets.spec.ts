@@ -42,6 +42,12 @@ test('renaming', async ({page}) => {
 test('hard content', async ({page}) => {
   await openWallets(page, 'hard-content');
   await captureScreen(page, 'wallets-hard-content');
+  await pressButton(page, /^Options for Wolfe/);
+  await pressButton(page, 'Delete wallet');
+  await captureScreen(page, 'wallets-hard-content-delete');
+  await page.getByRole('checkbox').click();
+  await pressButton(page, 'Delete wallet');
+  await captureScreen(page, 'wallets-hard-content-prompt');
 });
 
 test('50 wallets', async ({page}) => {

@@ -78,7 +78,8 @@ export function PasscodePad({
           <Text
             variant={isCompact ? 'secondary' : 'body'}
             color="textSecondary"
-            align="center">
+            align="center"
+            style={styles.description}>
             {description}
           </Text>
         ) : null}
@@ -133,6 +134,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   emblem: {marginBottom: SPACING.md},
+  description: {alignSelf: 'stretch'},
   // Two lines are reserved, so that a message does not move the dots.
   status: {minHeight: 42, maxWidth: 320, gap: 2},
 });

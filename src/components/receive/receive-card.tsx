@@ -64,7 +64,12 @@ export function ReceiveCard({colorIndex, name, address}: ReceiveCardProps) {
         </View>
       )}
       <View style={styles.labels}>
-        <Text variant="heading" color="onCard" align="center">
+        <Text
+          variant="heading"
+          color="onCard"
+          align="center"
+          numberOfLines={2}
+          style={styles.fullWidth}>
           {name}
         </Text>
         {address === null ? (
@@ -75,7 +80,7 @@ export function ReceiveCard({colorIndex, name, address}: ReceiveCardProps) {
             color="onCard"
             align="center"
             selectable
-            style={[styles.address, {fontSize}]}>
+            style={[styles.fullWidth, {fontSize}]}>
             {address}
           </Text>
         )}
@@ -93,5 +98,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   codeTile: {borderRadius: RADII.panel, backgroundColor: colors.qrBackground},
   labels: {alignSelf: 'stretch', alignItems: 'center', gap: SPACING.xs},
-  address: {alignSelf: 'stretch'},
+  fullWidth: {alignSelf: 'stretch'},
 }));

@@ -136,6 +136,6 @@ const styles = StyleSheet.create({
   fullLine: {flexBasis: '100%'},
   wrapped: {flexWrap: 'wrap'},
   titleLine: {flexDirection: 'row', alignItems: 'center', columnGap: 6},
-  title: {flexShrink: 1},
+  title: {flexShrink: 1, textAlign: 'left'},
   values: {gap: 1, maxWidth: '100%'},
 });

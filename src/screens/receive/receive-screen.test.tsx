@@ -49,7 +49,8 @@ test('fault 15: a never-activated address is shown, with the explanation that on
   ).toBeOnTheScreen();
 });
 
-test('a stored address that the account key does not derive is not shown', async () => {
+/** Replaces the stored address with one that the account key does not derive. */
+async function openMismatchedAddress() {
   const environment = createFakeEnvironment();
   await applyScenarios(environment, 'empty-wallet');
   const {items} = environment.device.storage;
@@ -58,13 +59,24 @@ test('a stored address that the account key does not derive is not shown', async
     items.get('user/wallets')!.replace(TEST_ADDRESS, DEMO_ADDRESSES.stranger),
   );
   await renderUnlockedApp(environment);
-
   await pressButton('Receive');
+}
+
+test('a stored address that the account key does not derive is not shown', async () => {
+  await openMismatchedAddress();
 
   expect(
     await screen.findByText('This address isn’t safe to use'),
   ).toBeOnTheScreen();
   expect(screen.queryByText(DEMO_ADDRESSES.stranger)).toBeNull();
+});
+
+test('a mismatched address leads to Wallets', async () => {
+  await openMismatchedAddress();
+
+  await pressButton('Open Wallets');
+
+  expect(screen.getByRole('heading', {name: 'Wallets'})).toBeOnTheScreen();
 });
 
 test('Retry shows the address once the keystore is readable again', async () => {

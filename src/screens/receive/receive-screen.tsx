@@ -52,7 +52,16 @@ export const ReceiveScreen = observer(
     );
     if (status === 'mismatch' || status === 'unreadable') {
       return (
-        <Screen header={header}>
+        <Screen
+          header={header}
+          footer={
+            status === 'mismatch' && (
+              <Button
+                label={t('receive.mismatch.action')}
+                onPress={() => navigation.replace('Wallets')}
+              />
+            )
+          }>
           <ErrorState
             icon={ShieldAlert}
             title={t(`receive.${status}.title`)}

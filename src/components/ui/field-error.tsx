@@ -25,5 +25,5 @@ export function FieldError({message}: {message: string}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 6},
-  text: {flexShrink: 1},
+  text: {flexShrink: 1, minWidth: 0},
 });

@@ -174,7 +174,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.sm,
   },
-  title: {flex: 1, paddingVertical: 7},
+  title: {flex: 1, minWidth: 0, paddingVertical: 7},
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.gutter,

@@ -87,5 +87,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.raisedSurface,
     boxShadow: `0 4px 20px ${colors.shadow}`,
   },
-  message: {flexShrink: 1},
+  message: {flexShrink: 1, minWidth: 0},
 }));

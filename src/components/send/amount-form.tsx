@@ -14,7 +14,7 @@ import {useIsLargeText} from '@app/components/ui/use-is-large-text';
 import {useToast} from '@app/components/ui/use-toast';
 import {parseAmount} from '@app/core/amount';
 import {formatPlainAmount} from '@app/core/amount-format';
-import {appendAmountCharacter} from '@app/core/amount-text';
+import {appendAmountCharacter} from '@app/core/amount-keypad';
 import type {Token} from '@app/core/tokens/token';
 import {getAmountErrorMessage} from '@app/i18n/amount-error-message';
 import {t} from '@app/i18n/i18n';

@@ -1,4 +1,4 @@
-import {appendAmountCharacter} from './amount-text';
+import {appendAmountCharacter} from './amount-keypad';
 
 test.each([
   ['', '5', '5'],

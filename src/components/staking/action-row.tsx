@@ -25,7 +25,9 @@ export function ActionRow({title, subtitle, icon, button}: ActionRowProps) {
         <Text variant="secondary" color="textSecondary">
           {subtitle}
         </Text>
-        {isLargeText && button}
+        {isLargeText && button ? (
+          <View style={styles.stackedButton}>{button}</View>
+        ) : null}
       </View>
       {!isLargeText && button}
       {icon}
@@ -42,4 +44,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   labels: {flex: 1, gap: 1},
+  stackedButton: {paddingTop: SPACING.xs},
 });

@@ -160,12 +160,17 @@ const useStyles = createThemedStyles(colors => ({
   rank: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: SIZES.rowTile,
+    minWidth: SIZES.rowTile,
     height: SIZES.rowTile,
     borderRadius: RADII.tile,
     backgroundColor: colors.surface,
   },
-  compactRank: {width: 32, height: 32, borderRadius: RADII.chip},
+  compactRank: {
+    minWidth: 28,
+    height: 28,
+    paddingHorizontal: 2,
+    borderRadius: RADII.chip,
+  },
   labels: {flex: 1, gap: 1},
   figures: {
     flexDirection: 'row',

@@ -23,7 +23,7 @@ export function ReviewedVoteRow({vote, representative}: ReviewedVoteRowProps) {
         <Text weight="semibold" style={styles.name}>
           {representative?.name ?? shortenAddress(vote.address)}
         </Text>
-        <Text weight="semibold" isTabular>
+        <Text weight="semibold" isTabular align="right" style={styles.count}>
           {formatInteger(vote.count)}
         </Text>
       </View>
@@ -37,8 +37,8 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
   name: {maxWidth: '100%'},
+  count: {flexGrow: 1},
 });

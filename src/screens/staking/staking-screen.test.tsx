@@ -124,9 +124,9 @@ test('the unstake review accounts for the vote that rounding frees', async () =>
 
   // 10,000 and 8,000 votes × 16,500 / 18,000 round down to 9,166 and 7,333.
   expect(
-    await screen.findByText('Your votes fall from 18,000 to 16,499'),
+    await screen.findByText('Votes fall from 18,000 to 16,499'),
   ).toBeOnTheScreen();
-  expect(screen.getByText(/leaves you 1 vote to cast again/)).toBeOnTheScreen();
+  expect(screen.getByText(/frees 1 vote to cast again/)).toBeOnTheScreen();
 });
 
 test('the device’s date does not enable Withdraw', async () => {

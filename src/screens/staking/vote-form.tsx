@@ -3,7 +3,7 @@ import {type ReactNode, useMemo, useState} from 'react';
 
 import {VotePowerPanel} from '@app/components/staking/vote-power-panel';
 import {Button} from '@app/components/ui/button';
-import {FieldError} from '@app/components/ui/field-error';
+import {Notice} from '@app/components/ui/notice';
 import {Screen} from '@app/components/ui/screen';
 import {useToast} from '@app/components/ui/use-toast';
 import {maxBigInt} from '@app/core/bigint-math';
@@ -91,8 +91,9 @@ export const VoteForm = observer(
         footer={
           <>
             {excessCount > 0n && (
-              <FieldError
-                message={t('staking.vote.excess', {
+              <Notice
+                tone="error"
+                text={t('staking.vote.excess', {
                   number: formatVoteBalance(excessCount, areBalancesHidden),
                 })}
               />

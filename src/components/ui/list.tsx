@@ -5,7 +5,7 @@ import {useEffect, useMemo, useState} from 'react';
 const SCROLL_ANCHORING = {disabled: true};
 /** In points beyond the screen. `BATCHED_ROW_COUNT` depends on it. */
 const DRAW_DISTANCE = 250;
-const ROWS_PER_FRAME = 3;
+const ROWS_PER_FRAME = 2;
 /** More rows than a screen and FlashList's draw distance hold, so the rest mount only on scrolling. */
 const BATCHED_ROW_COUNT = 24;
 

@@ -3,11 +3,11 @@ import {StyleSheet, View} from 'react-native';
 
 import {PermissionNotice} from '@app/components/checks/permission-notice';
 import {Notice} from '@app/components/ui/notice';
+import type {Wallet, WalletAddress} from '@app/core/keys/wallet';
 import {useAccount} from '@app/hooks/use-account';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import type {PortfolioQuery} from '@app/hooks/use-portfolio';
-import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import {AccountMeters} from '@app/screens/staking/account-meters';
 import {SPACING} from '@app/theme/metrics';
@@ -17,15 +17,17 @@ import {FreshnessNotice} from './freshness-notice';
 import {PendingTransactions} from './pending-transactions';
 
 interface HomeSummaryProps {
-  address: string;
+  /** `undefined` for one render after the wallet is deleted. */
+  wallet: Wallet | undefined;
+  walletAddress: WalletAddress;
   portfolio: PortfolioQuery;
   onRetry: () => void;
 }
 
 /** Everything above Home's asset list. A section with nothing to show renders `null`. */
 export const HomeSummary = observer(
-  ({address, portfolio, onRetry}: HomeSummaryProps) => {
-    const {selectedWallet} = useStores().wallets;
+  ({wallet, walletAddress, portfolio, onRetry}: HomeSummaryProps) => {
+    const address = walletAddress.base58;
     const account = useAccount(address, {isCacheOnly: true}).data;
     const permissions = usePermissionCheck(address);
     const hasTokensOnly =
@@ -44,8 +46,12 @@ export const HomeSummary = observer(
         <View style={styles.sections}>
           <FreshnessNotice portfolio={portfolio} onRetry={onRetry} />
           <View style={styles.fullWidth}>
-            {selectedWallet && (
-              <AddressPager key={selectedWallet.id} wallet={selectedWallet} />
+            {wallet && (
+              <AddressPager
+                key={wallet.id}
+                wallet={wallet}
+                selectedAddressId={walletAddress.id}
+              />
             )}
           </View>
         </View>

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {CounterpartyRow} from '@app/components/insights/counterparty-row';
 import {FlowPanel} from '@app/components/insights/flow-panel';
+import {DeferredContent} from '@app/components/ui/deferred-content';
 import {SectionHeader} from '@app/components/ui/section-header';
 import {Text} from '@app/components/ui/text';
 import type {Insights} from '@app/core/insights/insights';
@@ -65,23 +66,25 @@ export const InsightsReport = observer(
             />
           ))}
         </View>
-        {largestEntries.length > 0 && (
-          <View>
-            <SectionHeader title={t('insights.largest')} />
-            {largestEntries.map(entry => (
-              <HistoryRow
-                key={entry.id}
-                entry={entry}
-                timeText={formatDay(entry.timeMs, nowMs)}
-                fiat={fiat}
-              />
-            ))}
-          </View>
-        )}
-        <FeesRow feesBurnedSun={feesBurnedSun} fiat={fiat} />
-        <Text variant="caption" color="textSecondary">
-          {t('insights.notes.currentPrices')}
-        </Text>
+        <DeferredContent>
+          {largestEntries.length > 0 && (
+            <View>
+              <SectionHeader title={t('insights.largest')} />
+              {largestEntries.map(entry => (
+                <HistoryRow
+                  key={entry.id}
+                  entry={entry}
+                  timeText={formatDay(entry.timeMs, nowMs)}
+                  fiat={fiat}
+                />
+              ))}
+            </View>
+          )}
+          <FeesRow feesBurnedSun={feesBurnedSun} fiat={fiat} />
+          <Text variant="caption" color="textSecondary">
+            {t('insights.notes.currentPrices')}
+          </Text>
+        </DeferredContent>
       </>
     );
   },

@@ -93,12 +93,9 @@ export function CardPager({
     },
   });
 
-  // A page change does not wait for the new neighbour to render.
+  // A page change does not wait for the neighbours to mount or unmount.
   const deferredIndex = useDeferredValue(pageIndex);
-  const indices = Array.from(
-    {length: lastIndex - firstIndex + 1},
-    (_, offset) => firstIndex + offset,
-  ).filter(
+  const indices = Array.from({length: pageCount}, (_, index) => index).filter(
     index => index === pageIndex || Math.abs(index - deferredIndex) <= 1,
   );
   return (

@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {memo} from 'react';
 
 import {TokenIcon} from '@app/components/tokens/token-icon';
 import {Chip} from '@app/components/ui/chip';
@@ -11,7 +12,10 @@ interface TokenChipProps {
   onPress: () => void;
 }
 
-export function TokenChip({token, onPress}: TokenChipProps) {
+export const TokenChip = memo(function TokenChipView({
+  token,
+  onPress,
+}: TokenChipProps) {
   return (
     <Chip
       label={token.symbol}
@@ -21,4 +25,4 @@ export function TokenChip({token, onPress}: TokenChipProps) {
       onPress={onPress}
     />
   );
-}
+});

@@ -1,6 +1,8 @@
 import type {LucideIcon} from 'lucide-react-native';
 import Delete from 'lucide-react-native/icons/delete';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import {t} from '@app/i18n/i18n';
 import type {ColorToken} from '@app/theme/colors';
@@ -51,37 +53,62 @@ export function Keypad({
 }: KeypadProps) {
   const height =
     KEY_HEIGHTS[size][useIsCompactHeight() ? 'compact' : 'standard'];
-  const createDigitKey = (digit: string): KeypadKey => ({
-    label: digit,
-    text: digit,
-    onPress: () => onDigit(digit),
-  });
-  const deleteKey: KeypadKey = {
-    label: t('common.deleteDigit'),
-    icon: Delete,
-    onPress: onDelete,
-    onLongPress: onClear,
-  };
-  const rows = [
-    ...DIGIT_ROWS.map(digits => Array.from(digits, createDigitKey)),
-    [bottomLeftKey, createDigitKey('0'), deleteKey],
-  ];
+  // With a stable handler, the digit keys do not render at each press.
+  const handleDigit = useLatestCallback(onDigit);
+  const renderDigit = (digit: string) => (
+    <DigitKey
+      key={digit}
+      digit={digit}
+      isDisabled={isDisabled}
+      onDigit={handleDigit}
+    />
+  );
   return (
     <View style={styles.keypad}>
-      {rows.map((keys, rowIndex) => (
-        <View key={rowIndex} style={[styles.row, {height}]}>
-          {keys.map((keypadKey, columnIndex) =>
-            keypadKey ? (
-              <Key key={columnIndex} {...keypadKey} isDisabled={isDisabled} />
-            ) : (
-              <View key={columnIndex} style={styles.key} />
-            ),
-          )}
+      {DIGIT_ROWS.map(digits => (
+        <View key={digits} style={[styles.row, {height}]}>
+          {Array.from(digits, renderDigit)}
         </View>
       ))}
+      <View style={[styles.row, {height}]}>
+        {bottomLeftKey ? (
+          <Key {...bottomLeftKey} isDisabled={isDisabled} />
+        ) : (
+          <View style={styles.key} />
+        )}
+        {renderDigit('0')}
+        <Key
+          label={t('common.deleteDigit')}
+          icon={Delete}
+          isDisabled={isDisabled}
+          onPress={onDelete}
+          onLongPress={onClear}
+        />
+      </View>
     </View>
   );
 }
+
+interface DigitKeyProps {
+  digit: string;
+  isDisabled: boolean;
+  onDigit: (digit: string) => void;
+}
+
+const DigitKey = memo(function DigitKeyView({
+  digit,
+  isDisabled,
+  onDigit,
+}: DigitKeyProps) {
+  return (
+    <Key
+      label={digit}
+      text={digit}
+      isDisabled={isDisabled}
+      onPress={() => onDigit(digit)}
+    />
+  );
+});
 
 function Key({
   label,

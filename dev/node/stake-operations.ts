@@ -29,8 +29,14 @@ function scaleVotesToPower({state, owner}: ExecutionContext): void {
     0n,
   );
   if (castSun > powerSun) {
+    // java-tron computes this in doubles.
+    const scaleCount = (count: bigint) =>
+      Math.trunc(
+        ((Number(count) / Number(castSun / SUN_PER_TRX)) * Number(powerSun)) /
+          Number(SUN_PER_TRX),
+      );
     owner.votes = owner.votes
-      .map(vote => ({...vote, count: (vote.count * powerSun) / castSun}))
+      .map(vote => ({...vote, count: BigInt(scaleCount(vote.count))}))
       .filter(vote => vote.count > 0n);
   }
 }

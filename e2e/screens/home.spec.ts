@@ -9,10 +9,11 @@ import {
   openUnlockedPreview,
   pressButton,
   pressKeys,
+  restartApp,
 } from '../support/open-preview';
 
 async function restartApp(page: Page) {
-  await page.evaluate(() => window.preview.restartApp());
+  await restartApp(page);
   await pressKeys(page, TEST_PASSCODE);
 }
 

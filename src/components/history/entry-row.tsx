@@ -26,7 +26,7 @@ import {EntryTile} from './entry-tile';
 import {STATUS_COLORS} from './status-colors';
 
 /** A longer amount gets its own line, so that it does not break between digits. */
-const MAX_INLINE_AMOUNT_LENGTH = 20;
+const MAX_INLINE_AMOUNT_LENGTH = 19;
 const TILE_COLUMN_WIDTH = SIZES.rowTile + SPACING.md;
 
 interface EntryRowProps {

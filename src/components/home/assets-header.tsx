@@ -25,7 +25,10 @@ export function AssetsHeader({
       title={t('home.assets.title')}
       trailing={
         <Touchable onPress={() => onOpenTokens()} style={styles.link}>
-          <Text variant="secondary" color="textSecondary">
+          <Text
+            variant="secondary"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.3}>
             {hiddenCount > 0
               ? t(
                   hasUncheckedTokens

@@ -3,11 +3,9 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {Skeleton} from '@app/components/ui/skeleton';
 import {Text} from '@app/components/ui/text';
+import {computeFittingFontSize} from '@app/core/amount-layout';
 import {SPACING} from '@app/theme/metrics';
 import {TEXT_VARIANTS} from '@app/theme/typography';
-
-/** The mean advance of Inter Bold's digits and separators, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.6;
 
 export interface BalanceText {
   amount: string;
@@ -29,7 +27,7 @@ export function CardBalance({text}: {text: BalanceText | null}) {
   }
   const fontSize = Math.min(
     TEXT_VARIANTS.balance.style.fontSize,
-    availableWidth / (text.amount.length * CHARACTER_WIDTH_RATIO),
+    computeFittingFontSize(text.amount, availableWidth),
   );
   return (
     <View accessible>

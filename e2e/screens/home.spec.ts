@@ -12,7 +12,7 @@ import {
   restartApp,
 } from '../support/open-preview';
 
-async function restartApp(page: Page) {
+async function restartAndUnlock(page: Page) {
   await restartApp(page);
   await pressKeys(page, TEST_PASSCODE);
 }
@@ -42,7 +42,7 @@ test('offline and stale', async ({page}) => {
 
   await applyScenario(page, 'unreachable');
   await applyScenario(page, 'online');
-  await restartApp(page);
+  await restartAndUnlock(page);
   await expect(page.getByText(/Can’t reach.*Updated/)).toBeVisible();
   await captureScreen(page, 'home-stale');
 });
@@ -54,7 +54,7 @@ async function restartWithRecord(page: Page, key: string, data: object) {
       window.preview.environment.device.storage.setItem(item.key, item.text),
     {key, text: JSON.stringify({schemaVersion: 1, data})},
   );
-  await restartApp(page);
+  await restartAndUnlock(page);
 }
 
 test('converted total and testnet', async ({page}) => {

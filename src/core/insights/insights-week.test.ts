@@ -148,8 +148,10 @@ beforeAll(async () => {
   const totals = runToCompletion(
     sumPeriod(await loadEntries(), '7d', endTimeMs),
   );
-  insights = computeInsights(totals, (tokenId, amount) =>
-    computeFiatValue(amount, 6, tokenId === TRX.id ? '0.33' : '1'),
+  insights = runToCompletion(
+    computeInsights(totals, (tokenId, amount) =>
+      computeFiatValue(amount, 6, tokenId === TRX.id ? '0.33' : '1'),
+    ),
   );
 });
 

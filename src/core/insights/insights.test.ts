@@ -34,10 +34,12 @@ async function loadInsights(...transactions: PastTransaction[]) {
   const totals = runToCompletion(
     sumPeriod(await loadEntries(), '24h', Date.now()),
   );
-  return computeInsights(totals, (tokenId, amountBaseUnits) => {
-    const price = PRICES.get(tokenId);
-    return price ? computeFiatValue(amountBaseUnits, 6, price) : null;
-  });
+  return runToCompletion(
+    computeInsights(totals, (tokenId, amountBaseUnits) => {
+      const price = PRICES.get(tokenId);
+      return price ? computeFiatValue(amountBaseUnits, 6, price) : null;
+    }),
+  );
 }
 
 test('fault 20: a forged outgoing transfer is not a flow', async () => {

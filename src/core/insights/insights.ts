@@ -2,18 +2,22 @@ import type Decimal from 'decimal.js';
 
 import type {HistoryEntry} from '@app/core/history/history-entry';
 import {sumFiatValues} from '@app/core/prices/fiat';
+import {
+  type SlicedComputation,
+  forEachInSlices,
+} from '@app/core/sliced-computation';
 import type {ClassifiedToken} from '@app/core/tokens/token-classification';
 
 import type {Flow} from './flow';
 import type {InsightsPeriod} from './period';
-import {
-  type PeriodTotals,
-  RANKING_LENGTH,
-  type TokenAmounts,
-} from './period-totals';
+import type {PeriodTotals, TokenAmounts} from './period-totals';
+import {RANKING_LENGTH, addToRanking} from './ranking';
 
 /** Returns `null` for a token with no price. */
-type ValueGetter = (tokenId: string, amountBaseUnits: bigint) => Decimal | null;
+export type ValueGetter = (
+  tokenId: string,
+  amountBaseUnits: bigint,
+) => Decimal | null;
 
 /** Unpriced flows are left out. */
 export interface FlowValues {
@@ -61,18 +65,21 @@ function listValues(amounts: TokenAmounts, getValue: ValueGetter): Decimal[] {
   );
 }
 
-/** Descending, with `null` last. Equal items keep their order. */
+/** Descending, with `null` last. */
+function compareValues(first: Decimal | null, second: Decimal | null): number {
+  return first && second
+    ? second.comparedTo(first)
+    : Number(first === null) - Number(second === null);
+}
+
+/** Equal items keep their order. */
 function sortByValue<Item>(
   items: readonly Item[],
   getItemValue: (item: Item) => Decimal | null,
 ): Item[] {
   return items
     .map(item => ({item, value: getItemValue(item)}))
-    .sort((first, second) =>
-      first.value && second.value
-        ? second.value.comparedTo(first.value)
-        : Number(first.value === null) - Number(second.value === null),
-    )
+    .sort((first, second) => compareValues(first.value, second.value))
     .map(({item}) => item);
 }
 
@@ -103,24 +110,34 @@ function listBuckets(
     .reverse();
 }
 
-function listTopCounterparties(
+function compareCounterparties(
+  first: Counterparty,
+  second: Counterparty,
+): number {
+  return (
+    compareValues(first.volume, second.volume) ||
+    second.transferCount - first.transferCount
+  );
+}
+
+function* rankCounterparties(
   totals: PeriodTotals,
   getValue: ValueGetter,
-): Counterparty[] {
-  const counterparties = [...totals.counterparties].map(
+): SlicedComputation<Counterparty[]> {
+  const ranking: Counterparty[] = [];
+  yield* forEachInSlices(
+    [...totals.counterparties],
     ([address, {transferCount, amounts}]) => {
       const values = listValues(amounts, getValue);
       const volume = values.length > 0 ? sumFiatValues(values) : null;
-      return {address, transferCount, volume};
+      addToRanking(
+        ranking,
+        {address, transferCount, volume},
+        compareCounterparties,
+      );
     },
   );
-  counterparties.sort(
-    (first, second) => second.transferCount - first.transferCount,
-  );
-  return sortByValue(counterparties, ({volume}) => volume).slice(
-    0,
-    RANKING_LENGTH,
-  );
+  return ranking;
 }
 
 function listLargestEntries(
@@ -138,10 +155,10 @@ function listLargestEntries(
 }
 
 /** Values and ranks `totals` at the prices that `getValue` uses. */
-export function computeInsights(
+export function* computeInsights(
   totals: PeriodTotals,
   getValue: ValueGetter,
-): Insights {
+): SlicedComputation<Insights> {
   const assets = listAssets(totals, getValue);
   const assetValues = assets.flatMap(({values}) => values ?? []);
   return {
@@ -152,7 +169,7 @@ export function computeInsights(
     },
     buckets: listBuckets(totals, getValue),
     assets,
-    topCounterparties: listTopCounterparties(totals, getValue),
+    topCounterparties: yield* rankCounterparties(totals, getValue),
     largestEntries: listLargestEntries(totals, getValue),
     feesBurnedSun: totals.feesBurnedSun,
   };

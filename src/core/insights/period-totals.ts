@@ -11,8 +11,7 @@ import {
   getPeriodStartTimeMs,
   listBucketStartTimesMs,
 } from './period';
-
-export const RANKING_LENGTH = 5;
+import {addToRanking} from './ranking';
 
 /** Base units by token ID. */
 export type TokenAmounts = Map<string, bigint>;
@@ -20,7 +19,7 @@ export type TokenAmounts = Map<string, bigint>;
 interface AssetTotals {
   token: ClassifiedToken;
   baseUnits: Record<Flow['direction'], bigint>;
-  /** The `RANKING_LENGTH` largest amounts, descending. */
+  /** Descending by amount. */
   largestFlows: Flow[];
 }
 
@@ -60,15 +59,9 @@ function addToAsset({assets}: PeriodTotals, flow: Flow) {
   };
   assets.set(token.id, asset);
   asset.baseUnits[direction] += amountBaseUnits;
-
-  const lastFlow = asset.largestFlows[RANKING_LENGTH - 1];
-  if (!lastFlow || amountBaseUnits > lastFlow.amountBaseUnits) {
-    asset.largestFlows = [...asset.largestFlows, flow]
-      .sort((first, second) =>
-        Number(second.amountBaseUnits - first.amountBaseUnits),
-      )
-      .slice(0, RANKING_LENGTH);
-  }
+  addToRanking(asset.largestFlows, flow, (first, second) =>
+    Number(second.amountBaseUnits - first.amountBaseUnits),
+  );
 }
 
 function addToBucket({buckets}: PeriodTotals, flow: Flow) {

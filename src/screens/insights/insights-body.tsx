@@ -1,19 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
-import {useMemo} from 'react';
 
 import {InsightsSkeleton} from '@app/components/insights/insights-skeleton';
 import {EmptyState} from '@app/components/ui/empty-state';
-import {computeInsights} from '@app/core/insights/insights';
 import type {Fiat} from '@app/hooks/use-fiat';
-import type {PeriodSummary} from '@app/hooks/use-period-totals';
+import type {PeriodReport} from '@app/hooks/use-period-report';
 import {t} from '@app/i18n/i18n';
 
 import {FeesRow} from './fees-row';
 import {InsightsReport} from './insights-report';
 
 interface InsightsBodyProps {
-  summary: PeriodSummary;
+  report: PeriodReport;
   fiat: Fiat;
   isLoadingOlder: boolean;
   onShowWeek: () => void;
@@ -21,17 +19,12 @@ interface InsightsBodyProps {
 
 /** The report of a period, or its empty state. */
 export function InsightsBody({
-  summary: {totals, partialStartTimeMs},
+  report: {insights, partialStartTimeMs},
   fiat,
   isLoadingOlder,
   onShowWeek,
 }: InsightsBodyProps) {
   const navigation = useNavigation();
-  const {getValue} = fiat;
-  const insights = useMemo(
-    () => computeInsights(totals, getValue),
-    [getValue, totals],
-  );
   const {period} = insights;
 
   if (insights.assets.length > 0) {

@@ -10,7 +10,7 @@ import {INSIGHTS_PERIODS, type InsightsPeriod} from '@app/core/insights/period';
 import {useFiat} from '@app/hooks/use-fiat';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useIsScreenActive} from '@app/hooks/use-is-screen-active';
-import {usePeriodTotals} from '@app/hooks/use-period-totals';
+import {usePeriodReport} from '@app/hooks/use-period-report';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
 import {NetworkBadge} from '@app/screens/common/network-badge';
@@ -23,11 +23,12 @@ import {InsightsBody} from './insights-body';
 export const InsightsScreen = observer(() => {
   const isOnline = useIsOnline();
   const [period, setPeriod] = useState<InsightsPeriod>('7d');
-  const {summary, hasHistory, resumeLoading, query} = usePeriodTotals(
+  const fiat = useFiat({isCacheOnly: !useIsScreenActive()});
+  const {report, hasHistory, resumeLoading, query} = usePeriodReport(
     useSelectedAddress().base58,
     period,
+    fiat.getValue,
   );
-  const fiat = useFiat({isCacheOnly: !useIsScreenActive()});
 
   function renderBody() {
     if (!hasHistory) {
@@ -39,12 +40,12 @@ export const InsightsScreen = observer(() => {
         />
       );
     }
-    if (summary === undefined || (isOnline && fiat.isLoading)) {
+    if (report === undefined || (isOnline && fiat.isLoading)) {
       return <InsightsSkeleton />;
     }
     return (
       <InsightsBody
-        summary={summary}
+        report={report}
         fiat={fiat}
         isLoadingOlder={isOnline && !query.olderError}
         onShowWeek={() => setPeriod('7d')}
@@ -72,9 +73,9 @@ export const InsightsScreen = observer(() => {
       {query.hasSkippedRows && (
         <Notice tone="warning" text={t('insights.skippedRows')} />
       )}
-      {summary && summary.partialStartTimeMs !== null && (
+      {report && report.partialStartTimeMs !== null && (
         <IncompleteNotice
-          startTimeMs={summary.partialStartTimeMs}
+          startTimeMs={report.partialStartTimeMs}
           hasFailed={query.olderError !== null}
           onRetry={resumeLoading}
         />

@@ -6,6 +6,11 @@ import {
 } from '@app/core/history/entry-builder';
 import {getCoveredTimeMs} from '@app/core/history/index-history';
 import {
+  type Insights,
+  type ValueGetter,
+  computeInsights,
+} from '@app/core/insights/insights';
+import {
   type InsightsPeriod,
   getPeriodStartTimeMs,
 } from '@app/core/insights/period';
@@ -17,10 +22,14 @@ import {useIsOnline} from './use-is-online';
 import {useIsScreenActive} from './use-is-screen-active';
 import {useSlicedComputation} from './use-sliced-computation';
 
-export interface PeriodSummary {
+interface PeriodSummary {
   totals: PeriodTotals;
   /** The time that `totals` go back to, or `null` when they cover the whole period. */
   partialStartTimeMs: number | null;
+}
+
+export interface PeriodReport extends PeriodSummary {
+  insights: Insights;
 }
 
 function* summarizePeriod(
@@ -40,8 +49,24 @@ function* summarizePeriod(
   };
 }
 
+function* createReport(
+  summary: PeriodSummary | undefined,
+  getValue: ValueGetter,
+): SlicedComputation<PeriodReport | undefined> {
+  return (
+    summary && {
+      ...summary,
+      insights: yield* computeInsights(summary.totals, getValue),
+    }
+  );
+}
+
 /** Loads and sums the whole period. It ends at the solid block of the last refresh, whatever the device clock says. */
-export function usePeriodTotals(address: string, period: InsightsPeriod) {
+export function usePeriodReport(
+  address: string,
+  period: InsightsPeriod,
+  getValue: ValueGetter,
+) {
   const isOnline = useIsOnline();
   const isActive = useIsScreenActive();
   const query = useHistory(address, {isCacheOnly: !isActive});
@@ -70,9 +95,12 @@ export function usePeriodTotals(address: string, period: InsightsPeriod) {
   const summary = useSlicedComputation(
     useCallback(() => summarizePeriod(sources, period), [period, sources]),
   );
+  const report = useSlicedComputation(
+    useCallback(() => createReport(summary, getValue), [getValue, summary]),
+  );
 
   return {
-    summary,
+    report,
     hasHistory: history !== null,
     resumeLoading: () => loadOlder(startTimeMs),
     query,

@@ -12,3 +12,12 @@ export function getChainErrorMessage(error: unknown): string {
 export function getLoadErrorMessage(error: unknown, isOnline: boolean): string {
   return isOnline ? getChainErrorMessage(error) : t('common.offlineAdvice');
 }
+
+/** As `getLoadErrorMessage`, but `null` while the data is still loading. */
+export function describeLoadFailure(
+  error: Error | null,
+  isOnline: boolean,
+): string | null {
+  const isLoading = isOnline && error === null;
+  return isLoading ? null : getLoadErrorMessage(error, isOnline);
+}

@@ -1,13 +1,11 @@
-import {useEffect, useRef} from 'react';
+import {useEffect} from 'react';
 import {BackHandler, Platform} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of reaching the navigator. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
   // Subscribing again for each `onBack` would put this handler above a newer one, such as the lock's.
-  const onBackRef = useRef(onBack);
-  useEffect(() => {
-    onBackRef.current = onBack;
-  });
+  const handleBack = useLatestCallback(onBack);
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') {
       return;
@@ -15,10 +13,10 @@ export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
-        onBackRef.current();
+        handleBack();
         return true;
       },
     );
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [handleBack, isEnabled]);
 }

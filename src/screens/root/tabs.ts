@@ -19,7 +19,7 @@ interface Tab {
   TabScreen: ComponentType;
 }
 
-/** In the tab bar's order: home, history, staking, insights, settings. */
+/** In the tab bar's order. */
 export const TABS: readonly Tab[] = [
   {name: 'home', icon: Wallet, TabScreen: HomeScreen},
   {name: 'history', icon: History, TabScreen: HistoryScreen},

@@ -3,8 +3,8 @@ import {observer} from 'mobx-react-lite';
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {TokenBadge} from '@app/components/tokens/token-badge';
 import {TokenIcon} from '@app/components/tokens/token-icon';
-import {Badge} from '@app/components/ui/badge';
 import {EmptyState} from '@app/components/ui/empty-state';
 import {ErrorState} from '@app/components/ui/error-state';
 import {List} from '@app/components/ui/list';
@@ -95,9 +95,7 @@ export const AssetPicker = observer((props: AssetPickerProps) => {
       tile={<TokenIcon token={token} />}
       title={token.symbol}
       titleBadge={
-        token.status !== 'verified' && (
-          <Badge label={t('send.asset.unverified')} tone="warning" />
-        )
+        token.status !== 'verified' && <TokenBadge status={token.status} />
       }
       subtitle={token.name}
       value={formatRoundedAmount(availableBaseUnits, token.decimals)}

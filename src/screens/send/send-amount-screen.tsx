@@ -6,8 +6,8 @@ import {Header} from '@app/components/ui/header';
 import {Screen} from '@app/components/ui/screen';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {useIsOnline} from '@app/hooks/use-is-online';
-import {type TokenQuery, useToken} from '@app/hooks/use-token';
-import {getLoadErrorMessage} from '@app/i18n/chain-error-message';
+import {useToken} from '@app/hooks/use-token';
+import {describeLoadFailure} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import type {SendScreenProps} from '@app/navigation/send-routes';
 import {useOpenReview} from '@app/screens/common/use-open-review';
@@ -17,16 +17,6 @@ import {PaymentForm} from './payment-form';
 
 type Props = SendScreenProps<'SendAmount'>;
 
-/** Returns `null` while the token is loading. */
-function getTokenErrorMessage({token, error}: TokenQuery, isOnline: boolean) {
-  if (token === null) {
-    return t('send.asset.notAToken');
-  }
-  return isOnline && error === null
-    ? null
-    : getLoadErrorMessage(error, isOnline);
-}
-
 /** No amount is entered until the token's own contract has supplied its decimals. */
 export const SendAmountScreen = observer(({navigation, route}: Props) => {
   const {recipientAddress, tokenId} = route.params;
@@ -34,7 +24,10 @@ export const SendAmountScreen = observer(({navigation, route}: Props) => {
   const isOnline = useIsOnline();
   const openReview = useOpenReview();
   const [isChoosingAsset, setIsChoosingAsset] = useState(false);
-  const errorMessage = getTokenErrorMessage(tokenQuery, isOnline);
+  const errorMessage =
+    tokenQuery.token === null
+      ? t('send.asset.notAToken')
+      : describeLoadFailure(tokenQuery.error, isOnline);
 
   return (
     <>

@@ -20,6 +20,7 @@ import {useDelegationCounterparties} from '@app/hooks/use-delegations';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {describeLoadFailure} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
 import {FlowHeader} from '@app/screens/common/flow-header';
@@ -27,7 +28,6 @@ import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 import {SPACING} from '@app/theme/metrics';
 
 import {CounterpartyPanel} from './counterparty-panel';
-import {describeLoadFailure} from './load-failure';
 
 const DIRECTIONS = ['outgoing', 'incoming'] as const;
 type Direction = (typeof DIRECTIONS)[number];

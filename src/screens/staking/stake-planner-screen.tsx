@@ -29,14 +29,13 @@ import {usePlanningResources} from '@app/hooks/use-planning-resources';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {useStores} from '@app/hooks/use-stores';
 import {useUsdtTransferCost} from '@app/hooks/use-usdt-transfer-cost';
+import {describeLoadFailure} from '@app/i18n/chain-error-message';
 import {createCountOptions} from '@app/i18n/count-options';
 import {t} from '@app/i18n/i18n';
 import {formatResourceUnits, formatShortTrx} from '@app/i18n/staking-text';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
 import {FlowHeader} from '@app/screens/common/flow-header';
 import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
-
-import {describeLoadFailure} from './load-failure';
 
 export const StakePlannerScreen = observer(
   ({navigation}: StakingScreenProps<'StakePlanner'>) => {

@@ -18,11 +18,11 @@ import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {usePollingOptions} from '@app/hooks/use-polling-options';
 import {useReward} from '@app/hooks/use-reward';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {describeLoadFailure} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import {NetworkBadge} from '@app/screens/common/network-badge';
 import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 
-import {describeLoadFailure} from './load-failure';
 import {StakingIntroduction} from './staking-introduction';
 import {StakingOverview} from './staking-overview';
 

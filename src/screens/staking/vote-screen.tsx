@@ -12,12 +12,12 @@ import {useIsOnline} from '@app/hooks/use-is-online';
 import {usePermissionCheck} from '@app/hooks/use-permission-check';
 import {useRepresentatives} from '@app/hooks/use-representatives';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
+import {describeLoadFailure} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
 import {FlowHeader} from '@app/screens/common/flow-header';
 import {StaleDataNotice} from '@app/screens/common/stale-data-notice';
 
-import {describeLoadFailure} from './load-failure';
 import {VoteForm} from './vote-form';
 
 export const VoteScreen = observer(

@@ -7,6 +7,7 @@ import {TEST_ADDRESS, TEST_PASSCODE} from '@dev/test-credentials';
 import {expect, test} from '../support/fixtures';
 import {restoreWallet} from '../support/onboarding-steps';
 import {openPreview, pressButton, pressKeys} from '../support/open-preview';
+import {enterRecipient, startSend} from '../support/send-steps';
 
 const {stranger} = DEMO_ADDRESSES;
 
@@ -44,10 +45,8 @@ test('a new user restores a wallet, sends USDT and pays the fee that was shown',
     page.getByRole('button', {name: /^USDT.*500\.00/}),
   ).toBeVisible();
 
-  await pressButton(page, 'Send');
-  await pressButton(page, /^USDT/);
-  await page.getByRole('textbox', {name: 'Recipient'}).fill(stranger);
-  await pressButton(page, 'Continue');
+  await startSend(page, 'USDT');
+  await enterRecipient(page, stranger);
   await pressKeys(page, '250');
   await expect(
     page.getByText(`Network fee ${EXPECTED_FEE_TEXT}`),

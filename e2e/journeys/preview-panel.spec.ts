@@ -1,11 +1,20 @@
+import type {Page} from '@playwright/test';
+
 import {expect, test} from '../support/fixtures';
 import {
+  openLockedPreview,
   openPreview,
   openUnlockedPreview,
   pressButton,
 } from '../support/open-preview';
 
 test.use({viewport: {width: 1280, height: 900}});
+
+function countKeystoreItems(page: Page) {
+  return page.evaluate(
+    () => window.preview.environment.device.keystore.items.size,
+  );
+}
 
 test('the panel funds the selected address', async ({page}) => {
   await openUnlockedPreview(page, 'empty-wallet');
@@ -25,15 +34,20 @@ test('the panel replaces one node fault with the next', async ({page}) => {
   ).toMatchObject({latencyMs: 0, outage: 'unreachable'});
 });
 
-test('a restart keeps the wallet and a reset removes it', async ({page}) => {
-  const countKeystoreItems = () =>
-    page.evaluate(() => window.preview.environment.device.keystore.items.size);
-  await openPreview(page, 'empty-wallet');
+test('a restart keeps the wallet', async ({page}) => {
+  await openLockedPreview(page, 'empty-wallet');
 
   await pressButton(page, 'Restart app');
-  expect(await countKeystoreItems()).toBeGreaterThan(0);
+
+  expect(await countKeystoreItems(page)).toBeGreaterThan(0);
+});
+
+test('a reset removes the wallet', async ({page}) => {
+  await openLockedPreview(page, 'empty-wallet');
+
   await pressButton(page, 'Reset');
-  expect(await countKeystoreItems()).toBe(0);
+
+  expect(await countKeystoreItems(page)).toBe(0);
 });
 
 test('the panel denies the camera', async ({page}) => {

@@ -12,6 +12,7 @@ import {
   pressKeys,
   selectTab,
 } from '../support/open-preview';
+import {enterRecipient} from '../support/send-steps';
 
 async function confirmReview(page: Page) {
   await pressButton(page, 'Confirm');
@@ -102,10 +103,7 @@ test('stake, vote, claim, delegate, undelegate, unstake and withdraw add up', as
 
   await test.step('delegate 100 TRX', async () => {
     await pressButton(page, 'Delegate');
-    await page
-      .getByRole('textbox', {name: 'Recipient'})
-      .fill(DEMO_ADDRESSES.savings);
-    await pressButton(page, 'Continue');
+    await enterRecipient(page, DEMO_ADDRESSES.savings);
     await submitAmount(page, '100');
     await pressButton(page, 'Close');
     await expect(page.getByText('100 TRX out · 0 TRX in')).toBeVisible();

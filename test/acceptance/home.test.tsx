@@ -1,26 +1,27 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {SettingsStore} from '@app/models/settings-store';
 import {createFakeEnvironment} from '@dev/fakes/fake-services';
 import {generateAddress} from '@dev/node/generated-values';
 import {applyScenarios} from '@dev/scenarios/scenarios';
 import {TEST_ADDRESS} from '@dev/test-credentials';
 import {
   advanceTime,
+  pressButton,
   renderScenarios,
   renderUnlockedApp,
+  selectOption,
+  selectTab,
 } from '@test/support/render-app';
 
 // `funded-wallet` holds 1,000 TRX at $0.3341 and 500 USDT at $1: $834.10.
 
-test('acceptance check 7: with EUR selected, Home shows the converted total with a € sign', async () => {
-  const environment = createFakeEnvironment();
-  await applyScenarios(environment, 'funded-wallet');
-  const settings = new SettingsStore(environment.device.storage);
-  await settings.state.load();
-  await settings.updateSettings({currency: 'EUR'});
+test('acceptance check 7: with EUR selected in Settings, Home shows the converted total with a € sign', async () => {
+  await renderScenarios('funded-wallet');
+  await selectTab('Settings');
 
-  await renderUnlockedApp(environment);
+  await pressButton(/^Currency/);
+  await selectOption(/^EUR/);
+  await selectTab('Home');
 
   // 834.10 × 0.88 = 734.008
   expect(await screen.findByText('€734.01')).toBeOnTheScreen();

@@ -43,11 +43,15 @@ export async function loadStores(deviceServices: StoreServices) {
   const vault = new Vault(services);
   const getOwnAddresses = () =>
     new Set(wallets.addresses.map(({base58}) => base58));
-  const wallets: WalletStore = new WalletStore(services, vault, () =>
-    Promise.all([
-      pruneAddressCaches(services.storage, getOwnAddresses()),
-      transactions.pruneSettledTransactions(getOwnAddresses()),
-    ]),
+  const wallets: WalletStore = new WalletStore(
+    services,
+    vault,
+    deletedAddresses =>
+      Promise.all([
+        pruneAddressCaches(services.storage, getOwnAddresses()),
+        // Not every unlisted sender: a lost or rebuilt wallet can regain its addresses.
+        transactions.removeSettledTransactions(deletedAddresses),
+      ]),
   );
   const session = new SessionStore(services, vault, wallets, settings);
   const tokenMetadata = new TokenMetadataStore(queryCache);

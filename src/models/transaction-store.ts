@@ -68,12 +68,12 @@ export class TransactionStore {
   }
 
   /** A pending transaction stays, because it still guards against a second payment after a restore. */
-  pruneSettledTransactions(keptSenders: ReadonlySet<string>): Promise<void> {
+  removeSettledTransactions(senderAddresses: readonly string[]): Promise<void> {
     return this.state.update(transactions =>
       transactions.filter(
         transaction =>
           isPending(transaction) ||
-          keptSenders.has(transaction.intent.ownerAddress),
+          !senderAddresses.includes(transaction.intent.ownerAddress),
       ),
     );
   }

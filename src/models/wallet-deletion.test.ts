@@ -25,6 +25,7 @@ async function loadStoresWithTwoWallets() {
   const second = await seedWallet(services, {mnemonic: SECOND_TEST_MNEMONIC});
   const {session, transactions, wallets} = await loadStores(services);
   return {
+    keystore: device.keystore,
     services,
     storage: device.storage,
     transactions,
@@ -91,6 +92,45 @@ test('removes only the wallet’s settled transactions', async () => {
   await deleteFirstWallet();
 
   expect(transactions.state.value).toEqual(expectedTransactions);
+});
+
+test('keeps the transactions of an address that is in no listed wallet, as after a rebuild', async () => {
+  const {deleteFirstWallet, transactions} = await loadStoresWithTwoWallets();
+  const expectedTransactions = [createClaim(COUNTERPARTY_ADDRESS, EXPIRED)];
+  await transactions.state.update(() => expectedTransactions);
+
+  await deleteFirstWallet();
+
+  expect(transactions.state.value).toEqual(expectedTransactions);
+});
+
+test('keeps the transactions of an address that another wallet also lists', async () => {
+  const {deleteFirstWallet, transactions, wallets} =
+    await loadStoresWithTwoWallets();
+  const [first, second] = wallets.wallets;
+  await wallets.list.updateWallet(second!.id, wallet => ({
+    ...wallet,
+    addresses: first!.addresses,
+  }));
+  const expectedTransactions = [createClaim(TEST_ADDRESS, EXPIRED)];
+  await transactions.state.update(() => expectedTransactions);
+
+  await deleteFirstWallet();
+
+  expect(transactions.state.value).toEqual(expectedTransactions);
+});
+
+test('a launch with an empty keystore removes no user data', async () => {
+  const {keystore, services, storage, transactions} =
+    await loadStoresWithTwoWallets();
+  await transactions.state.update(() => [createClaim(TEST_ADDRESS, EXPIRED)]);
+  const expectedItems = new Map(storage.items);
+  keystore.items.clear();
+
+  await loadStores(services);
+  await new Promise(resolve => setTimeout(resolve, 0));
+
+  expect(new Map(storage.items)).toEqual(expectedItems);
 });
 
 test('the next launch removes a reply that was cached after the deletion', async () => {

@@ -44,7 +44,9 @@ export class WalletStore {
     private readonly services: WalletListServices & Pick<AppServices, 'clock'>,
     private readonly vault: Vault,
     /** Removes what other stores hold about the addresses of a deleted wallet. */
-    private readonly onWalletDeleted?: () => Promise<unknown>,
+    private readonly onWalletDeleted?: (
+      deletedAddresses: string[],
+    ) => Promise<unknown>,
   ) {
     this.list = new WalletList(services);
     this.selectedAddressId = new StoredState(services.storage, {
@@ -149,6 +151,7 @@ export class WalletStore {
     walletId: string,
     authorization: Authorization,
   ): Promise<void> {
+    const addresses = this.findWallet(walletId)?.addresses ?? [];
     try {
       await this.list.removeWallet(walletId, () =>
         this.vault.removeWallet(authorization, walletId),
@@ -158,8 +161,11 @@ export class WalletStore {
     }
     // A key without a wallet decrypts nothing, and the next first wallet replaces it.
     await this.vault.removeUnusedKey().catch(() => undefined);
+    const deletedAddresses = addresses
+      .map(({base58}) => base58)
+      .filter(base58 => !this.addresses.some(kept => kept.base58 === base58));
     // The wallet is deleted by now, so data that cannot be removed is no failure to delete it.
-    await this.onWalletDeleted?.().catch(() => undefined);
+    await this.onWalletDeleted?.(deletedAddresses).catch(() => undefined);
   }
 
   /** Rejects an authorization that came from biometrics. */

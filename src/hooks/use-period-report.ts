@@ -100,7 +100,8 @@ export function usePeriodReport(
   );
 
   return {
-    report,
+    // The previous result stays during a computation, and can be of another period.
+    report: report?.totals.period === period ? report : undefined,
     hasHistory: history !== null,
     resumeLoading: () => loadOlder(startTimeMs),
     query,

@@ -4,7 +4,7 @@ import {
   type FakeEnvironment,
   createFakeEnvironment,
 } from '@dev/fakes/fake-services';
-import {DAY_MS, HOUR_MS} from '@dev/node/time-units';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@dev/node/time-units';
 import {seedWallet} from '@dev/seed-wallet';
 import {INCOMING, addTransactionAtAge} from '@test/support/history-harness';
 import {
@@ -22,9 +22,12 @@ beforeEach(async () => {
 });
 
 /** Each is 10 USDT. */
-function addHourlyTransfers(transferCount: number, startAgeMs = HOUR_MS) {
+function addTransfers(
+  transferCount: number,
+  {startAgeMs = HOUR_MS, intervalMs = HOUR_MS} = {},
+) {
   for (let index = 0; index < transferCount; index++) {
-    addTransactionAtAge(environment.node, startAgeMs + index * HOUR_MS, {
+    addTransactionAtAge(environment.node, startAgeMs + index * intervalMs, {
       operation: createUsdtTransfer(INCOMING),
     });
   }
@@ -43,7 +46,7 @@ async function openInsights() {
 }
 
 test('the figures cover the whole period, not the first page', async () => {
-  addHourlyTransfers(160);
+  addTransfers(160);
 
   await openInsights();
 
@@ -51,7 +54,7 @@ test('the figures cover the whole period, not the first page', async () => {
 });
 
 test('a period that failed to load says so, and completes on Retry', async () => {
-  addHourlyTransfers(160);
+  addTransfers(160);
   failOlderPages();
   await openInsights();
   await screen.findByText('Couldn’t load the whole period');
@@ -64,7 +67,7 @@ test('a period that failed to load says so, and completes on Retry', async () =>
 });
 
 test('24 hours leaves out older transfers', async () => {
-  addHourlyTransfers(1, 2 * DAY_MS);
+  addTransfers(1, {startAgeMs: 2 * DAY_MS});
   await openInsights();
 
   fireEvent.press(screen.getByRole('radio', {name: '24 hours'}));
@@ -75,11 +78,33 @@ test('24 hours leaves out older transfers', async () => {
 });
 
 test('without prices, flows are in token units and there is no total of zero', async () => {
-  addHourlyTransfers(2);
+  addTransfers(2);
   environment.priceSource.status = 'failing';
 
   await openInsights();
 
   expect(await screen.findByText('+20.00 USDT')).toBeOnTheScreen();
   expect(screen.queryByText('$0.00')).toBeNull();
+});
+
+describe('with more transactions than one slice', () => {
+  beforeEach(async () => {
+    addTransfers(1100, {startAgeMs: 2 * DAY_MS, intervalMs: MINUTE_MS});
+    addTransfers(3);
+    await openInsights();
+  });
+
+  test('the figures count every transaction once', async () => {
+    expect(await screen.findByText('+$11,030.00')).toBeOnTheScreen();
+    expect(screen.queryByText(/only go back to/)).toBeNull();
+  });
+
+  test('a new period never shows the figures of the previous one', async () => {
+    await screen.findByText('+$11,030.00');
+
+    fireEvent.press(screen.getByRole('radio', {name: '24 hours'}));
+
+    expect(screen.queryByText('+$11,030.00')).toBeNull();
+    expect(await screen.findByText('+$30.00')).toBeOnTheScreen();
+  });
 });

@@ -36,6 +36,9 @@ export const AddressPage = observer(
     const isStale = !isOnline || portfolio.error !== null;
     const isNodeUsable = isOnline && portfolio.nodeError === null;
 
+    // `isEnabled` comes from a deferred address, while each action opens the selected one.
+    const canAct = isEnabled && wallets.selectedAddress?.id === address.id;
+
     // A copied address receives funds, so it needs the same check as on Receive.
     const copyVerifiedAddress = async () => {
       if (await wallets.verifyAddress(address).catch(() => false)) {
@@ -55,7 +58,7 @@ export const AddressPage = observer(
       <AddressCard
         address={address}
         colorIndex={colorIndex}
-        isEnabled={isEnabled}
+        isEnabled={canAct}
         canSend={canSend && isNodeUsable}
         canStake={canStake && isNodeUsable}
         onCopy={copyVerifiedAddress}

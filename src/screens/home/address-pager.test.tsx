@@ -1,8 +1,9 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
 import {
   advanceTime,
+  getButton,
   pressButton,
   renderScenarios,
 } from '@test/support/render-app';
@@ -54,4 +55,19 @@ test('the card copies no address that the keystore cannot confirm', async () => 
   await pressButton(/^Copy address/);
 
   expect(device.clipboardText).toBe('');
+});
+
+test('the previous card is disabled as soon as another address is selected', async () => {
+  await renderScenarios('demo');
+  await pressButton(/switch wallet$/);
+  const savingsRow = await screen.findByText('Savings');
+
+  // React holds a deferred render back until the outermost `act` ends.
+  await act(async () => {
+    fireEvent.press(savingsRow);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(screen.getByText('Everyday')).toBeOnTheScreen();
+    expect(getButton('Send')).toBeDisabled();
+  });
 });

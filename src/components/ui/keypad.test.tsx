@@ -49,3 +49,13 @@ test('a disabled keypad ignores presses', () => {
 
   expect(onDigit).not.toHaveBeenCalled();
 });
+
+test('a digit key calls the handler of the latest render', () => {
+  renderKeypad();
+  const onDigit = jest.fn();
+  screen.rerender(<Keypad onDigit={onDigit} onDelete={jest.fn()} />);
+
+  fireEvent.press(screen.getByLabelText('7'));
+
+  expect(onDigit).toHaveBeenCalledWith('7');
+});

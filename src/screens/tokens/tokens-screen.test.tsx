@@ -44,6 +44,17 @@ test('a hidden token can be shown', async () => {
   expect(await screen.findByText('No hidden tokens')).toBeOnTheScreen();
 });
 
+test('a spam token that the user shows is still marked as spam in Send', async () => {
+  await openTokens();
+  await pressButton(/Imitates USDT/);
+  await pressButton('Show anyway');
+  await pressButton('Back');
+
+  await pressButton('Send');
+
+  expect(await screen.findByRole('button', {name: /Spam/})).toBeOnTheScreen();
+});
+
 test('the screen identifies every token, batch after batch', async () => {
   for (let index = 0; index < 70; index++) {
     const token = {...UNVERIFIED_TOKEN, id: generateAddress(`token ${index}`)};

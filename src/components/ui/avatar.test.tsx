@@ -7,6 +7,7 @@ import {Avatar} from './avatar';
 test.each([
   [' landlord', 'L'],
   ['🏠 Rent', '🏠'],
+  ['🇯🇵 Trip', '🇯🇵'],
   ['', '?'],
 ])('the monogram of "%s" is %s', (name, expectedMonogram) => {
   renderComponent(<Avatar name={name} />);

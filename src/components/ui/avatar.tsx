@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {splitGraphemes} from 'unicode-segmenter/grapheme';
 
 import {getCardGradient} from '@app/theme/card-gradients';
 import {SIZES, type TileShape, getTileRadius} from '@app/theme/metrics';
@@ -31,8 +32,8 @@ export function Avatar({
   shape = 'square',
 }: AvatarProps) {
   const {colors} = useTheme();
-  // Iterating by code point keeps a leading emoji whole.
-  const [initial = '?'] = Array.from(name.trim());
+  // A flag or a joined emoji is one grapheme of several code points.
+  const [initial = '?'] = splitGraphemes(name.trim());
   const frame = {
     width: size,
     height: size,

@@ -97,6 +97,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     maxWidth: '70%',
+    // Shows only at large text sizes, where a badge outgrows `minHeight`.
+    paddingVertical: SPACING.xs,
   },
   titleBlock: {flexShrink: 1, alignItems: 'center'},
   title: {maxWidth: '100%'},

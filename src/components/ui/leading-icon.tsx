@@ -5,7 +5,7 @@ import type {ColorToken} from '@app/theme/colors';
 import {TEXT_VARIANTS, type TextVariant} from '@app/theme/typography';
 
 import {Icon} from './icon';
-import {useNativeUi} from './native-ui-context';
+import {useTextScale} from './use-text-scale';
 
 /** A larger icon would take too much width from the text. */
 const MAX_ICON_SCALE = 1.25;
@@ -25,9 +25,8 @@ export function LeadingIcon({
   size,
   textVariant,
 }: LeadingIconProps) {
-  const {useFontScale} = useNativeUi();
-  const {style, maxFontScale} = TEXT_VARIANTS[textVariant];
-  const fontScale = Math.min(useFontScale(), maxFontScale);
+  const {style} = TEXT_VARIANTS[textVariant];
+  const fontScale = useTextScale(textVariant);
   return (
     <View style={[styles.line, {height: style.lineHeight * fontScale}]}>
       <Icon

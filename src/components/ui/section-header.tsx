@@ -20,13 +20,13 @@ export function SectionHeader({
 }: SectionHeaderProps) {
   const isLarge = size === 'large';
   return (
-    <View style={[styles.row, styles[size]]}>
+    <View style={[styles.row, !isLarge && styles.smallRow]}>
       <Text
         role="heading"
         variant={isLarge ? 'heading' : 'secondary'}
         color={isLarge ? 'textPrimary' : 'textSecondary'}
         weight="semibold"
-        style={styles.title}>
+        style={[styles.title, isLarge && styles.largeTitle]}>
         {title}
       </Text>
       {trailing}
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  large: {minHeight: 36},
-  small: {paddingTop: SPACING.md, paddingBottom: SPACING.xs},
+  smallRow: {paddingTop: SPACING.md, paddingBottom: SPACING.xs},
   title: {flexGrow: 1, flexShrink: 1},
+  largeTitle: {paddingVertical: 6},
 });

@@ -14,15 +14,18 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {t} from '@app/i18n/i18n';
 import {DURATIONS_MS, RADII, SPACING} from '@app/theme/metrics';
 import {createThemedStyles} from '@app/theme/themed-styles';
+import {TEXT_VARIANTS} from '@app/theme/typography';
 
 import {IconButton} from './icon-button';
 import {KeyboardAvoider} from './keyboard-avoider';
 import {Text} from './text';
 import {useAnnouncement} from './use-announcement';
 import {useKeyboardDismissal} from './use-keyboard-dismissal';
+import {useTextScale} from './use-text-scale';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
+const TITLE_PADDING = 7;
 const TIMING = {
   duration: DURATIONS_MS.standard,
   easing: Easing.out(Easing.cubic),
@@ -57,6 +60,10 @@ export function SheetView({
   const dragOffset = useSharedValue(0);
   const isKeyboardDismissed = useKeyboardDismissal();
   const isOpen = isVisible && isKeyboardDismissed;
+  // Centres the close button on the title's first line at every text size.
+  const firstLineHeight =
+    TEXT_VARIANTS.subtitle.style.lineHeight * useTextScale('subtitle') +
+    2 * TITLE_PADDING;
   useAnnouncement(title);
 
   useEffect(() => {
@@ -123,12 +130,14 @@ export function SheetView({
               <Text role="heading" variant="subtitle" style={styles.title}>
                 {title}
               </Text>
-              <IconButton
-                icon={X}
-                label={t('common.close')}
-                color="textSecondary"
-                onPress={onClose}
-              />
+              <View style={[styles.close, {minHeight: firstLineHeight}]}>
+                <IconButton
+                  icon={X}
+                  label={t('common.close')}
+                  color="textSecondary"
+                  onPress={onClose}
+                />
+              </View>
             </View>
           </View>
         </GestureDetector>
@@ -174,7 +183,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.sm,
   },
-  title: {flex: 1, minWidth: 0, paddingVertical: 7},
+  title: {flex: 1, minWidth: 0, paddingVertical: TITLE_PADDING},
+  close: {justifyContent: 'center'},
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.gutter,

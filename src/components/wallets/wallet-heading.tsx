@@ -45,7 +45,13 @@ export function WalletHeading({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md},
-  labels: {flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: 6},
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: 6,
+    paddingVertical: SPACING.sm,
+  },
   name: {flexShrink: 1},
   count: {flexShrink: 0},
 });

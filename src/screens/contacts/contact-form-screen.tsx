@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {RecipientWarningNotice} from '@app/components/checks/recipient-warning-notice';
 import {AddressField} from '@app/components/send/address-field';
@@ -18,6 +19,7 @@ import {useStores} from '@app/hooks/use-stores';
 import {t} from '@app/i18n/i18n';
 import type {ContactsScreenProps} from '@app/navigation/contacts-routes';
 import {AddressScanner} from '@app/screens/send/address-scanner';
+import {SPACING} from '@app/theme/metrics';
 
 import {useContactForm} from './use-contact-form';
 
@@ -43,6 +45,7 @@ export const ContactFormScreen = observer(({navigation, route}: Props) => {
 
   return (
     <Screen
+      contentStyle={styles.content}
       header={
         <Header
           title={
@@ -117,3 +120,5 @@ export const ContactFormScreen = observer(({navigation, route}: Props) => {
     </Screen>
   );
 });
+
+const styles = StyleSheet.create({content: {gap: SPACING.gutter}});

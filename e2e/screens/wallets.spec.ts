@@ -11,6 +11,7 @@ import {
   openUnlockedPreview,
   pressButton,
 } from '../support/open-preview';
+import {waitUntilSettled} from '../support/wait-until-settled';
 
 async function openWallets(page: Page, ...scenarios: ScenarioName[]) {
   await openUnlockedPreview(page, ...scenarios);
@@ -20,7 +21,9 @@ async function openWallets(page: Page, ...scenarios: ScenarioName[]) {
 test('the list and its sheets', async ({page}) => {
   await openWallets(page, 'demo');
   await page.getByRole('radio', {name: /Savings/}).click();
+  await waitUntilSettled(page);
   await pressButton(page, /switch wallet/);
+  await page.getByRole('radio', {name: /Savings.*\$/}).waitFor();
   await captureScreen(page, 'wallets-list');
   await page.getByRole('button', {name: 'Add a wallet'}).first().click();
   await captureScreen(page, 'wallets-add');

@@ -45,7 +45,9 @@ export const RecoverySheet = observer(() => {
           tone="error"
           title={t('lock.recovery.lostTitle')}
           text={t('lock.recovery.lostText', {
-            names: lostWalletNames.join(', '),
+            names: lostWalletNames
+              .map(name => t('lock.recovery.lostName', {name}))
+              .join(', '),
           })}
         />
       )}

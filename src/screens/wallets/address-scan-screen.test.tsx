@@ -36,7 +36,7 @@ test('a restore offers the scan, which adds the active addresses', async () => {
   await pressButton('Find active addresses');
   expect(
     await screen.findByText(
-      'Trellis checked 23 addresses and added 2 to Main wallet.',
+      'Trellis checked 23 addresses and added 2 to “Main wallet”.',
     ),
   ).toBeOnTheScreen();
 });

@@ -16,7 +16,7 @@ interface ReviewHintProps extends Pick<FeeEstimateQuery, 'estimate' | 'facts'> {
   feeFiatText: string | null;
 }
 
-/** One message beside Confirm, where no screen size hides it: what Confirm waits for, when it is free, or its fee. */
+/** Text beside Confirm, where no screen size hides it: what Confirm waits for, or else its fee and when it is free. */
 export function ReviewHint({
   checks,
   isValid,
@@ -35,24 +35,26 @@ export function ReviewHint({
   }
   const waitMs =
     estimate && facts && computeWaitUntilFreeMs(estimate, facts.resources);
-  if (waitMs !== null) {
-    return <FreeLaterNotice freeTimeMs={clock.getWallTimeMs() + waitMs} />;
-  }
   const feeSun = estimate?.totalFeeSun ?? 0n;
   const hasWarning = Boolean(
     checks.highFee || checks.recipientCheck?.warnings.length,
   );
   const canFeePanelBeOffscreen = isCompact || hasWarning;
-  if (!isValid || feeSun === 0n || !canFeePanelBeOffscreen) {
-    return null;
-  }
+  const isFeeRepeated = isValid && feeSun > 0n && canFeePanelBeOffscreen;
   return (
-    <Text
-      variant="caption"
-      weight="semibold"
-      align="center"
-      maxFontSizeMultiplier={1.5}>
-      {describeNetworkFee(feeSun, feeFiatText)}
-    </Text>
+    <>
+      {waitMs !== null && (
+        <FreeLaterNotice freeTimeMs={clock.getWallTimeMs() + waitMs} />
+      )}
+      {isFeeRepeated && (
+        <Text
+          variant="caption"
+          weight="semibold"
+          align="center"
+          maxFontSizeMultiplier={1.5}>
+          {describeNetworkFee(feeSun, feeFiatText)}
+        </Text>
+      )}
+    </>
   );
 }

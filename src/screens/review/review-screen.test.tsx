@@ -43,6 +43,18 @@ test('repeats the fee beside Confirm with large text', async () => {
   expect(screen.getByText('Network fee 13.0285 TRX ($4.35)')).toBeVisible();
 });
 
+test('repeats the fee beside Confirm when waiting would make it free', async () => {
+  const {device, node} = await renderScenarios('funded-wallet');
+  node.updateAccount(stranger);
+  node.setUsage(TEST_ADDRESS, 'freeBandwidth', 600n);
+  await openReview('TRX', stranger);
+
+  act(() => device.fontScale.setValue(2));
+
+  expect(screen.getByText(/^No fee if you wait until/)).toBeVisible();
+  expect(screen.getByText('Network fee 0.268 TRX ($0.09)')).toBeVisible();
+});
+
 test('Confirm and the passcode pay the recipient and open the transaction', async () => {
   const environment = await renderReview();
 

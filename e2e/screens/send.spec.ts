@@ -1,8 +1,9 @@
 import {USDT} from '@dev/node/default-tokens';
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
+import {UNVERIFIED_TOKEN} from '@dev/scenarios/demo-tokens';
 import {SECOND_TEST_MNEMONIC, TEST_ADDRESS} from '@dev/test-credentials';
 
-import {captureScreen} from '../support/capture-screen';
+import {captureScreen, captureScreenWithText} from '../support/capture-screen';
 import {test} from '../support/fixtures';
 import {
   applyScenario,
@@ -122,7 +123,7 @@ test('hard content', async ({page}) => {
   await pressButton(page, /^WWW/);
   await pressButton(page, 'Continue');
   await pressButton(page, 'Max');
-  await captureScreen(page, 'send-amount-hard');
+  await captureScreenWithText(page, 'No fee', 'send-amount-hard');
 });
 
 test('asset list loading and error', async ({page}) => {
@@ -131,4 +132,18 @@ test('asset list loading and error', async ({page}) => {
   await captureScreen(page, 'send-asset-skeleton');
   await applyScenario(page, 'offline');
   await captureScreen(page, 'send-asset-error');
+});
+
+test('token loading and error', async ({page}) => {
+  await openUnlockedPreview(page, 'demo');
+  await startSend(page, UNVERIFIED_TOKEN.symbol);
+  await applyScenario(page, 'stalled');
+  await enterRecipient(page, landlord);
+  await captureScreen(page, 'send-token-skeleton');
+  await applyScenario(page, 'offline');
+  await captureScreenWithText(
+    page,
+    'Couldn’t load this token',
+    'send-token-error',
+  );
 });

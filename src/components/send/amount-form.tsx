@@ -187,5 +187,5 @@ const styles = StyleSheet.create({
   },
   caption: {flexShrink: 1},
   availableLine: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
-  available: {flex: 1},
+  available: {flex: 1, paddingVertical: SPACING.xs},
 });

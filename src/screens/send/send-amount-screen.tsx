@@ -1,15 +1,15 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 
+import {AmountFormSkeleton} from '@app/components/send/amount-form-skeleton';
 import {ErrorState} from '@app/components/ui/error-state';
-import {Header} from '@app/components/ui/header';
 import {Screen} from '@app/components/ui/screen';
-import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {useIsOnline} from '@app/hooks/use-is-online';
 import {useToken} from '@app/hooks/use-token';
 import {describeLoadFailure} from '@app/i18n/chain-error-message';
 import {t} from '@app/i18n/i18n';
 import type {SendScreenProps} from '@app/navigation/send-routes';
+import {FlowHeader} from '@app/screens/common/flow-header';
 import {useOpenReview} from '@app/screens/common/use-open-review';
 
 import {AssetSheet} from './asset-sheet';
@@ -41,12 +41,9 @@ export const SendAmountScreen = observer(({navigation, route}: Props) => {
           onReview={openReview}
         />
       ) : (
-        <Screen
-          header={
-            <Header title={t('send.title')} onBack={navigation.goBack} />
-          }>
+        <Screen header={<FlowHeader title={t('send.title')} />}>
           {errorMessage === null ? (
-            <SkeletonList rowCount={1} />
+            <AmountFormSkeleton />
           ) : (
             <ErrorState
               title={t('send.asset.tokenLoadFailed')}

@@ -1,10 +1,10 @@
 import {defineConfig} from '@playwright/test';
 
 import {findChromium} from './e2e/support/find-chromium';
-import {
-  DEVELOPMENT_SERVER,
-  PRODUCTION_SERVER,
-} from './e2e/support/preview-servers';
+
+const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel error';
+
+const port = Number(process.env.PREVIEW_PORT ?? 5183);
 
 export default defineConfig({
   fullyParallel: true,
@@ -13,7 +13,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: {timeout: 15_000},
   use: {
-    baseURL: DEVELOPMENT_SERVER.url,
+    baseURL: `http://127.0.0.1:${port}`,
     viewport: {width: 390, height: 844},
     timezoneId: 'UTC',
     actionTimeout: 20_000,
@@ -26,5 +26,17 @@ export default defineConfig({
     {name: 'journeys', testDir: 'e2e/journeys'},
     {name: 'screens', testDir: 'e2e/screens', timeout: 300_000},
   ],
-  webServer: [DEVELOPMENT_SERVER, PRODUCTION_SERVER],
+  webServer: {
+    // One development bundle loads several times faster than Vite's separate
+    // modules, and keeps React's warnings. A production build is at /production/.
+    command: [
+      `vite build ${VITE_OPTIONS} --mode development --minify false`,
+      `NODE_ENV=production vite build ${VITE_OPTIONS} --base /production/ --outDir ../dist/preview/production`,
+      `vite preview ${VITE_OPTIONS} --host 127.0.0.1 --port ${port} --strictPort`,
+    ].join(' && '),
+    env: {NODE_ENV: 'development'},
+    timeout: 180_000,
+    port,
+    reuseExistingServer: !process.env.CI,
+  },
 });

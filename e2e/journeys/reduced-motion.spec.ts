@@ -1,11 +1,10 @@
 import {expect, test} from '../support/fixtures';
 import {openUnlockedPreview, pressButton} from '../support/open-preview';
-import {PRODUCTION_SERVER} from '../support/preview-servers';
 
 test.use({
   contextOptions: {reducedMotion: 'reduce'},
   // Reanimated's development build logs a warning whenever Reduce Motion is on.
-  baseURL: PRODUCTION_SERVER.url,
+  baseURL: ({baseURL}, runTest) => runTest(`${baseURL}/production/`),
 });
 
 test('with Reduce Motion, skeletons do not shimmer', async ({page}) => {

@@ -19,7 +19,7 @@ export const test = baseTest.extend<Options>({
       }
     });
     await page.route(
-      url => url.origin !== baseURL,
+      url => url.origin !== new URL(baseURL!).origin,
       route => {
         problems.push(`request: ${route.request().url()}`);
         return route.abort();

@@ -5,7 +5,7 @@ import {TEST_PASSCODE} from '@dev/test-credentials';
 
 export async function openPreview(page: Page, ...scenarios: string[]) {
   await page.goto(
-    scenarios.length > 0 ? `/?scenario=${scenarios.join(',')}` : '/',
+    scenarios.length > 0 ? `./?scenario=${scenarios.join(',')}` : './',
   );
 }
 

@@ -65,6 +65,7 @@ test('details of other operations', async ({page}) => {
   await openHistory(page, 'demo');
   await captureDetail(page, /^Approved/, 'approval');
   await captureDetail(page, /^Rewards claimed/, 'claim');
+  await captureDetail(page, /^Undelegated/, 'undelegation');
   await captureDetail(page, /^Voted/, 'vote');
 });
 

@@ -1,5 +1,6 @@
 import {MINUTE_MS} from '@dev/node/time-units';
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
+import {TEST_ADDRESS} from '@dev/test-credentials';
 
 import {captureScreen} from '../support/capture-screen';
 import {test} from '../support/fixtures';
@@ -7,6 +8,7 @@ import {
   applyScenario,
   openUnlockedPreview,
   pressButton,
+  selectTab,
 } from '../support/open-preview';
 import {confirmWithPasscode, reviewUsdtPayment} from '../support/send-steps';
 
@@ -27,4 +29,22 @@ test('pending, overdue and expired', async ({page}) => {
   await pressButton(page, 'Check again');
   await page.getByText('Not sent. No funds moved').waitFor();
   await captureScreen(page, 'transaction-expired');
+});
+
+test('not found after the index drops a pending transfer', async ({page}) => {
+  await page.clock.install();
+  await openUnlockedPreview(page, 'empty-wallet');
+  await page.evaluate(address => {
+    const {node} = window.preview.environment;
+    node.fundTrx(address, 5_000_000n, {timeMs: Date.now()});
+  }, TEST_ADDRESS);
+  await selectTab(page, 'History');
+  await pressButton(page, /Pending/);
+
+  await page.evaluate(() =>
+    window.preview.environment.node.state.index.transactionRows.clear(),
+  );
+  await page.clock.fastForward(MINUTE_MS);
+  await page.getByText('Transaction not found').waitFor();
+  await captureScreen(page, 'transaction-not-found');
 });

@@ -26,7 +26,7 @@ import {EntryTile} from './entry-tile';
 import {STATUS_COLORS} from './status-colors';
 
 /** A longer amount gets its own line, so that it does not break between digits. */
-const MAX_INLINE_AMOUNT_LENGTH = 19;
+const MAX_INLINE_AMOUNT_LENGTH = 18;
 const TILE_COLUMN_WIDTH = SIZES.rowTile + SPACING.md;
 
 interface EntryRowProps {
@@ -52,7 +52,9 @@ function describeEntry(
     );
   }
   if (counterpartyLabel !== undefined) {
-    return t(entry.direction === 'in' ? 'history.row.from' : 'history.row.to', {
+    const isSource =
+      entry.direction === 'in' || operation.type === 'undelegate';
+    return t(isSource ? 'history.row.from' : 'history.row.to', {
       name: counterpartyLabel,
     });
   }
@@ -106,13 +108,13 @@ export function EntryRow(props: EntryRowProps) {
   const amountText = formatEntryAmount(entry, formatRoundedAmount);
   const amountStyle =
     isUnsuccessful(entry) && !areBalancesHidden && styles.struckThrough;
+  const subvalue = getSubvalue(props);
   const isLargeText = useIsLargeText();
   const isAmountLong =
     !areBalancesHidden &&
     amountText !== null &&
     amountText.length > MAX_INLINE_AMOUNT_LENGTH;
   const isStacked = isLargeText || isAmountLong;
-  const lineStyle = !isStacked && styles.line;
   const lineCount = isStacked ? 2 : 1;
   // Unlike in a `ListRow`, each line shares its own width, so a long amount leaves room for the name below it.
   return (
@@ -121,7 +123,7 @@ export function EntryRow(props: EntryRowProps) {
       style={[styles.row, isStacked && styles.stackedRow]}>
       <EntryTile entry={entry} />
       <View style={styles.lines}>
-        <View style={lineStyle}>
+        <View style={!isStacked && styles.line}>
           <Text
             weight="semibold"
             numberOfLines={2}
@@ -149,7 +151,7 @@ export function EntryRow(props: EntryRowProps) {
             </Text>
           )}
         </View>
-        <View style={lineStyle}>
+        <View style={isStacked ? styles.stackedDetails : styles.line}>
           <Text
             variant="secondary"
             color="textSecondary"
@@ -164,14 +166,25 @@ export function EntryRow(props: EntryRowProps) {
             )}
             {description !== null && ` · ${description}`}
           </Text>
-          <Text
-            variant="secondary"
-            color="textSecondary"
-            align={isStacked ? 'left' : 'right'}
-            isTabular
-            style={!isStacked && styles.value}>
-            {getSubvalue(props)}
-          </Text>
+          {subvalue !== null && isStacked && (
+            <AmountText
+              variant="secondary"
+              color="textSecondary"
+              isTabular
+              reservedWidth={TILE_COLUMN_WIDTH}>
+              {subvalue}
+            </AmountText>
+          )}
+          {!isStacked && (
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              align="right"
+              isTabular
+              style={styles.value}>
+              {subvalue}
+            </Text>
+          )}
         </View>
       </View>
     </Touchable>
@@ -189,6 +202,8 @@ const styles = StyleSheet.create({
   stackedRow: {alignItems: 'flex-start'},
   lines: {flex: 1, gap: 1},
   line: {flexDirection: 'row', gap: SPACING.sm},
+  // The fiat value stays directly below the amount.
+  stackedDetails: {flexDirection: 'column-reverse'},
   label: {flex: 1},
   value: {maxWidth: '66%'},
   struckThrough: {textDecorationLine: 'line-through'},

@@ -28,6 +28,8 @@ function getTargetLabel({operation}: HistoryEntry): string {
       return t('history.detail.spender');
     case 'contractCall':
       return t('history.detail.contract');
+    case 'undelegate':
+      return t('staking.review.undelegateFrom');
     default:
       return t('history.detail.to');
   }
@@ -55,7 +57,7 @@ export function TransactionParties({
     <>
       <PartyRow
         label={t(
-          targetAddress === null
+          targetAddress === null || operation.type === 'undelegate'
             ? 'history.detail.address'
             : 'history.detail.from',
         )}

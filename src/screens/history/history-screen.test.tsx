@@ -117,6 +117,26 @@ test('a claim shows the amount from its receipt', async () => {
   expect(await screen.findByText('+12.48 TRX')).toBeOnTheScreen();
 });
 
+test('an undelegation names the address that it was taken from', async () => {
+  environment = createFakeEnvironment();
+  await seedWallet(environment.services, {addressNames: ['Everyday', 'Shop']});
+  environment.node.addPastTransaction({
+    operation: {
+      type: 'undelegate',
+      ownerAddress: TEST_ADDRESS,
+      recipientAddress: COUNTERPARTY_ADDRESS,
+      resource: 'energy',
+      amountSun: 1_000_000n,
+    },
+  });
+
+  await openHistory();
+
+  expect(
+    await screen.findByRole('button', {name: /^Undelegated/}),
+  ).toHaveTextContent(/from Shop/);
+});
+
 test('an asset chip filters the list', async () => {
   addRareUsdtTransfer(1);
   await openHistory();

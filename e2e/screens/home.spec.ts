@@ -11,6 +11,7 @@ import {
   pressKeys,
   restartApp,
 } from '../support/open-preview';
+import {waitUntilSettled} from '../support/wait-until-settled';
 
 async function restartAndUnlock(page: Page) {
   await restartApp(page);
@@ -30,7 +31,9 @@ test('loaded, paged and hidden', async ({page}) => {
   await captureScreen(page, 'home-hidden');
 
   await pressButton(page, 'Next address');
+  await waitUntilSettled(page);
   await pressButton(page, 'Next address');
+  await expect(page.getByRole('button', {name: 'Next address'})).toBeDisabled();
   await captureScreen(page, 'home-add-address');
 });
 

@@ -13,6 +13,7 @@ import {Touchable} from '@app/components/ui/touchable';
 import {MAINNET_ID, type NetworkId} from '@app/core/chain/network';
 import {t} from '@app/i18n/i18n';
 import {getNetworkName} from '@app/i18n/network-name';
+import {SPACING} from '@app/theme/metrics';
 
 interface HomeHeaderProps {
   walletName: string;
@@ -78,7 +79,8 @@ export function HomeHeader({
 }
 
 const styles = StyleSheet.create({
-  switcher: {flexShrink: 1, alignItems: 'center'},
+  // With large text, the padding separates the network badge from the card.
+  switcher: {flexShrink: 1, alignItems: 'center', paddingVertical: SPACING.xs},
   nameLine: {
     flexDirection: 'row',
     alignItems: 'center',

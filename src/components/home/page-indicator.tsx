@@ -47,7 +47,12 @@ export function PageIndicator({
           ))}
         </View>
       ) : (
-        <Text variant="caption" weight="medium" color="textSecondary" isTabular>
+        <Text
+          variant="caption"
+          weight="medium"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.3}
+          isTabular>
           {position}
         </Text>
       )}

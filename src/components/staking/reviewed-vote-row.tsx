@@ -8,6 +8,7 @@ import {SPACING} from '@app/theme/metrics';
 
 import {AddressText} from '../ui/address-text';
 import {Text} from '../ui/text';
+import {useIsLargeText} from '../ui/use-is-large-text';
 
 interface ReviewedVoteRowProps {
   vote: Vote;
@@ -17,13 +18,18 @@ interface ReviewedVoteRowProps {
 
 /** One vote of a review. It shows the whole name and address, because anyone can register any name. */
 export function ReviewedVoteRow({vote, representative}: ReviewedVoteRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <View style={styles.heading}>
+      <View style={!isLargeText && styles.heading}>
         <Text weight="semibold" style={styles.name}>
           {representative?.name ?? shortenAddress(vote.address)}
         </Text>
-        <Text weight="semibold" isTabular align="right" style={styles.count}>
+        <Text
+          weight="semibold"
+          isTabular
+          align={isLargeText ? 'left' : 'right'}
+          style={styles.count}>
           {formatInteger(vote.count)}
         </Text>
       </View>

@@ -10,6 +10,7 @@ import {LockSheet, formatLockPeriod} from '@app/components/staking/lock-sheet';
 import {ResourceSelector} from '@app/components/staking/resource-selector';
 import {Chip} from '@app/components/ui/chip';
 import {Icon} from '@app/components/ui/icon';
+import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
 import {
   convertDaysToBlocks,
   listLockOptionDays,
@@ -41,6 +42,7 @@ export const DelegateAmountScreen = observer(
     const networkSupply = useAccountResources(ownerAddress).data?.networkSupply;
     const maxLockPeriodBlocks =
       useChainParameters().data?.maxLockPeriodBlocks ?? 0;
+    const isCompact = useIsCompactHeight();
     const [resource, setResource] = useStakedResource(ownerAddress);
     const [lockDays, setLockDays] = useState<number | null>(null);
     const [isLockSheetVisible, setIsLockSheetVisible] = useState(false);
@@ -87,7 +89,7 @@ export const DelegateAmountScreen = observer(
     }
 
     const summary = (
-      <View style={styles.summary}>
+      <View style={isCompact ? styles.compactSummary : styles.summary}>
         <RecipientSummary
           address={recipientAddress}
           label={recipientLabel}
@@ -148,7 +150,8 @@ export const DelegateAmountScreen = observer(
 );
 
 const styles = StyleSheet.create({
-  summary: {gap: SPACING.xs},
+  summary: {gap: SPACING.md},
+  compactSummary: {gap: SPACING.xs},
   options: {flexDirection: 'row', gap: SPACING.sm},
   selector: {flex: 1},
 });

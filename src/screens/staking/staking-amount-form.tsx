@@ -105,6 +105,10 @@ export const StakingAmountForm = observer(
           />
         );
       }
+      if (issue?.code === 'insufficientBalance') {
+        // The issue's message would repeat the available amount above it.
+        return <Notice text={t('staking.form.lowerAmount')} />;
+      }
       const revealsHiddenAmount =
         areBalancesHidden && issue !== null && 'availableSun' in issue;
       const text =

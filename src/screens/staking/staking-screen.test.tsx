@@ -85,6 +85,15 @@ describe('with balances hidden', () => {
     expect(screen.queryByText(/3,340/)).toBeNull();
   });
 
+  test('an amount above the stake does not reveal the stake', async () => {
+    await pressButton('Unstake');
+
+    await pressKeys('99999');
+    await screen.findByText('More than you can unstake');
+
+    expect(screen.queryByText(/15,000/)).toBeNull();
+  });
+
   test('a representative’s sheet does not prefill the votes', async () => {
     await pressButton('Vote');
 

@@ -11,7 +11,6 @@ import {
   pressKeys,
   restartApp,
 } from '../support/open-preview';
-import {waitUntilSettled} from '../support/wait-until-settled';
 
 async function restartAndUnlock(page: Page) {
   await restartApp(page);
@@ -31,7 +30,6 @@ test('loaded, paged and hidden', async ({page}) => {
   await captureScreen(page, 'home-hidden');
 
   await pressButton(page, 'Next address');
-  await waitUntilSettled(page);
   await pressButton(page, 'Next address');
   await expect(page.getByRole('button', {name: 'Next address'})).toBeDisabled();
   await captureScreen(page, 'home-add-address');

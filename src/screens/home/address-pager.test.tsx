@@ -57,17 +57,28 @@ test('the card copies no address that the keystore cannot confirm', async () => 
   expect(device.clipboardText).toBe('');
 });
 
-test('the previous card is disabled as soon as another address is selected', async () => {
+test('the previous card is disabled as soon as another wallet is selected', async () => {
   await renderScenarios('demo');
   await pressButton(/switch wallet$/);
-  const savingsRow = await screen.findByText('Savings');
+  const familyRow = await screen.findByRole('radio', {name: /Address 1/});
 
   // React holds a deferred render back until the outermost `act` ends.
   await act(async () => {
-    fireEvent.press(savingsRow);
+    fireEvent.press(familyRow);
     await jest.advanceTimersByTimeAsync(0);
 
     expect(screen.getByText('Everyday')).toBeOnTheScreen();
     expect(getButton('Send')).toBeDisabled();
   });
+});
+
+test('a selection that is saved late does not turn the page back', async () => {
+  await renderScenarios('demo');
+  await pressButton('Next address');
+
+  fireEvent.press(getButton('Next address'));
+  fireEvent.press(getButton('Next address'));
+  await advanceTime(1000);
+
+  expect(getButton('Add address')).toBeEnabled();
 });

@@ -10,12 +10,13 @@ import {CardPager} from '@app/components/home/card-pager';
 import {PageIndicator} from '@app/components/home/page-indicator';
 import {useHaptics} from '@app/components/ui/native-ui-context';
 import {useToast} from '@app/components/ui/use-toast';
-import type {Wallet, WalletAddress} from '@app/core/keys/wallet';
+import type {Wallet} from '@app/core/keys/wallet';
 import {useStores} from '@app/hooks/use-stores';
 import {getDefaultAddressName} from '@app/i18n/default-address-name';
 import {t} from '@app/i18n/i18n';
 
 import {AddressPage} from './address-page';
+import {useAddressPaging} from './use-address-paging';
 
 interface AddressPagerProps {
   wallet: Wallet;
@@ -36,34 +37,21 @@ export const AddressPager = observer(
     );
 
     const [isAdding, setIsAdding] = useState(false);
-    const [pageIndex, setPageIndex] = useState(selectedIndex);
-    const [followedIndex, setFollowedIndex] = useState(selectedIndex);
-    if (selectedIndex !== followedIndex) {
-      setFollowedIndex(selectedIndex);
-      setPageIndex(selectedIndex);
-    }
+    const {pageIndex, showPage} = useAddressPaging(wallet, selectedIndex);
 
-    const selectAddress = (address: WalletAddress) =>
-      wallets.selectAddress(address.id).catch(() => {
-        setPageIndex(selectedIndex);
-        showToast(t('common.saveFailed'), 'error');
-      });
-
-    const showPage = (index: number) => {
+    const turnPage = (index: number) => {
       playHaptic('selection');
-      setPageIndex(index);
-      const address = addresses[index];
-      if (address) {
-        void selectAddress(address);
-      }
+      void showPage(index);
     };
 
     const addAddress = async () => {
       setIsAdding(true);
       try {
-        await selectAddress(
-          await wallets.addNextAddress(wallet.id, getDefaultAddressName),
+        const {id} = await wallets.addNextAddress(
+          wallet.id,
+          getDefaultAddressName,
         );
+        await wallets.selectAddress(id);
       } catch {
         showToast(t('home.addAddress.failure'), 'error');
       } finally {
@@ -94,13 +82,13 @@ export const AddressPager = observer(
           pageCount={addresses.length + 1}
           pageIndex={pageIndex}
           pageWidth={pageWidth}
-          onChange={showPage}
+          onChange={turnPage}
           renderPage={renderPage}
         />
         <PageIndicator
           pageIndex={pageIndex}
           addressCount={addresses.length}
-          onChange={showPage}
+          onChange={turnPage}
         />
       </>
     );

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 
 import {EmptyState} from '@app/components/ui/empty-state';
 import {ErrorState} from '@app/components/ui/error-state';
@@ -42,7 +41,6 @@ export function AssetsPlaceholder({
   if (!isOnline) {
     return (
       <ErrorState
-        icon={CloudOff}
         title={t('home.error.title')}
         text={t('home.error.offline')}
         onRetry={onRetry}

@@ -13,6 +13,16 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+const FRAME_MS = 17;
+const LIST_FRAME_COUNT = 12;
+
+/** A `List` mounts its first rows over several frames. Call this before asserting that a row is absent. */
+export async function waitForListRows() {
+  for (let frame = 0; frame < LIST_FRAME_COUNT; frame++) {
+    await advanceTime(FRAME_MS);
+  }
+}
+
 /** Launches the app. Pass the same environment again, after `screen.unmount()`, to restart it. */
 export async function renderApp(
   environment: FakeEnvironment = createFakeEnvironment(),

@@ -7,7 +7,11 @@ import {
 import {DEMO_ADDRESSES} from '@dev/scenarios/demo-addresses';
 import {applyScenarios} from '@dev/scenarios/scenarios';
 import {TEST_ADDRESS} from '@dev/test-credentials';
-import {pressButton, renderUnlockedApp} from '@test/support/render-app';
+import {
+  pressButton,
+  renderUnlockedApp,
+  waitForListRows,
+} from '@test/support/render-app';
 
 let environment: FakeEnvironment;
 
@@ -70,6 +74,7 @@ test('the history lists only the transfers of the asset', async () => {
   await openAsset(/^USDT/);
 
   await screen.findByText(/^\+500\.00/);
+  await waitForListRows();
 
   expect(screen.queryByText(/^\+1,000\.00/)).toBeNull();
 });

@@ -19,6 +19,7 @@ import {
   pressButton,
   renderUnlockedApp,
   selectTab,
+  waitForListRows,
 } from '@test/support/render-app';
 import {COUNTERPARTY_ADDRESS} from '@test/support/sample-addresses';
 import {
@@ -78,6 +79,7 @@ test('fault 20: a forged transfer is hidden until Show', async () => {
   });
   await openHistory();
   await screen.findByText('1 suspicious transfer hidden');
+  await waitForListRows();
   expect(screen.queryByText('0 USDT')).toBeNull();
 
   await pressButton('Show');

@@ -9,6 +9,7 @@ import {
   getButton,
   pressButton,
   renderScenarios,
+  waitForListRows,
 } from '@test/support/render-app';
 import {startPayment, startSend} from '@test/support/send-steps';
 
@@ -40,6 +41,7 @@ test('searches the named addresses without reporting an invalid address', async 
   await startSend('TRX');
 
   await fillField('Recipient', 'sav');
+  await waitForListRows();
 
   expect(getButton(/^Savings/)).toBeVisible();
   expect(screen.queryByText('Landlord')).toBeNull();

@@ -16,6 +16,7 @@ import {
   renderScenarios,
   renderUnlockedApp,
   selectOption,
+  waitForListRows,
 } from '@test/support/render-app';
 import {USDT_CONTRACT_ADDRESS} from '@test/support/sample-addresses';
 import {failWrite} from '@test/support/security-stores';
@@ -65,7 +66,7 @@ describe('the list', () => {
   test('shows no total for an address that was never opened', async () => {
     await renderTwoWallets();
     await openWallets();
-    await advanceTime(100);
+    await waitForListRows();
     expect(screen.getByRole('radio', {name: /Shared/})).not.toHaveTextContent(
       /[$—]/,
     );
@@ -75,7 +76,7 @@ describe('the list', () => {
     await renderTwoWallets();
     await pressButton('Hide balances');
     await openWallets();
-    await advanceTime(100);
+    await waitForListRows();
     expect(screen.queryByText('$100.00')).toBeNull();
   });
 

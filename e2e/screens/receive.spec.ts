@@ -16,8 +16,7 @@ test('address and copy', async ({page}) => {
   await pressButton(page, 'Receive');
   await captureScreen(page, 'receive-loaded');
 
-  await pressButton(page, 'Copy');
-  await captureScreen(page, 'receive-copied');
+  await captureScreen(page, 'receive-copied', () => pressButton(page, 'Copy'));
 });
 
 test('never activated', async ({page}) => {

@@ -47,8 +47,13 @@ async function applyVariant(page: Page, variant: Variant): Promise<void> {
 /**
  * Writes the current screen to `screenshots/<variant>/<name>.png` and checks
  * its accessibility. `SCREEN_VARIANTS=light,small` selects variants.
+ * `showTransientState` runs in each variant, for a toast that would not last through all of them.
  */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  showTransientState?: () => Promise<void>,
+): Promise<void> {
   await waitUntilSettled(page);
   for (const variantName of variantNames) {
     const variant = VARIANTS[variantName];
@@ -58,6 +63,10 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       );
     }
     await applyVariant(page, variant);
+    if (showTransientState) {
+      await showTransientState();
+      await waitUntilSettled(page);
+    }
     await page.screenshot({path: `screenshots/${variantName}/${name}.png`});
     const violations = (await variant.findViolations?.(page)) ?? [];
     expect.soft(violations, `${variantName}/${name}`).toEqual([]);

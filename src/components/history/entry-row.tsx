@@ -87,7 +87,7 @@ function getSubvalue({
     });
   }
   if (entry.token && entry.token.status !== 'verified') {
-    return t('history.row.unverified');
+    return t(`tokens.badge.${entry.token.status}`);
   }
   return areBalancesHidden ? null : fiatText;
 }

@@ -72,7 +72,7 @@ export function TransactionParties({
       {isTokenOperation && token?.status !== 'verified' && (
         <PartyRow
           label={t('history.detail.token')}
-          value={t('history.detail.tokenUnverified')}
+          value={t(`tokens.badge.${token?.status ?? 'unverified'}`)}
           address={operation.contractAddress}
         />
       )}

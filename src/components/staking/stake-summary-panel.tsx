@@ -10,23 +10,15 @@ import {
 import {t} from '@app/i18n/i18n';
 import {maskAmount} from '@app/i18n/mask-amount';
 import {formatShortAmount, formatTrxBalance} from '@app/i18n/staking-text';
-import type {ColorToken} from '@app/theme/colors';
 import {SPACING} from '@app/theme/metrics';
 import {useTheme} from '@app/theme/theme';
 
 import {MaskedBar} from './masked-bar';
 import {RESOURCE_APPEARANCE} from './resource-appearance';
+import {SEGMENT_BAR_HEIGHT, type Segment, SegmentBar} from './segment-bar';
 import {AmountText} from '../ui/amount-text';
 import {Panel} from '../ui/panel';
 import {Text} from '../ui/text';
-
-const BAR_HEIGHT = 10;
-
-interface Segment {
-  label: string;
-  color: ColorToken;
-  amountSun: bigint;
-}
 
 function listStakedSegments(account: Account): Segment[] {
   return RESOURCES.map(resource => ({
@@ -60,25 +52,6 @@ function listUnstakedSegments(
   ];
 }
 
-function SegmentBar({segments}: {segments: readonly Segment[]}) {
-  const {colors} = useTheme();
-  return (
-    <View aria-hidden style={styles.bar}>
-      {segments
-        .filter(({amountSun}) => amountSun > 0n)
-        .map(({label, color, amountSun}) => (
-          <View
-            key={label}
-            style={[
-              styles.segment,
-              {flexGrow: Number(amountSun), backgroundColor: colors[color]},
-            ]}
-          />
-        ))}
-    </View>
-  );
-}
-
 interface StakeSummaryPanelProps {
   account: Account;
   withdrawableSun: bigint;
@@ -110,7 +83,7 @@ export function StakeSummaryPanel({
         </AmountText>
       </View>
       {areBalancesHidden ? (
-        <MaskedBar height={BAR_HEIGHT} />
+        <MaskedBar height={SEGMENT_BAR_HEIGHT} />
       ) : (
         <SegmentBar segments={columns.flat()} />
       )}
@@ -147,8 +120,6 @@ export function StakeSummaryPanel({
 
 const styles = StyleSheet.create({
   panel: {gap: 10},
-  bar: {flexDirection: 'row', gap: 2},
-  segment: {minWidth: 6, height: BAR_HEIGHT, borderRadius: 4},
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -90,7 +90,7 @@ export function ListRow({
             ) : null}
             {subvalue ? (
               <Text
-                variant="secondary"
+                variant={isValueLong ? 'caption' : 'secondary'}
                 color="textSecondary"
                 align={valueAlign}
                 isTabular>

@@ -2,8 +2,8 @@ import {observer} from 'mobx-react-lite';
 
 import {PaymentDetails} from '@app/components/review/payment-details';
 import {ReviewHero} from '@app/components/review/review-hero';
+import {TokenBadge} from '@app/components/tokens/token-badge';
 import {TokenIcon} from '@app/components/tokens/token-icon';
-import {Badge} from '@app/components/ui/badge';
 import {Skeleton} from '@app/components/ui/skeleton';
 import {shortenAddress} from '@app/core/address';
 import {formatTokenAmount} from '@app/core/amount-format';
@@ -16,7 +16,6 @@ import {
 import {useAddressLabel} from '@app/hooks/use-address-label';
 import {useFiat} from '@app/hooks/use-fiat';
 import {useToken} from '@app/hooks/use-token';
-import {t} from '@app/i18n/i18n';
 
 export const PaymentSummary = observer(({intent}: {intent: PaymentIntent}) => {
   const {token} = useToken(getPaymentTokenId(intent));
@@ -33,9 +32,7 @@ export const PaymentSummary = observer(({intent}: {intent: PaymentIntent}) => {
           renderIcon={size => <TokenIcon token={token} size={size} />}
           title={formatTokenAmount(amountBaseUnits, token)}
           subtitle={fiat.formatValue(token.id, amountBaseUnits)}>
-          {isUnverified && (
-            <Badge label={t('review.unverifiedToken')} tone="warning" />
-          )}
+          {isUnverified && <TokenBadge status={token.status} />}
         </ReviewHero>
       ) : (
         <Skeleton height={132} />

@@ -10,6 +10,7 @@ import {SectionHeader} from '@app/components/ui/section-header';
 import {SkeletonList} from '@app/components/ui/skeleton-list';
 import {useRefreshControl} from '@app/components/ui/use-refresh-control';
 import type {HistoryFilter, HistoryItem} from '@app/core/history/history-items';
+import {useLabeledAddresses} from '@app/hooks/use-address-label';
 import {useFiat} from '@app/hooks/use-fiat';
 import {useHistory, useHistorySources} from '@app/hooks/use-history';
 import {useIsOnline} from '@app/hooks/use-is-online';
@@ -58,6 +59,7 @@ const AddressHistoryList = observer(
     const query = useHistory(address, {isCacheOnly});
     const sources = useHistorySources(address);
     const fiat = useFiat({isCacheOnly});
+    const labeledAddresses = useLabeledAddresses();
 
     const [expandedDays, setExpandedDays] = useState<number[]>([]);
     const {items, isTruncated, raiseRowLimit} = useHistoryItems(
@@ -99,6 +101,7 @@ const AddressHistoryList = observer(
               entry={item.entry}
               timeText={formatTime(item.entry.timeMs)}
               fiat={fiat}
+              labeledAddresses={labeledAddresses}
             />
           );
         case 'suspicious':

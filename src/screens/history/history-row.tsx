@@ -8,7 +8,7 @@ import {
   getValuedAmount,
   isPayoutOperation,
 } from '@app/core/history/history-entry';
-import {useLabeledAddresses} from '@app/hooks/use-address-label';
+import type {LabeledAddress} from '@app/core/recipients/labeled-address';
 import type {Fiat} from '@app/hooks/use-fiat';
 import {useStores} from '@app/hooks/use-stores';
 import {useWithdrawnAmount} from '@app/hooks/use-withdrawn-amount';
@@ -17,37 +17,39 @@ interface HistoryRowProps {
   entry: HistoryEntry;
   timeText: string;
   fiat: Fiat;
+  labeledAddresses: ReadonlyMap<string, LabeledAddress>;
 }
 
-const ConnectedRow = observer(({entry, timeText, fiat}: HistoryRowProps) => {
-  const navigation = useNavigation();
-  const {settings} = useStores();
-  const labeledAddresses = useLabeledAddresses();
-  const counterpartyAddress = getCounterpartyAddress(entry);
-  const valuedAmount = getValuedAmount(entry);
-  return (
-    <EntryRow
-      entry={entry}
-      timeText={timeText}
-      counterpartyLabel={
-        counterpartyAddress === null
-          ? undefined
-          : labeledAddresses.get(counterpartyAddress)?.label
-      }
-      fiatText={
-        valuedAmount &&
-        fiat.formatValue(valuedAmount.tokenId, valuedAmount.amountBaseUnits)
-      }
-      areBalancesHidden={settings.values.areBalancesHidden}
-      onPress={() =>
-        navigation.navigate('TransactionDetail', {
-          txId: entry.txId,
-          entryId: entry.id,
-        })
-      }
-    />
-  );
-});
+const ConnectedRow = observer(
+  ({entry, timeText, fiat, labeledAddresses}: HistoryRowProps) => {
+    const navigation = useNavigation();
+    const {settings} = useStores();
+    const counterpartyAddress = getCounterpartyAddress(entry);
+    const valuedAmount = getValuedAmount(entry);
+    return (
+      <EntryRow
+        entry={entry}
+        timeText={timeText}
+        counterpartyLabel={
+          counterpartyAddress === null
+            ? undefined
+            : labeledAddresses.get(counterpartyAddress)?.label
+        }
+        fiatText={
+          valuedAmount &&
+          fiat.formatValue(valuedAmount.tokenId, valuedAmount.amountBaseUnits)
+        }
+        areBalancesHidden={settings.values.areBalancesHidden}
+        onPress={() =>
+          navigation.navigate('TransactionDetail', {
+            txId: entry.txId,
+            entryId: entry.id,
+          })
+        }
+      />
+    );
+  },
+);
 
 const PayoutRow = observer((props: HistoryRowProps) => {
   const {entry} = useWithdrawnAmount(props.entry);

@@ -2,6 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {useMemo, useState} from 'react';
 
 import {AssetChips} from '@app/components/history/asset-chips';
+import {DeferredContent} from '@app/components/ui/deferred-content';
 import {Header} from '@app/components/ui/header';
 import {Screen} from '@app/components/ui/screen';
 import {listFilterTokens} from '@app/core/history/filter-tokens';
@@ -29,9 +30,11 @@ export const HistoryScreen = observer(() => {
           onSelect={setSelectedTokenId}
         />
       )}
-      <HistoryList
-        filter={tokenId === null ? {type: 'all'} : {type: 'asset', tokenId}}
-      />
+      <DeferredContent>
+        <HistoryList
+          filter={tokenId === null ? {type: 'all'} : {type: 'asset', tokenId}}
+        />
+      </DeferredContent>
     </Screen>
   );
 });

@@ -76,6 +76,7 @@ export const InsightsReport = observer(
                   entry={entry}
                   timeText={formatDay(entry.timeMs, nowMs)}
                   fiat={fiat}
+                  labeledAddresses={labeledAddresses}
                 />
               ))}
             </View>

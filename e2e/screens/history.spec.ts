@@ -43,7 +43,7 @@ test('loaded, expanded, filtered and offline', async ({page}) => {
   await page.getByRole('button', {name: 'Show', exact: true}).first().click();
   await captureScreen(page, 'history-suspicious');
 
-  await scrollToRow(page, /^Rewards claimed/);
+  await scrollToRow(page, /^Rewards/);
   await captureScreen(page, 'history-older');
 
   await page.getByRole('radio', {name: 'TRX'}).click();
@@ -64,7 +64,7 @@ test('details of payments', async ({page}) => {
 test('details of other operations', async ({page}) => {
   await openHistory(page, 'demo');
   await captureDetail(page, /^Approved/, 'approval');
-  await captureDetail(page, /^Rewards claimed/, 'claim');
+  await captureDetail(page, /^Rewards/, 'claim');
   await captureDetail(page, /^Undelegated/, 'undelegation');
   await captureDetail(page, /^Voted/, 'vote');
 });

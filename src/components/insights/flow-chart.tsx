@@ -22,6 +22,18 @@ interface FlowChartProps {
   formatValue: (value: Decimal) => string;
 }
 
+/** Only every other hour is labelled, because seven times would touch on a small phone. */
+function getAxisLabel(
+  period: InsightsPeriod,
+  time: string,
+  index: number,
+): string {
+  if (period === '7d') {
+    return time.slice(0, WEEKDAY_LABEL_LENGTH);
+  }
+  return index % 2 === 0 ? time : '';
+}
+
 /** A pair of bars for each bucket: in at the left, out at the right. */
 export function FlowChart({buckets, period, formatValue}: FlowChartProps) {
   const {colors} = useTheme();
@@ -41,7 +53,7 @@ export function FlowChart({buckets, period, formatValue}: FlowChartProps) {
 
   return (
     <View style={styles.chart}>
-      {buckets.map(({startTimeMs, inValue, outValue}) => {
+      {buckets.map(({startTimeMs, inValue, outValue}, index) => {
         const time =
           period === '7d'
             ? formatWeekday(startTimeMs)
@@ -67,7 +79,7 @@ export function FlowChart({buckets, period, formatValue}: FlowChartProps) {
               color="textSecondary"
               align="center"
               numberOfLines={1}>
-              {period === '7d' ? time.slice(0, WEEKDAY_LABEL_LENGTH) : time}
+              {getAxisLabel(period, time, index)}
             </Text>
           </View>
         );

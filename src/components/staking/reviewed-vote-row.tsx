@@ -1,14 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 
 import {shortenAddress} from '@app/core/address';
-import {formatInteger} from '@app/core/amount-format';
 import type {Vote} from '@app/core/chain/account';
 import type {RankedRepresentative} from '@app/core/staking/representative-ranking';
+import {formatVoteCount} from '@app/i18n/staking-text';
 import {SPACING} from '@app/theme/metrics';
 
 import {AddressText} from '../ui/address-text';
 import {Text} from '../ui/text';
-import {useIsLargeText} from '../ui/use-is-large-text';
+import {useIsCompactHeight} from '../ui/use-is-compact-height';
 
 interface ReviewedVoteRowProps {
   vote: Vote;
@@ -18,19 +18,18 @@ interface ReviewedVoteRowProps {
 
 /** One vote of a review. It shows the whole name and address, because anyone can register any name. */
 export function ReviewedVoteRow({vote, representative}: ReviewedVoteRowProps) {
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactHeight();
   return (
     <View style={styles.row}>
-      <View style={!isLargeText && styles.heading}>
+      <View style={!isCompact && styles.heading}>
         <Text weight="semibold" style={styles.name}>
           {representative?.name ?? shortenAddress(vote.address)}
         </Text>
         <Text
-          weight="semibold"
           isTabular
-          align={isLargeText ? 'left' : 'right'}
+          align={isCompact ? 'left' : 'right'}
           style={styles.count}>
-          {formatInteger(vote.count)}
+          {formatVoteCount(vote.count)}
         </Text>
       </View>
       <AddressText address={vote.address} />

@@ -16,6 +16,8 @@ interface ConfirmationSheetProps {
   onConfirm: () => void;
   onCancel: () => void;
   isDestructive?: boolean;
+  /** A warning above the text. */
+  notice?: ReactNode;
   /** Content below the text, such as a `Notice` or a `Checkbox`. */
   children?: ReactNode;
 }
@@ -30,6 +32,7 @@ export function ConfirmationSheet({
   onConfirm,
   onCancel,
   isDestructive = false,
+  notice,
   children,
 }: ConfirmationSheetProps) {
   return (
@@ -52,6 +55,7 @@ export function ConfirmationSheet({
           />
         </>
       }>
+      {notice}
       <Text color="textSecondary">{text}</Text>
       {children}
     </Sheet>

@@ -28,6 +28,7 @@ import {t} from '@app/i18n/i18n';
 import type {RootScreenProps} from '@app/navigation/root-routes';
 import {NetworkBadge} from '@app/screens/common/network-badge';
 
+import {FreeLaterHint} from './free-later-hint';
 import {IntentSummary} from './intent-summary';
 import {ReviewHint} from './review-hint';
 import {ReviewWarnings} from './review-warnings';
@@ -140,7 +141,6 @@ export const ReviewScreen = observer(
               checks={checks}
               isValid={isValid}
               estimate={estimate}
-              facts={facts}
               feeFiatText={feeFiatText}
             />
             <ReviewActions
@@ -162,6 +162,7 @@ export const ReviewScreen = observer(
         />
         <IntentSummary intent={intent} facts={facts} />
         {estimate && <FeePanel estimate={estimate} fiatText={feeFiatText} />}
+        <FreeLaterHint estimate={estimate} facts={facts} />
         {facts === null && error === null && isOnline && (
           <FeePanelSkeleton hasEnergy={intent.type === 'tokenTransfer'} />
         )}

@@ -11,6 +11,7 @@ import {ResourceSelector} from '@app/components/staking/resource-selector';
 import {Chip} from '@app/components/ui/chip';
 import {Icon} from '@app/components/ui/icon';
 import {useIsCompactHeight} from '@app/components/ui/use-is-compact-height';
+import {formatTrx} from '@app/core/amount-format';
 import {
   convertDaysToBlocks,
   listLockOptionDays,
@@ -19,14 +20,18 @@ import {
   convertStakeToUnits,
   convertUnitsToStakeSun,
 } from '@app/core/staking/resource-conversion';
-import {TRX} from '@app/core/tokens/token';
+import {SUN_PER_TRX, TRX} from '@app/core/tokens/token';
 import {useAccountResources} from '@app/hooks/use-account';
 import {useAddressLabel} from '@app/hooks/use-address-label';
 import {useChainParameters} from '@app/hooks/use-chain-parameters';
 import {useFeeEstimate} from '@app/hooks/use-fee-estimate';
 import {useSelectedAddress} from '@app/hooks/use-selected-address';
 import {t} from '@app/i18n/i18n';
-import {formatDailyUnits, formatShortTrx} from '@app/i18n/staking-text';
+import {
+  formatDailyUnits,
+  formatResourceUnits,
+  formatShortTrx,
+} from '@app/i18n/staking-text';
 import type {StakingScreenProps} from '@app/navigation/staking-routes';
 import {SPACING} from '@app/theme/metrics';
 
@@ -88,6 +93,17 @@ export const DelegateAmountScreen = observer(
       return units === undefined ? null : formatDailyUnits(units, resource);
     }
 
+    function formatAvailable(availableSun: bigint): string {
+      // Entered units round up to whole TRX, so a fraction of one cannot be used.
+      const wholeTrxSun = availableSun - (availableSun % SUN_PER_TRX);
+      return isEnteringUnits && networkSupply
+        ? formatResourceUnits(
+            convertStakeToUnits(wholeTrxSun, resource, networkSupply),
+            resource,
+          )
+        : formatTrx(availableSun);
+    }
+
     const summary = (
       <View style={isCompact ? styles.compactSummary : styles.summary}>
         <RecipientSummary
@@ -134,6 +150,7 @@ export const DelegateAmountScreen = observer(
           caption={getCaption()}
           hint={t('staking.delegate.hint')}
           availableSun={fee.facts?.delegatableSun ?? null}
+          formatAvailable={formatAvailable}
           onMax={enterTrx}
         />
         <LockSheet

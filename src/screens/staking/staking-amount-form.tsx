@@ -41,6 +41,8 @@ interface StakingAmountFormProps {
   hint: string | null;
   /** `null` without `fee.facts`. */
   availableSun: bigint | null;
+  /** Shows `availableSun` in `unit`. */
+  formatAvailable?: (availableSun: bigint) => string;
   /** What Max enters. The default is `availableSun`. */
   maxSun?: bigint | null;
   onMax: (maxSun: bigint) => void;
@@ -61,6 +63,7 @@ export const StakingAmountForm = observer(
     captionSuffix,
     hint,
     availableSun,
+    formatAvailable = formatTrx,
     maxSun = availableSun,
     onMax,
     ...formProps
@@ -121,7 +124,7 @@ export const StakingAmountForm = observer(
         return isUnavailable ? '' : undefined;
       }
       return t(`staking.${intent.type}.available`, {
-        amount: maskAmount(formatTrx(availableSun), areBalancesHidden),
+        amount: maskAmount(formatAvailable(availableSun), areBalancesHidden),
       });
     }
 

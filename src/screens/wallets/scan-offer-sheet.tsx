@@ -33,8 +33,8 @@ export const ScanOfferSheet = observer(() => {
       confirmLabel={t('wallets.scan.title')}
       cancelLabel={t('wallets.scan.offer.decline')}
       onConfirm={startScan}
-      onCancel={dismissOffer}>
-      <PermissionNotice check={permissions} />
-    </ConfirmationSheet>
+      onCancel={dismissOffer}
+      notice={<PermissionNotice check={permissions} />}
+    />
   );
 });

@@ -82,3 +82,31 @@ test('a selection that is saved late does not turn the page back', async () => {
 
   expect(getButton('Add address')).toBeEnabled();
 });
+
+test('a failed selection does not undo the page of a later one', async () => {
+  const {device} = await renderScenarios('demo');
+  device.storage.beforeWrite = jest.fn().mockImplementationOnce(() => {
+    throw new Error('storage is full');
+  });
+
+  fireEvent.press(getButton('Next address'));
+  fireEvent.press(getButton('Next address'));
+  await advanceTime(1000);
+
+  expect(screen.getByText('Shop')).toBeOnTheScreen();
+});
+
+test('an added address that cannot be selected returns to the selected card', async () => {
+  const {device} = await renderScenarios('empty-wallet');
+  await pressButton('Next address');
+  device.storage.beforeWrite = key => {
+    if (key.includes('selected')) {
+      throw new Error('storage is full');
+    }
+  };
+
+  await pressButton('Add address');
+
+  expect(await screen.findByText(/Couldn.t save the change/)).toBeOnTheScreen();
+  expect(getButton('Receive')).toBeEnabled();
+});

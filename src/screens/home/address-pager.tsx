@@ -37,11 +37,14 @@ export const AddressPager = observer(
     );
 
     const [isAdding, setIsAdding] = useState(false);
-    const {pageIndex, showPage} = useAddressPaging(wallet, selectedIndex);
+    const {pageIndex, showPage, showAddress} = useAddressPaging(
+      wallet,
+      selectedIndex,
+    );
 
     const turnPage = (index: number) => {
       playHaptic('selection');
-      void showPage(index);
+      showPage(index);
     };
 
     const addAddress = async () => {
@@ -51,7 +54,7 @@ export const AddressPager = observer(
           wallet.id,
           getDefaultAddressName,
         );
-        await wallets.selectAddress(id);
+        await showAddress(id, addresses.length);
       } catch {
         showToast(t('home.addAddress.failure'), 'error');
       } finally {

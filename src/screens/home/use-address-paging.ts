@@ -36,22 +36,29 @@ export function useAddressPaging(wallet: Wallet, initialIndex: number) {
     [getSelectedIndex],
   );
 
-  async function showPage(index: number) {
+  async function showAddress(addressId: string, index: number) {
     setPageIndex(index);
-    const address = wallet.addresses[index];
-    if (address === undefined) {
-      return;
-    }
     pendingSaveCount.current += 1;
     try {
-      await wallets.selectAddress(address.id);
+      await wallets.selectAddress(addressId);
     } catch {
-      setPageIndex(getSelectedIndex() ?? index);
+      if (pendingSaveCount.current === 1) {
+        setPageIndex(getSelectedIndex() ?? index);
+      }
       showToast(t('common.saveFailed'), 'error');
     } finally {
       pendingSaveCount.current -= 1;
     }
   }
 
-  return {pageIndex, showPage};
+  function showPage(index: number) {
+    const address = wallet.addresses[index];
+    if (address) {
+      void showAddress(address.id, index);
+    } else {
+      setPageIndex(index);
+    }
+  }
+
+  return {pageIndex, showPage, showAddress};
 }

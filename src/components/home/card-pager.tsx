@@ -9,6 +9,7 @@ import {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
+import {useHasMounted} from '@app/components/ui/use-has-mounted';
 import {DURATIONS_MS} from '@app/theme/metrics';
 
 import {PagerPage} from './pager-page';
@@ -93,10 +94,13 @@ export function CardPager({
     },
   });
 
-  // A page change does not wait for the neighbours to mount or unmount.
+  // Neither the first frame nor a page change waits for the neighbours.
+  const hasMounted = useHasMounted();
   const deferredIndex = useDeferredValue(pageIndex);
   const indices = Array.from({length: pageCount}, (_, index) => index).filter(
-    index => index === pageIndex || Math.abs(index - deferredIndex) <= 1,
+    index =>
+      index === pageIndex ||
+      (hasMounted && Math.abs(index - deferredIndex) <= 1),
   );
   return (
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">

@@ -22,7 +22,7 @@ interface FlowChartProps {
   formatValue: (value: Decimal) => string;
 }
 
-/** Only every other hour is labelled, because seven times would touch on a small phone. */
+/** In 24 hours only every other bucket is labelled, because seven times would touch on a small phone. */
 function getAxisLabel(
   period: InsightsPeriod,
   time: string,

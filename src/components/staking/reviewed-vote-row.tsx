@@ -25,12 +25,7 @@ export function ReviewedVoteRow({vote, representative}: ReviewedVoteRowProps) {
         <Text weight="semibold" style={styles.name}>
           {representative?.name ?? shortenAddress(vote.address)}
         </Text>
-        <Text
-          isTabular
-          align={isCompact ? 'left' : 'right'}
-          style={styles.count}>
-          {formatVoteCount(vote.count)}
-        </Text>
+        <Text isTabular>{formatVoteCount(vote.count)}</Text>
       </View>
       <AddressText address={vote.address} />
     </View>
@@ -42,8 +37,8 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
   name: {maxWidth: '100%'},
-  count: {flexGrow: 1},
 });

@@ -9,6 +9,7 @@ import {LinkRow} from '@app/components/staking/link-row';
 import {NonPayingNotice} from '@app/components/staking/non-paying-notice';
 import {ActionTile} from '@app/components/ui/action-tile';
 import {ButtonRow} from '@app/components/ui/button-row';
+import {DeferredContent} from '@app/components/ui/deferred-content';
 import {Notice} from '@app/components/ui/notice';
 import {Panel} from '@app/components/ui/panel';
 import type {Account} from '@app/core/chain/account';
@@ -134,38 +135,40 @@ export const StakingOverview = observer(
           )}
         />
         <AccountMeters address={account.address} />
-        <PayoutPanels
-          account={account}
-          rewardQuery={rewardQuery}
-          canTransact={canTransact}
-        />
-        <Panel padding="rows">
-          <LinkRow
-            title={t('staking.links.votes')}
-            subtitle={describeVotes(
-              account,
-              yearlyRewardSun,
-              areBalancesHidden,
-            )}
-            onPress={() =>
-              openVote(account.votes.length > 0 ? 'selected' : 'rank')
-            }
+        <DeferredContent>
+          <PayoutPanels
+            account={account}
+            rewardQuery={rewardQuery}
+            canTransact={canTransact}
           />
-          <LinkRow
-            title={t('staking.links.delegations')}
-            subtitle={describeDelegations(account, areBalancesHidden)}
-            onPress={() =>
-              navigation.navigate('Staking', {screen: 'Delegations'})
-            }
-          />
-          <LinkRow
-            title={t('staking.links.planner')}
-            subtitle={t('staking.links.plannerText')}
-            onPress={() =>
-              navigation.navigate('Staking', {screen: 'StakePlanner'})
-            }
-          />
-        </Panel>
+          <Panel padding="rows">
+            <LinkRow
+              title={t('staking.links.votes')}
+              subtitle={describeVotes(
+                account,
+                yearlyRewardSun,
+                areBalancesHidden,
+              )}
+              onPress={() =>
+                openVote(account.votes.length > 0 ? 'selected' : 'rank')
+              }
+            />
+            <LinkRow
+              title={t('staking.links.delegations')}
+              subtitle={describeDelegations(account, areBalancesHidden)}
+              onPress={() =>
+                navigation.navigate('Staking', {screen: 'Delegations'})
+              }
+            />
+            <LinkRow
+              title={t('staking.links.planner')}
+              subtitle={t('staking.links.plannerText')}
+              onPress={() =>
+                navigation.navigate('Staking', {screen: 'StakePlanner'})
+              }
+            />
+          </Panel>
+        </DeferredContent>
       </>
     );
   },

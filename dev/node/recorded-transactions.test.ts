@@ -131,7 +131,7 @@ function replayRecording(recording: Recording) {
   const account = parseRecorded(
     before.senderAccount,
     createAccountReplySchema(operation.owner),
-  );
+  )?.account;
   if (account) {
     loadSender(node, account, recording);
   }

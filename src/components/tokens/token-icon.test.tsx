@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {SvgXml} from 'react-native-svg';
+import {SvgAst} from 'react-native-svg';
 
 import {MAINNET_ID} from '@app/core/chain/network';
 import {getVerifiedTokens} from '@app/core/tokens/verified-tokens';
@@ -11,11 +11,11 @@ import {TokenIcon} from './token-icon';
 test.each(getVerifiedTokens(MAINNET_ID))('$symbol has a logo', token => {
   renderComponent(<TokenIcon token={token} />);
 
-  expect(screen.UNSAFE_queryByType(SvgXml)).not.toBeNull();
+  expect(screen.UNSAFE_queryByType(SvgAst)).not.toBeNull();
 });
 
 test('a contract that copies a verified symbol has no logo', () => {
   renderComponent(<TokenIcon token={{id: FAKE_USDT.id, symbol: 'USDT'}} />);
 
-  expect(screen.UNSAFE_queryByType(SvgXml)).toBeNull();
+  expect(screen.UNSAFE_queryByType(SvgAst)).toBeNull();
 });

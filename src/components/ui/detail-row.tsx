@@ -36,12 +36,11 @@ export function DetailRow({
         <Text color="textSecondary" style={isLargeText && styles.fullLine}>
           {label}
         </Text>
-        <View style={[styles.valueLine, !isLargeText && styles.endAligned]}>
+        <View style={styles.valueLine}>
           {value !== undefined && (
             <Text
               weight={isEmphasized ? 'bold' : 'medium'}
               color={valueColor}
-              align={isLargeText ? 'left' : 'right'}
               style={styles.value}>
               {value}
             </Text>
@@ -57,15 +56,18 @@ export function DetailRow({
 const styles = StyleSheet.create({
   block: {gap: 6, paddingVertical: SPACING.sm},
   // A value that does not fit beside the label moves below it before it breaks.
-  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   fullLine: {width: '100%'},
   valueLine: {
-    flexGrow: 1,
     flexDirection: 'row',
     gap: SPACING.sm,
     maxWidth: '100%',
   },
-  endAligned: {justifyContent: 'flex-end'},
   value: {flexShrink: 1, minWidth: 0},
   trailing: {alignSelf: 'center'},
 });

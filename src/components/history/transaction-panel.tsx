@@ -11,7 +11,6 @@ import {formatInteger, formatTrx} from '@app/core/amount-format';
 import type {Operation} from '@app/core/chain/index-records';
 import {
   type HistoryEntry,
-  type TransactionCost,
   isPayoutOperation,
 } from '@app/core/history/history-entry';
 import type {LabeledAddress} from '@app/core/recipients/labeled-address';
@@ -42,17 +41,6 @@ function getTypeName(operation: Operation): string {
     : t(`history.types.${operation.type}`);
 }
 
-function formatResources({energyUsed, bandwidthUsed}: TransactionCost): string {
-  return [
-    energyUsed > 0n &&
-      t('history.detail.energy', {amount: formatInteger(energyUsed)}),
-    bandwidthUsed > 0n &&
-      t('history.detail.bandwidth', {amount: formatInteger(bandwidthUsed)}),
-  ]
-    .filter(Boolean)
-    .join('\n');
-}
-
 function CostRows({
   entry,
   estimatedFeeSun,
@@ -78,17 +66,20 @@ function CostRows({
       )
     );
   }
-  const resourcesText = formatResources(entry.cost);
+  const {feeSun, energyUsed, bandwidthUsed} = entry.cost;
   return (
     <>
-      <DetailRow
-        label={t('history.detail.fee')}
-        value={formatTrx(entry.cost.feeSun)}
-      />
-      {resourcesText !== '' && (
+      <DetailRow label={t('history.detail.fee')} value={formatTrx(feeSun)} />
+      {energyUsed > 0n && (
         <DetailRow
-          label={t('history.detail.resources')}
-          value={resourcesText}
+          label={t('history.detail.energy')}
+          value={formatInteger(energyUsed)}
+        />
+      )}
+      {bandwidthUsed > 0n && (
+        <DetailRow
+          label={t('history.detail.bandwidth')}
+          value={formatInteger(bandwidthUsed)}
         />
       )}
     </>

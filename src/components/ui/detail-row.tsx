@@ -41,6 +41,7 @@ export function DetailRow({
             <Text
               weight={isEmphasized ? 'bold' : 'medium'}
               color={valueColor}
+              align="left"
               style={styles.value}>
               {value}
             </Text>

@@ -8,7 +8,7 @@ import type {TransactionOutcome} from '@app/core/transaction/tracked-transaction
 
 export type Suspicion = 'zeroValue' | 'dust' | 'spamToken' | 'forged';
 
-export type TransactionCost = Pick<
+type TransactionCost = Pick<
   Receipt,
   'feeSun' | 'bandwidthUsed' | 'energyUsed'
 >;

@@ -8,10 +8,7 @@ import type {TransactionOutcome} from '@app/core/transaction/tracked-transaction
 
 export type Suspicion = 'zeroValue' | 'dust' | 'spamToken' | 'forged';
 
-type TransactionCost = Pick<
-  Receipt,
-  'feeSun' | 'bandwidthUsed' | 'energyUsed'
->;
+type TransactionCost = Pick<Receipt, 'feeSun' | 'bandwidthUsed' | 'energyUsed'>;
 
 /** One operation or transfer, as seen from one address. A transaction can have several. */
 export interface HistoryEntry {
